@@ -1,0 +1,16 @@
+const node = folder => ({
+  displayName: folder,
+  roots: [`<rootDir>/test/${folder}`],
+  testEnvironment: 'node',
+  testRegex: '\\.test\\.ts$',
+  transform: {
+    '\\.(tsx?|m?js)$': '<rootDir>/test/support/esbuildTransform.js',
+  },
+  // These ship only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!(uuid|@noble)/)'],
+});
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [node('unit'), node('backend')],
+};

@@ -1,0 +1,14 @@
+// Compiles TypeScript for the Node test projects as the server's bundler does.
+const { transformSync } = require('esbuild');
+
+module.exports = {
+  process: (source, sourcefile) =>
+    transformSync(source, {
+      sourcefile,
+      loader: sourcefile.endsWith('x') ? 'tsx' : 'ts',
+      format: 'cjs',
+      target: 'node20',
+      supported: { 'dynamic-import': false },
+      sourcemap: true,
+    }),
+};
