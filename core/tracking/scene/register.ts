@@ -1,0 +1,59 @@
+/** Lines up two whole frames, coarse to fine, starting from a guess. */
+import { fitConsensus } from '../geometry/consensus';
+import type { Stiffness } from '../geometry/fit';
+import { chain, scaleOf, type Warp } from '../geometry/warp';
+import { levelFor, type Pyramid } from '../image/pyramid';
+import { measureFlow } from './flow';
+
+export interface Registration {
+  readonly warp: Warp;
+  /** The share of cells that agree with the warp, averaged over the stages. */
+  readonly agreement: number;
+}
+
+export interface Stage {
+  /** Tracker pixels between samples. */
+  readonly spacing: number;
+  readonly cells: number;
+  readonly stiffness: Stiffness;
+}
+
+/** A few coarse cells can tell little more than shift, turn and scale. */
+const RIGID = { shift: 0.01, turn: 1e3, shear: 3e4, perspective: Infinity };
+const FREE = { shift: 0.01, turn: 200, shear: 1e3, perspective: 1e7 };
+const STAGES: readonly Stage[] = [
+  { spacing: 8, cells: 15, stiffness: RIGID },
+  { spacing: 4, cells: 28, stiffness: FREE },
+  { spacing: 2, cells: 40, stiffness: FREE },
+];
+/** In samples. */
+const TOLERANCE = 0.45;
+/** Fewer cells, or a smaller share of them, can agree by chance. */
+const MIN_AGREEING = 4;
+const MIN_SHARE = 0.25;
+
+export function register(
+  from: Pyramid,
+  to: Pyramid,
+  guess: Warp,
+  stages = STAGES,
+): Registration {
+  let warp = guess;
+  let shares = 0;
+  for (const { spacing, cells, stiffness } of stages) {
+    const source = levelFor(from, spacing);
+    const target = levelFor(to, scaleOf(warp) / source.scale);
+    const { movements, expected } = measureFlow(source, target, warp, cells);
+    const correction = fitConsensus(
+      movements,
+      TOLERANCE / target.scale,
+      stiffness,
+    );
+    const agreeing = movements.filter(({ weight }) => weight > 0).length;
+    if (agreeing >= Math.max(MIN_AGREEING, MIN_SHARE * expected)) {
+      warp = chain(warp, correction);
+      shares += agreeing / expected;
+    }
+  }
+  return { warp, agreement: shares / stages.length };
+}
