@@ -48,6 +48,8 @@ export const clamp = (value: number, low: number, high: number) =>
 export const distance = <P extends Point>(a: P, b: P) =>
   Math.hypot(a.x - b.x, a.y - b.y);
 
+export const longSideOf = ({ width, height }: Size) => Math.max(width, height);
+
 /** Centres the whole picture in its container, never cropping it. */
 export function fitPicture(
   picture: Size,

@@ -1,0 +1,53 @@
+import type { DataChannel } from './rtc';
+
+const GREETING = 'hello';
+
+/**
+ * A data channel that outlives rebuilt connections. The side that is handed the channel
+ * greets the side that made it, which sends nothing before: it could be lost unheard.
+ */
+export class Pipe {
+  private channel?: DataChannel;
+  private greeted = false;
+
+  constructor(
+    private readonly onData: (data: unknown) => void,
+    private readonly onOpen: () => void,
+  ) {}
+
+  get open() {
+    return this.greeted && this.channel?.readyState === 'open';
+  }
+
+  get backlog() {
+    return this.channel?.bufferedAmount ?? 0;
+  }
+
+  use(channel: DataChannel, madeHere: boolean) {
+    this.channel = channel;
+    this.greeted = false;
+    const opened = () => {
+      this.greeted = true;
+      this.onOpen();
+    };
+    const greet = () => {
+      if (!madeHere && !this.greeted && channel.readyState === 'open') {
+        channel.send(GREETING);
+        opened();
+      }
+    };
+    channel.binaryType = 'arraybuffer';
+    channel.onmessage = ({ data }) =>
+      data === GREETING ? opened() : this.onData(data);
+    channel.onopen = greet;
+    greet();
+  }
+
+  /** Says whether it was sent. */
+  send(data: string | Uint8Array) {
+    if (this.open) {
+      this.channel?.send(data);
+    }
+    return this.open;
+  }
+}

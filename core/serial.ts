@@ -1,0 +1,12 @@
+/** Runs jobs one after another. A failure goes to that job's caller and does not stop the next. */
+export function createSerialQueue() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <T>(job: () => T | Promise<T>): Promise<T> => {
+    const result = last.then(job);
+    last = Promise.allSettled([result]);
+    return result;
+  };
+}
+
+export const pause = (ms: number) =>
+  new Promise<void>(resolve => setTimeout(resolve, ms));
