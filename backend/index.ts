@@ -1,0 +1,30 @@
+// The production entry point of the Cloud Functions.
+import { initializeApp } from 'firebase-admin/app';
+import { onInit } from 'firebase-functions/core';
+import { setGlobalOptions } from 'firebase-functions/options';
+import * as z from 'zod';
+import { readSettings, tlsAddress } from '../core/settings';
+import { readRelaySettings } from './calls/relay';
+import { mountDomains } from './mount';
+
+const general = () =>
+  readSettings(
+    {
+      APP_URL: tlsAddress,
+      SERVICE_ACCOUNT_ID: z.email("must be a service account's address"),
+    },
+    process.env,
+  );
+
+setGlobalOptions({
+  secrets: ['TURN_SECRET'],
+});
+
+onInit(() => {
+  initializeApp({ serviceAccountId: general().SERVICE_ACCOUNT_ID });
+});
+
+export default mountDomains({
+  appUrl: () => general().APP_URL,
+  relay: () => readRelaySettings(process.env),
+}).functions;

@@ -1,0 +1,11 @@
+import type { RelaySettings } from './calls/relay';
+
+/**
+ * What an entry point hands to the functions. Each is a function because settings
+ * and secrets exist only at run time, and so that a function loads only what it uses.
+ */
+export interface Ports {
+  /** Where the PC client is served. Links in invitations point there. */
+  appUrl(): string;
+  relay(): RelaySettings;
+}
