@@ -1,0 +1,41 @@
+import { useTask } from '../../hooks/useTask';
+import { AppText } from '../AppText/AppText';
+import { Button } from '../Button/Button';
+import { ErrorText } from '../ErrorText/ErrorText';
+import { Sheet } from '../Sheet/Sheet';
+
+interface Props {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** The sheet closes when this succeeds, and shows its failure otherwise. */
+  onConfirm(): unknown;
+  onClose(): void;
+}
+
+/** Asks before something is destroyed or cannot be taken back. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: Props) {
+  const confirm = useTask(async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <AppText color="secondary">{message}</AppText>
+      <ErrorText message={confirm.error} />
+      <Button
+        kind="danger"
+        label={confirmLabel}
+        busy={confirm.busy}
+        onPress={confirm.run}
+      />
+      <Button kind="neutral" label="Cancel" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useStyles } from '../../hooks/usePalette';
+import { AppText } from '../AppText/AppText';
+import { noticeStyles } from './Notices.styles';
+
+/** Below the header, so that a notice covers no button. */
+const TOP_OFFSET = 76;
+
+function Notice({
+  text,
+  failed,
+  visible,
+}: {
+  text?: string;
+  failed: boolean;
+  visible: boolean;
+}) {
+  const styles = useStyles(noticeStyles);
+  return (
+    <View aria-live="polite" style={styles.area}>
+      {visible && (
+        <View style={[styles.notice, failed && styles.failed]}>
+          <AppText variant="row" color="onOverlay" centered>
+            {text}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const render: ToastConfig[string] = ({ text1, type, isVisible }) => (
+  <Notice text={text1} failed={type === 'error'} visible={isVisible} />
+);
+const CONFIG = { success: render, info: render, error: render };
+
+/** Where short notices appear. */
+export function Notices() {
+  return (
+    <Toast
+      config={CONFIG}
+      swipeable={false}
+      topOffset={useSafeAreaInsets().top + TOP_OFFSET}
+    />
+  );
+}

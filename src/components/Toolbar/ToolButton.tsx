@@ -1,0 +1,64 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { usePalette, useStyles } from '../../hooks/usePalette';
+import type { Control } from '../../types/control';
+import { AppText } from '../AppText/AppText';
+import { CountBadge } from '../CountBadge/CountBadge';
+import { Tappable } from '../Tappable/Tappable';
+import { toolbarStyles } from './Toolbar.styles';
+
+interface Props {
+  control: Control;
+  inSheet?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ToolButton({
+  control: {
+    label,
+    caption = label,
+    icon: Icon,
+    state,
+    swatch,
+    count,
+    disabled,
+    onPress,
+  },
+  inSheet,
+  style,
+}: Props) {
+  const palette = usePalette();
+  const styles = useStyles(toolbarStyles);
+  return (
+    <Tappable
+      aria-label={count ? `${label}, ${count} new` : label}
+      aria-pressed={state === 'on' || undefined}
+      accessibilityState={{ selected: state === 'on' }}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+    >
+      <View
+        style={[
+          styles.tile,
+          inSheet && styles.tileInSheet,
+          state && styles[state],
+        ]}
+      >
+        <Icon size={22} color={state ? palette.onPrimary : palette.text} />
+        {!!swatch && (
+          <View style={[styles.swatch, { backgroundColor: swatch }]} />
+        )}
+        <CountBadge count={count} style={styles.count} />
+      </View>
+      <AppText
+        variant="tag"
+        centered
+        numberOfLines={inSheet ? 2 : 1}
+        maxFontSizeMultiplier={1.2}
+        style={!inSheet && styles.caption}
+      >
+        {inSheet ? label : caption}
+      </AppText>
+    </Tappable>
+  );
+}

@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+import type { Session } from '../../../core/calls/model';
+import { queries } from '../../../core/calls/queries';
+import { useMember } from '../useAccount';
+import { usePagedList } from '../usePagedList';
+
+/** The member's own calls, newest first. */
+export function useHistory() {
+  const { id, orgId } = useMember();
+  return usePagedList<Session>(
+    useMemo(() => queries.history(orgId, id), [orgId, id]),
+    { copyName: 'history' },
+  );
+}

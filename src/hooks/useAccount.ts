@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+import type { Member } from '../types/account';
+import { useSelect } from './useStore';
+
+export const useAccount = () => useSelect(state => state.account);
+
+export const MemberContext = createContext<Member | null>(null);
+
+/** The signed-in member, on the screens that only members reach. */
+export function useMember() {
+  const member = useContext(MemberContext);
+  if (!member) {
+    throw new Error('Only members reach this screen.');
+  }
+  return member;
+}

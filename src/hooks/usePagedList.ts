@@ -1,0 +1,65 @@
+import { useEffect, useRef, useState } from 'react';
+import type { WithId } from '../../core/fields';
+import type { QuerySpec } from '../../core/query';
+import { readCopy, saveCopy } from '../services/copies';
+import { watchPages, type Listing, type PagedWatch } from '../services/pages';
+import { describeError } from '../utils/errors';
+
+interface Options {
+  pageSize?: number;
+  /** Keeps the first page under this name, so that it opens at once and offline. */
+  copyName?: string;
+}
+
+export interface PagedList<T> extends Listing<T> {
+  loading: boolean;
+  error?: string;
+  loadMore(): void;
+  retry(): void;
+}
+
+const NOTHING = { items: [], hasMore: false };
+
+/** A live, paged list. Memoise `spec`: a new one starts the list again. */
+export function usePagedList<T>(
+  spec: QuerySpec,
+  { pageSize = 20, copyName }: Options = {},
+): PagedList<T> {
+  const [listing, setListing] = useState<Listing<T>>();
+  const [error, setError] = useState<string>();
+  const [attempt, setAttempt] = useState(0);
+  const watch = useRef<PagedWatch>(null);
+
+  useEffect(() => {
+    setListing(undefined);
+    setError(undefined);
+    const pages = watchPages<T>(
+      spec,
+      pageSize,
+      fresh => {
+        setListing(fresh);
+        if (copyName) {
+          saveCopy(copyName, fresh.items.slice(0, pageSize));
+        }
+      },
+      failure => setError(describeError(failure)),
+    );
+    watch.current = pages;
+    if (copyName) {
+      void readCopy<WithId<T>[]>(copyName).then(items => {
+        if (items && watch.current === pages) {
+          setListing(fresh => fresh ?? { items, hasMore: false });
+        }
+      });
+    }
+    return pages.stop;
+  }, [spec, pageSize, copyName, attempt]);
+
+  return {
+    ...(listing ?? NOTHING),
+    loading: !listing && !error,
+    error,
+    loadMore: () => watch.current?.loadMore(),
+    retry: () => setAttempt(count => count + 1),
+  };
+}

@@ -1,0 +1,122 @@
+import {
+  connect,
+  type Connection,
+  type JoinRequest,
+} from '../../services/call/connection';
+import type { LocalMedia } from '../../services/call/localMedia';
+import { watchParticipants } from '../../services/call/sessionDocuments';
+import { playVoices } from '../../services/call/voices';
+import { Anchoring } from '../../services/marks/anchoring';
+import { watchMarks } from '../../services/marks/annotations';
+import { Freezer } from '../../services/marks/freezer';
+import { sharePointers, type Pointers } from '../../services/marks/pointers';
+import { Sharpener } from '../../services/marks/sharpener';
+import {
+  freezeEnded,
+  marksHidden,
+  marksStored,
+  sketchDropped,
+  sketched,
+  timePassed,
+} from '../slices/board';
+import {
+  callJoined,
+  callLeft,
+  participantsChanged,
+  reconnectingChanged,
+  sessionChanged,
+} from '../slices/call';
+import type { Dispatch, Thunk } from '../store';
+
+const LAPSE_CHECK_MS = 1000;
+
+/** A joined call with everything that works on its large tile. */
+export interface LiveCall extends Connection {
+  anchoring: Anchoring;
+  sharpener: Sharpener;
+  freezer: Freezer;
+  pointers: Pointers;
+}
+
+function feedBoard(
+  { seat, mesh, session, joinedAt, report, onOver }: Connection,
+  dispatch: Dispatch,
+) {
+  onOver(
+    watchMarks(
+      seat.sessionId,
+      joinedAt,
+      marks => dispatch(marksStored(marks)),
+      report,
+    ),
+  );
+
+  mesh.messages.subscribe((authorId, message) => {
+    if (message.kind === 'ink') {
+      dispatch(
+        sketched({
+          mark: { ...message.mark, authorId },
+          offset: message.offset,
+          heardAt: Date.now(),
+        }),
+      );
+    } else if (message.kind === 'drop') {
+      dispatch(sketchDropped({ id: message.id, authorId }));
+    } else if (message.kind === 'hide') {
+      dispatch(marksHidden({ ids: message.ids, heardAt: Date.now() }));
+    }
+  });
+  const timer = setInterval(
+    () => dispatch(timePassed(Date.now())),
+    LAPSE_CHECK_MS,
+  );
+  onOver(() => clearInterval(timer));
+
+  let freezeId = session.get().freeze?.id;
+  session.subscribe(({ freeze }) => {
+    if (freezeId && freezeId !== freeze?.id) {
+      dispatch(freezeEnded(freezeId));
+    }
+    freezeId = freeze?.id;
+  });
+}
+
+/** Joins a call and keeps the store in step with it until it is over. */
+export const joinCall =
+  (request: JoinRequest, media: LocalMedia): Thunk<Promise<LiveCall>> =>
+  async dispatch => {
+    const call = await connect(request, media);
+    const { seat, session, onOver } = call;
+
+    dispatch(
+      callJoined({
+        uid: seat.uid,
+        session: session.get(),
+        clockOffset: call.joinedAt - Date.now(),
+      }),
+    );
+    session.subscribe(latest => dispatch(sessionChanged(latest)));
+    call.reconnecting.subscribe(reconnecting =>
+      dispatch(reconnectingChanged(reconnecting)),
+    );
+    onOver(
+      watchParticipants(
+        seat.sessionId,
+        people => dispatch(participantsChanged(people)),
+        call.report,
+      ),
+    );
+    onOver(playVoices(call.mesh));
+    feedBoard(call, dispatch);
+    onOver(() => dispatch(callLeft()));
+
+    const anchoring = new Anchoring(call);
+    const sharpener = new Sharpener(call, anchoring);
+    return {
+      ...call,
+      anchoring,
+      sharpener,
+      freezer: new Freezer(call, anchoring, sharpener),
+      pointers: sharePointers(call),
+    };
+  };

@@ -1,0 +1,131 @@
+import {
+  onAuthStateChanged,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  signOut,
+  type User as AuthUser,
+} from 'firebase/auth';
+import type {
+  GuestClaims,
+  Organisation,
+  User,
+} from '../../../core/accounts/model';
+import type { Unsubscribe } from '../../../core/fields';
+import type { Account } from '../../types/account';
+import { describeError, errorCode } from '../../utils/errors';
+import { readCopy, saveCopy } from '../copies';
+import { watchDocument } from '../documents';
+import { environment } from '../environment';
+
+const NOT_A_MEMBER =
+  'This account is not an active member of an organisation. Ask your admin.';
+
+const auth = () => environment().firebase.auth;
+
+export const signInWithPassword = (email: string, password: string) =>
+  signInWithEmailAndPassword(auth(), email, password);
+
+export const signInWithToken = (customToken: string) =>
+  signInWithCustomToken(auth(), customToken);
+
+export const endSignIn = () => signOut(auth());
+
+export const currentUid = () => auth().currentUser?.uid ?? '';
+
+function watchMember(
+  uid: string,
+  onChange: (account: Account) => void,
+  onRefused: (reason: string) => void,
+): Unsubscribe {
+  let stopOrganisation: Unsubscribe | undefined;
+  const onError = (error: unknown) =>
+    onRefused(
+      errorCode(error) === 'permission-denied'
+        ? NOT_A_MEMBER
+        : describeError(error),
+    );
+  const stopUser = watchDocument<User>(
+    `users/${uid}`,
+    user => {
+      stopOrganisation?.();
+      if (!user?.active) {
+        onRefused(NOT_A_MEMBER);
+        return;
+      }
+      stopOrganisation = watchDocument<Organisation>(
+        `organisations/${user.orgId}`,
+        organisation =>
+          onChange({
+            status: 'member',
+            member: { ...user, orgName: organisation?.name ?? '' },
+          }),
+        onError,
+      );
+    },
+    onError,
+  );
+  return () => {
+    stopUser();
+    stopOrganisation?.();
+  };
+}
+
+/** Tells who is using the app. Someone who is neither a guest nor an active member is signed out. */
+export function watchAccount(
+  onChange: (account: Account) => void,
+): Unsubscribe {
+  let stopMember: Unsubscribe | undefined;
+  let reason: string | undefined;
+
+  function publish(account: Account) {
+    saveCopy('account', account);
+    onChange(account);
+  }
+
+  function refuse(why: string) {
+    reason = why;
+    void endSignIn();
+  }
+
+  async function identify(user: AuthUser) {
+    // With the copy, the app opens at once, and offline too.
+    const known = await readCopy<Account>('account');
+    const claims: Partial<GuestClaims> = known
+      ? {}
+      : ((await user.getIdTokenResult()).claims as Partial<GuestClaims>);
+    if (auth().currentUser?.uid !== user.uid) {
+      return;
+    }
+    if (claims.sessionId) {
+      publish({
+        status: 'guest',
+        guest: {
+          id: user.uid,
+          name: claims.guestName ?? '',
+          sessionId: claims.sessionId,
+        },
+      });
+      return;
+    }
+    if (known) {
+      onChange(known);
+    }
+    if (known?.status !== 'guest') {
+      stopMember = watchMember(user.uid, publish, refuse);
+    }
+  }
+
+  const stopAuth = onAuthStateChanged(auth(), user => {
+    stopMember?.();
+    if (user) {
+      identify(user).catch(error => refuse(describeError(error)));
+    } else {
+      onChange({ status: 'signedOut', reason });
+    }
+    reason = undefined;
+  });
+  return () => {
+    stopAuth();
+    stopMember?.();
+  };
+}

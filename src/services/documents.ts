@@ -1,0 +1,70 @@
+import {
+  collection,
+  collectionGroup,
+  doc,
+  onSnapshot,
+  orderBy,
+  query,
+  Timestamp,
+  where,
+  type DocumentSnapshot,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import type { WithId } from '../../core/fields';
+import type { QuerySpec } from '../../core/query';
+import { environment } from './environment';
+
+export type OnError = (error: unknown) => void;
+
+export const db = () => environment().firebase.db;
+
+export const docAt = (path: string) => doc(db(), path);
+
+export function buildQuery(spec: QuerySpec, ...constraints: QueryConstraint[]) {
+  return query(
+    spec.group ? collectionGroup(db(), spec.path) : collection(db(), spec.path),
+    ...(spec.where ?? []).map(filter => where(...filter)),
+    ...(spec.orderBy ? [orderBy(...spec.orderBy)] : []),
+    ...constraints,
+  );
+}
+
+function withMillis(value: unknown): unknown {
+  if (value instanceof Timestamp) {
+    return value.toMillis();
+  }
+  if (Array.isArray(value)) {
+    return value.map(withMillis);
+  }
+  if (value && Object.getPrototypeOf(value) === Object.prototype) {
+    return Object.fromEntries(
+      Object.entries(value).map(([name, field]) => [name, withMillis(field)]),
+    );
+  }
+  return value;
+}
+
+/** A document as plain data, with its id, and times in milliseconds. */
+export const dataOf = <T>(snapshot: DocumentSnapshot) =>
+  withMillis({
+    ...snapshot.data({ serverTimestamps: 'estimate' }),
+    id: snapshot.id,
+  }) as WithId<T>;
+
+/** Gives null only once the server has said that the document does not exist. */
+export function watchDocument<T>(
+  path: string,
+  onChange: (data: WithId<T> | null) => void,
+  onError: OnError,
+) {
+  return onSnapshot(
+    docAt(path),
+    { includeMetadataChanges: true },
+    snapshot => {
+      if (snapshot.exists() || !snapshot.metadata.fromCache) {
+        onChange(snapshot.exists() ? dataOf<T>(snapshot) : null);
+      }
+    },
+    onError,
+  );
+}

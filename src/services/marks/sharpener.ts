@@ -1,0 +1,134 @@
+import { longSideOf } from '../../../core/marks/space';
+import type { HeldFrame, Still } from '../../types/frames';
+import type { Connection } from '../call/connection';
+import { device } from '../environment';
+import type { Anchoring } from './anchoring';
+import { fitStill } from './stills';
+
+const WAIT_LIMIT_MS = 40_000;
+const WORTHWHILE_GAIN = 1.15;
+const KEPT_FRAMES = 3;
+const WEAK_LINK_BYTES = 80 * 1024;
+const QUALITY = 0.92;
+
+/** Replaces a still of degraded video by the presenter's own frame of that moment. */
+export class Sharpener {
+  /** As presenter: one frame for each freeze or snapshot, so that all who ask get the same. */
+  private readonly frames = new Map<string, Promise<HeldFrame | null>>();
+  /** As viewer: the answers still due, by presenter and id. */
+  private readonly awaited = new Map<string, (still: Still | null) => void>();
+
+  constructor(
+    private readonly call: Connection,
+    private readonly anchoring: Anchoring,
+  ) {
+    call.mesh.messages.subscribe((uid, message) => {
+      if (message.kind === 'wantSharp') {
+        this.answer(uid, message.id, message.longSide).catch(call.report);
+      } else if (message.kind === 'noSharp') {
+        this.awaited.get(`${uid}/${message.id}`)?.(null);
+      }
+    });
+    call.mesh.parcels.subscribe((uid, { kind, id, width, height, bytes }) => {
+      if (kind === 'sharp') {
+        this.awaited.get(`${uid}/${id}`)?.({ width, height, jpeg: bytes });
+      }
+    });
+    call.onOver(() => this.awaited.forEach(settle => settle(null)));
+  }
+
+  /** A presenter who freezes their own view hands out that very frame. */
+  offer(id: string, frame: HeldFrame) {
+    if (this.presenting) {
+      this.remember(id, Promise.resolve(frame));
+    }
+  }
+
+  /** Gives a sharper still with everything in the same place, or the same still if there is none. */
+  async sharpen(id: string, still: Still): Promise<Still> {
+    const { frames } = device();
+    const sharp = await (this.presenting
+      ? this.ownStill(id, longSideOf(still))
+      : this.request(id, longSideOf(still)));
+    const pose = sharp && (await frames.align(sharp, still));
+    if (!sharp || !pose) {
+      return still;
+    }
+    const scale = longSideOf(sharp) / longSideOf(still);
+    const size = {
+      width: Math.round(still.width * scale),
+      height: Math.round(still.height * scale),
+    };
+    // The first still fills the edge that the camera had moved away from.
+    return frames.paint({
+      ...size,
+      layers: [{ still }, { still: sharp, pose }],
+      quality: QUALITY,
+    });
+  }
+
+  private get presenting() {
+    return this.call.session.get().presenterId === this.call.seat.uid;
+  }
+
+  private remember(id: string, frame: Promise<HeldFrame | null>) {
+    this.frames.set(id, frame);
+    [...this.frames.keys()]
+      .slice(0, -KEPT_FRAMES)
+      .forEach(old => this.frames.delete(old));
+  }
+
+  private async ownStill(id: string, toBeat: number) {
+    if (
+      !this.frames.has(id) &&
+      this.presenting &&
+      this.anchoring.picture.get()
+    ) {
+      this.remember(
+        id,
+        this.anchoring.capture().then(({ frame }) => frame),
+      );
+    }
+    const frame = await this.frames.get(id);
+    return frame && longSideOf(frame) > toBeat * WORTHWHILE_GAIN
+      ? frame.still()
+      : null;
+  }
+
+  private async answer(uid: string, id: string, longSide: number) {
+    const link = this.call.mesh.linkOf(uid);
+    // Strained video is blocky even at full size.
+    const strained = link?.health.quality !== 'good';
+    const own = await this.ownStill(id, strained ? 0 : longSide);
+    if (own) {
+      const { width, height, jpeg } = await fitStill(
+        own,
+        strained ? WEAK_LINK_BYTES : undefined,
+      );
+      link?.ship({ kind: 'sharp', id, width, height, bytes: jpeg });
+    } else {
+      link?.tell({ kind: 'noSharp', id });
+    }
+  }
+
+  private request(id: string, longSide: number) {
+    const { presenterId } = this.call.session.get();
+    const key = `${presenterId}/${id}`;
+    return new Promise<Still | null>(resolve => {
+      const settle = (still: Still | null) => {
+        clearTimeout(timer);
+        this.awaited.delete(key);
+        resolve(still);
+      };
+      const timer = setTimeout(() => settle(null), WAIT_LIMIT_MS);
+      this.awaited.set(key, settle);
+      if (
+        !this.call.mesh
+          .linkOf(presenterId)
+          ?.tell({ kind: 'wantSharp', id, longSide })
+      ) {
+        settle(null);
+      }
+    });
+  }
+}

@@ -1,0 +1,17 @@
+import { httpsCallable } from 'firebase/functions';
+import type { Api, ReplyOf, Sent } from '../../core/api';
+import { environment } from './environment';
+
+const TIMEOUT_MS = 30_000;
+
+/** A typed way to ask one domain's Cloud Function for an action. */
+export const serverDomain =
+  <A extends Api>(name: string) =>
+  async <Name extends keyof A>(action: Name, input: Sent<A[Name]>) => {
+    const ask = httpsCallable(environment().firebase.functions, name, {
+      timeout: TIMEOUT_MS,
+    });
+    // The library would send a missing field as null, so JSON drops those first.
+    const reply = await ask(JSON.parse(JSON.stringify({ action, input })));
+    return reply.data as ReplyOf<A[Name]>;
+  };

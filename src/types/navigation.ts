@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+/** Where an invite link leads, whoever opens it. */
+type InviteParams = { Invite: { token: string } };
+
+export type SignedOutParams = InviteParams & {
+  SignIn: undefined;
+};
+
+export type GuestParams = InviteParams & {
+  GuestRoom: undefined;
+};
+
+export type TabParams = {
+  Calls: undefined;
+  Profile: undefined;
+};
+
+export type MemberParams = InviteParams & {
+  Home: NavigatorScreenParams<TabParams> | undefined;
+  Room: { sessionId: string; token?: string };
+};
+
+export type SignedOutScreenProps<Name extends keyof SignedOutParams> =
+  NativeStackScreenProps<SignedOutParams, Name>;
+export type MemberScreenProps<Name extends keyof MemberParams> =
+  NativeStackScreenProps<MemberParams, Name>;
+export type InviteScreenProps = NativeStackScreenProps<InviteParams, 'Invite'>;
+export type MemberNavigation = NativeStackNavigationProp<MemberParams>;
