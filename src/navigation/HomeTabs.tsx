@@ -1,0 +1,26 @@
+import User from 'lucide-react-native/icons/user';
+import Video from 'lucide-react-native/icons/video';
+import CallsScreen from '../screens/Home/Calls/CallsScreen';
+import ProfileScreen from '../screens/Home/Profile/ProfileScreen';
+import type { TabParams } from '../types/navigation';
+import { STACK_DEFAULTS } from './StackContainer';
+import { createTabNavigator } from './TabNavigator';
+
+const Tabs = createTabNavigator<TabParams>();
+
+export function HomeTabs() {
+  return (
+    <Tabs.Navigator screenLayout={STACK_DEFAULTS.screenLayout}>
+      <Tabs.Screen
+        name="Calls"
+        component={CallsScreen}
+        options={{ title: 'Calls', icon: Video }}
+      />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ title: 'Profile', icon: User }}
+      />
+    </Tabs.Navigator>
+  );
+}

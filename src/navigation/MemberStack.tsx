@@ -1,0 +1,62 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import MemberRoomScreen from '../screens/Call/MemberRoom/MemberRoomScreen';
+import OpenInviteScreen from '../screens/Call/OpenInvite/OpenInviteScreen';
+import { openAfterSignIn, wantedPath } from '../services/destination';
+import type { MemberParams } from '../types/navigation';
+import { HomeTabs } from './HomeTabs';
+import {
+  STACK_DEFAULTS,
+  StackContainer,
+  type StackLinks,
+} from './StackContainer';
+
+const Stack = createNativeStackNavigator<MemberParams>();
+
+const LINKS: StackLinks<MemberParams> = {
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: {
+        screens: {
+          Calls: '',
+          Profile: 'profile',
+        },
+      },
+      Invite: 'join/:token',
+      Room: 'call/:sessionId',
+    },
+  },
+};
+
+/** The profile is where the last person signed out, not somewhere that this one asked for. */
+function wantedState() {
+  const path = wantedPath();
+  return path && path !== '/profile'
+    ? getStateFromPath(path, LINKS.config)
+    : undefined;
+}
+
+export default function MemberStack() {
+  const [initialState] = useState(wantedState);
+  useEffect(() => openAfterSignIn(null), []);
+
+  return (
+    <StackContainer links={LINKS} initialState={initialState}>
+      <Stack.Navigator {...STACK_DEFAULTS}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen
+          name="Invite"
+          component={OpenInviteScreen}
+          options={{ title: 'Join a call' }}
+        />
+        <Stack.Screen
+          name="Room"
+          component={MemberRoomScreen}
+          options={{ title: 'Call', gestureEnabled: false }}
+        />
+      </Stack.Navigator>
+    </StackContainer>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { Suspense, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { LoadingPage } from '../components/Page/LoadingPage';
+import { usePalette } from '../hooks/usePalette';
+import { environment } from '../services/environment';
+
+export type StackLinks<Params extends ParamListBase> = Omit<
+  LinkingOptions<Params>,
+  'prefixes'
+>;
+
+/** Shared by the three stacks. Screens draw their own headers, and may be loaded lazily. */
+export const STACK_DEFAULTS = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }: { children: ReactElement }) => (
+    <Suspense fallback={<LoadingPage />}>{children}</Suspense>
+  ),
+};
+
+const PAGE_TITLE = {
+  formatter: (options?: { title?: string }) =>
+    options?.title ? `${options.title} · Overshoulder` : 'Overshoulder',
+};
+
+let launchHandled = false;
+
+/** The link that launched the app counts once, not again for each stack. */
+function launchLink() {
+  const link = launchHandled ? null : Linking.getInitialURL();
+  launchHandled = true;
+  return link;
+}
+
+interface Props<Params extends ParamListBase> {
+  links: StackLinks<Params>;
+  initialState?: InitialState;
+  children: ReactNode;
+}
+
+export function StackContainer<Params extends ParamListBase>({
+  links,
+  initialState,
+  children,
+}: Props<Params>) {
+  const { background } = usePalette();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  const linking = useMemo(
+    () => ({
+      ...links,
+      prefixes: [environment().appUrl, 'overshoulder://'],
+      getInitialURL: launchLink,
+    }),
+    [links],
+  );
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={initialState}
+      theme={theme}
+      documentTitle={PAGE_TITLE}
+      fallback={<LoadingPage />}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,73 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { signInForm } from '../../../../core/accounts/model';
+import { AppText } from '../../../components/AppText/AppText';
+import { Button } from '../../../components/Button/Button';
+import { Card } from '../../../components/Card/Card';
+import { ErrorText } from '../../../components/ErrorText/ErrorText';
+import { JoinWithCode } from '../../../components/JoinWithCode/JoinWithCode';
+import { PasswordField } from '../../../components/TextField/PasswordField';
+import { TextField } from '../../../components/TextField/TextField';
+import { WelcomePage } from '../../../components/WelcomePage/WelcomePage';
+import { useAccount } from '../../../hooks/useAccount';
+import { useForm } from '../../../hooks/useForm';
+import { signInWithPassword } from '../../../services/account/session';
+import type { SignedOutScreenProps } from '../../../types/navigation';
+
+export default function SignInScreen({
+  navigation,
+}: SignedOutScreenProps<'SignIn'>) {
+  const account = useAccount();
+  const passwordInput = useRef<TextInput>(null);
+  const form = useForm(
+    signInForm,
+    { email: '', password: '' },
+    ({ email, password }) => signInWithPassword(email, password),
+  );
+
+  return (
+    <WelcomePage
+      title="Sign in"
+      below={
+        <Card>
+          <AppText role="heading" variant="section">
+            Invited as a guest?
+          </AppText>
+          <AppText color="secondary">
+            Enter the 9-digit code or paste the link. You need no account.
+          </AppText>
+          <JoinWithCode
+            onFound={({ token }) => navigation.navigate('Invite', { token })}
+          />
+        </Card>
+      }
+    >
+      <TextField
+        label="Email"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+        {...form.field('email')}
+      />
+      <PasswordField
+        ref={passwordInput}
+        label="Password"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+      <ErrorText
+        message={
+          form.error ??
+          (account.status === 'signedOut' ? account.reason : undefined)
+        }
+      />
+      <Button label="Sign in" busy={form.busy} onPress={form.submit} />
+    </WelcomePage>
+  );
+}

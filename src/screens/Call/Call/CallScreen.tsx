@@ -1,0 +1,163 @@
+import { usePreventRemove } from '@react-navigation/native';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Toolbar } from '../../../components/Toolbar/Toolbar';
+import { SLOT } from '../../../components/Toolbar/Toolbar.styles';
+import { useCall, useSession } from '../../../hooks/call/useCall';
+import { useMediaControls } from '../../../hooks/call/useMediaControls';
+import { useViewControls } from '../../../hooks/call/useViewControls';
+import { useLayout } from '../../../hooks/useLayout';
+import { useStyles } from '../../../hooks/usePalette';
+import { useShortcuts } from '../../../hooks/useShortcuts';
+import { device } from '../../../services/environment';
+import type { Control } from '../../../types/control';
+import { available } from '../../../utils/controls';
+import { DevicesSheet } from '../Devices/DevicesSheet';
+import { callStyles, SIDE_WIDTH } from './Call.styles';
+import { CallHeader } from './components/CallHeader';
+import { ClearMarksSheet } from './components/ClearMarksSheet';
+import { InvitePrompt } from './components/InvitePrompt';
+import { LeaveSheet } from './components/LeaveSheet';
+import { PeopleSheet } from './components/PeopleSheet';
+import { ShortcutsSheet } from './components/ShortcutsSheet';
+import { Stage } from './components/Stage';
+import { Tiles } from './components/Tiles';
+import { WideHeader } from './components/WideHeader';
+
+/** Where controls go, by id and most needed first. Any other is under More. */
+const NARROW = {
+  header: ['leave', 'invite', 'flip', 'mic'],
+  bar: [
+    'stroke',
+    'arrow',
+    'text',
+    'eraser',
+    'undo',
+    'freeze',
+    'point',
+    'camera',
+  ],
+};
+const WIDE = {
+  header: ['people', 'invite'],
+  bar: [
+    'leave',
+    'mic',
+    'stroke',
+    'arrow',
+    'text',
+    'eraser',
+    'undo',
+    'freeze',
+    'point',
+    'camera',
+    'screen',
+  ],
+};
+
+interface Props {
+  /** What this kind of user can do beyond a guest. */
+  extraControls?: Control[];
+  /** Shown in the corner of the large tile. */
+  badges?: ReactNode;
+}
+
+export function CallScreen({ extraControls = [], badges }: Props) {
+  const styles = useStyles(callStyles);
+  const { wide, short, width } = useLayout();
+  const { media } = useCall();
+  const { kind } = useSession();
+  const [sheet, setSheet] = useState<
+    'leave' | 'people' | 'devices' | 'clear' | 'shortcuts'
+  >();
+  const close = () => setSheet(undefined);
+  const showPeople = () => setSheet('people');
+
+  // The back button asks first, as Leave does.
+  usePreventRemove(true, () => setSheet('leave'));
+
+  const controls = available([
+    ...useViewControls(() => setSheet('clear')),
+    ...extraControls,
+    ...useMediaControls(media, () => setSheet('devices')),
+    kind === 'call' && {
+      id: 'people',
+      label: 'People',
+      icon: Users,
+      onPress: showPeople,
+    },
+    !!device().watchKeys && {
+      id: 'shortcuts',
+      label: 'Shortcuts',
+      icon: Keyboard,
+      shortcut: '?',
+      onPress: () => setSheet('shortcuts'),
+    },
+    {
+      id: 'leave',
+      label: 'Leave',
+      icon: PhoneOff,
+      state: 'alert',
+      onPress: () => setSheet('leave'),
+    },
+  ]);
+  useShortcuts(controls);
+
+  const places = wide ? WIDE : NARROW;
+  const inHeader = places.header.flatMap(
+    id => controls.find(control => control.id === id) ?? [],
+  );
+  const invite = controls.find(({ id }) => id === 'invite');
+  const prompt = invite && <InvitePrompt onInvite={invite.onPress} />;
+  const toolbar = (
+    <Toolbar
+      controls={controls.filter(control => !inHeader.includes(control))}
+      priority={places.bar}
+      slots={
+        short
+          ? 8
+          : Math.floor(
+              wide ? (width - SIDE_WIDTH) / SLOT.roomy : width / SLOT.tight,
+            )
+      }
+      upright={short}
+    />
+  );
+
+  // The stage keeps its place in the tree in every layout, so turning the phone loses nothing.
+  return (
+    <View style={[styles.screen, short && styles.across]}>
+      {wide ? (
+        <WideHeader controls={inHeader} />
+      ) : (
+        <CallHeader controls={inHeader} upright={short} />
+      )}
+      <View style={[styles.screen, styles.across, wide && styles.roomy]}>
+        <View style={[styles.screen, short && styles.across]}>
+          <Stage badges={badges}>
+            {!wide && <Tiles floating onPress={showPeople} />}
+            {!wide && prompt}
+          </Stage>
+          {toolbar}
+        </View>
+        {wide && kind === 'call' && (
+          <View style={styles.side}>
+            <Tiles onPress={showPeople} />
+            {prompt}
+          </View>
+        )}
+      </View>
+
+      {sheet === 'leave' && <LeaveSheet onClose={close} />}
+      {sheet === 'people' && <PeopleSheet onClose={close} />}
+      {sheet === 'devices' && <DevicesSheet media={media} onClose={close} />}
+      {sheet === 'clear' && <ClearMarksSheet onClose={close} />}
+      {sheet === 'shortcuts' && (
+        <ShortcutsSheet controls={controls} onClose={close} />
+      )}
+    </View>
+  );
+}

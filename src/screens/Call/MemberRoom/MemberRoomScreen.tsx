@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { LoadingPage } from '../../../components/Page/LoadingPage';
+import { notify } from '../../../services/notices';
+import type { CallEnding } from '../../../types/call';
+import type { MemberScreenProps } from '../../../types/navigation';
+import { Room } from '../Room/Room';
+import { MemberCall } from './components/MemberCall';
+
+export default function MemberRoomScreen({
+  navigation,
+  route,
+}: MemberScreenProps<'Room'>) {
+  const [ending, setEnding] = useState<CallEnding>();
+
+  // The call screen must be gone first, since it holds back any navigation away from it.
+  useEffect(() => {
+    if (ending) {
+      navigation.popTo('Home', { screen: 'Calls' });
+      if (!ending.chosen) {
+        notify(ending.message);
+      }
+    }
+  }, [navigation, ending]);
+
+  return ending ? (
+    <LoadingPage />
+  ) : (
+    <Room
+      key={route.params.sessionId}
+      {...route.params}
+      Call={MemberCall}
+      onBack={navigation.goBack}
+      onOver={setEnding}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useCall, usePowers, useSession } from '../../../../hooks/call/useCall';
+import { available } from '../../../../utils/controls';
+import { CallScreen } from '../../Call/CallScreen';
+import { InviteSheet } from '../../Invite/InviteSheet';
+
+/** The call, with what only members of its organisation can do in it. */
+function OwnOrganisationCall() {
+  const { sessionId } = useCall().seat;
+  const { kind } = useSession();
+  const [inviting, setInviting] = useState(false);
+
+  const controls = available([
+    kind === 'call' && {
+      id: 'invite',
+      label: 'Invite',
+      icon: UserPlus,
+      shortcut: 'i',
+      onPress: () => setInviting(true),
+    },
+  ]);
+
+  return (
+    <>
+      <CallScreen extraControls={controls} />
+      {inviting && (
+        <InviteSheet sessionId={sessionId} onClose={() => setInviting(false)} />
+      )}
+    </>
+  );
+}
+
+/** In another organisation's call, a member has a guest's rights. */
+export function MemberCall() {
+  return usePowers().isMember ? <OwnOrganisationCall /> : <CallScreen />;
+}

@@ -1,0 +1,65 @@
+import { useCallback, type ComponentType } from 'react';
+import type { CallPreview } from '../../../../core/calls/api';
+import { CallUnavailable } from '../../../components/CallUnavailable/CallUnavailable';
+import { DarkArea } from '../../../components/DarkArea/DarkArea';
+import { CallContext } from '../../../hooks/call/useCall';
+import { useRoom } from '../../../hooks/call/useRoom';
+import { useLoaded } from '../../../hooks/useLoaded';
+import { previewCall } from '../../../services/call/entry';
+import type { CallEnding } from '../../../types/call';
+import { LobbyScreen } from '../Lobby/LobbyScreen';
+
+interface Props {
+  sessionId: string;
+  token?: string;
+  /** The call screen, with whatever this kind of user adds to it. */
+  Call: ComponentType;
+  /** They turned back before joining. */
+  onBack(): void;
+  onOver(ending: CallEnding): void;
+}
+
+function OpenRoom({
+  preview,
+  sessionId,
+  token,
+  Call,
+  onBack,
+  onOver,
+}: Props & { preview: CallPreview }) {
+  const { media, call, join } = useRoom({ sessionId, token }, onOver);
+  if (call) {
+    return (
+      <CallContext value={call}>
+        <Call />
+      </CallContext>
+    );
+  }
+  return (
+    media && (
+      <LobbyScreen
+        preview={preview}
+        media={media}
+        onJoin={title => join(media, title)}
+        onBack={onBack}
+      />
+    )
+  );
+}
+
+/** The Lobby and then the call. They share a route, so the camera runs on and a reload returns to the Lobby. */
+export function Room(props: Props) {
+  const { sessionId, token, onBack } = props;
+  const preview = useLoaded(
+    useCallback(() => previewCall(sessionId, token), [sessionId, token]),
+  );
+  return (
+    <DarkArea>
+      {preview.value ? (
+        <OpenRoom {...props} preview={preview.value} />
+      ) : (
+        <CallUnavailable lookUp={preview} onBack={onBack} />
+      )}
+    </DarkArea>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import Video from 'lucide-react-native/icons/video';
+import { View } from 'react-native';
+import { Button } from '../../../../components/Button/Button';
+import { ErrorText } from '../../../../components/ErrorText/ErrorText';
+import { JoinWithCode } from '../../../../components/JoinWithCode/JoinWithCode';
+import { useLayout } from '../../../../hooks/useLayout';
+import { useTask } from '../../../../hooks/useTask';
+import { createSession } from '../../../../services/call/entry';
+import type { MemberNavigation } from '../../../../types/navigation';
+import { styles } from '../Calls.styles';
+
+export function StartActions() {
+  const navigation = useNavigation<MemberNavigation>();
+  const { wide } = useLayout();
+  const start = useTask(async () =>
+    navigation.navigate('Room', await createSession('call')),
+  );
+
+  return (
+    <View style={wide ? styles.actionsWide : styles.actions}>
+      <View style={wide ? styles.half : styles.actions}>
+        <Button
+          label="New call"
+          icon={Video}
+          busy={start.busy}
+          onPress={start.run}
+        />
+        <ErrorText message={start.error} />
+      </View>
+      <View style={wide && styles.half}>
+        <JoinWithCode onFound={call => navigation.navigate('Room', call)} />
+      </View>
+    </View>
+  );
+}
