@@ -1,0 +1,77 @@
+import type { Placements } from '../../../../core/tracking/types';
+import type { TapListener, ViewTap } from '../../../types/frames';
+import { listen } from '../listen';
+import { videoOf } from '../players';
+import { holdFrame } from './hold';
+import { sizeToTrack } from './pixels';
+import { startWorker } from './worker';
+
+const sizeOf = (video: HTMLVideoElement) => ({
+  width: video.videoWidth,
+  height: video.videoHeight,
+});
+
+/** Hands each shown frame to the tracker's worker, and skips those that come while it is busy. */
+export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
+  let current: HTMLVideoElement | null = null;
+  let stopWatching: (() => void) | undefined;
+  let busy = false;
+
+  function onFailure(error: unknown) {
+    busy = false;
+    console.warn('A frame was not tracked.', error);
+  }
+
+  const worker = startWorker<Placements>(placements => {
+    busy = false;
+    onPlacements(placements);
+  }, onFailure);
+
+  async function track(video: HTMLVideoElement, timeMs: number) {
+    busy = true;
+    const { width, height } = sizeToTrack(sizeOf(video));
+    worker.command(
+      'step',
+      await createImageBitmap(video, {
+        resizeWidth: width,
+        resizeHeight: height,
+        resizeQuality: 'medium',
+      }),
+      timeMs,
+    );
+  }
+
+  function watchVideo(video: HTMLVideoElement, tracking: boolean) {
+    const tellSize = () =>
+      video.readyState >= video.HAVE_CURRENT_DATA && onSize(sizeOf(video));
+    const stopListening = listen(video, ['loadeddata', 'resize'], tellSize);
+    tellSize();
+    let request = video.requestVideoFrameCallback(function onFrame(timeMs) {
+      request = video.requestVideoFrameCallback(onFrame);
+      if (tracking && !busy) {
+        track(video, timeMs).catch(onFailure);
+      }
+    });
+    return () => {
+      stopListening();
+      video.cancelVideoFrameCallback(request);
+    };
+  }
+
+  return {
+    addKeyframe: (id, frame) => worker.command('addKeyframe', id, frame),
+    removeKeyframe: id => worker.command('removeKeyframe', id),
+    setAnchor: anchor => worker.command('setAnchor', anchor),
+    removeAnchor: id => worker.command('removeAnchor', id),
+    watch(shown, tracking) {
+      stopWatching?.();
+      current = shown && videoOf(shown);
+      stopWatching = current ? watchVideo(current, tracking) : undefined;
+    },
+    hold: async () => holdFrame(current),
+    close() {
+      stopWatching?.();
+      worker.stop();
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import type { DevicePlatform } from '../../../core/calls/model';
+import type { PeerConnection } from '../../../core/peer/rtc';
+import type { Device } from '../../types/device';
+import { captureScreen, createCameras, microphones } from './capture';
+import { frames } from './frames';
+import { watchKeys, watchWheel } from './input';
+import { keepAwake, shareText, watchOnline } from './page';
+import { playVoice } from './players';
+import { VideoView } from './VideoView';
+
+const HAPTIC_MS = 20;
+
+function detectPlatform(): DevicePlatform {
+  const { userAgent, maxTouchPoints } = navigator;
+  if (userAgent.includes('Android')) {
+    return 'android';
+  }
+  // An iPad says that it is a Mac.
+  return /iPhone|iPad|Macintosh/.test(userAgent) && maxTouchPoints > 1
+    ? 'ios'
+    : 'pc';
+}
+
+/** The abilities of a browser, on a PC or on a guest's phone. */
+export function createBrowserDevice(platform = detectPlatform()): Device {
+  return {
+    platform,
+    cameras: createCameras(platform !== 'pc'),
+    microphones,
+    createConnection: iceServers =>
+      new RTCPeerConnection({
+        iceServers,
+        bundlePolicy: 'max-bundle',
+      }) as unknown as PeerConnection,
+    VideoView,
+    playVoice,
+    frames,
+    enterCall: keepAwake,
+    watchOnline,
+    haptic: () => navigator.vibrate?.(HAPTIC_MS),
+    watchWheel,
+    ...(platform === 'pc'
+      ? { captureScreen, watchKeys }
+      : 'share' in navigator && { shareText }),
+  };
+}

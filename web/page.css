@@ -1,0 +1,18 @@
+@import '@fontsource/inter/400.css';
+@import '@fontsource/inter/600.css';
+@import '@fontsource/inter/700.css';
+@import '@fontsource/inter/800.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  color-scheme: light dark;
+  overscroll-behavior: none;
+}
+
+#root {
+  display: flex;
+  overflow: hidden;
+}
