@@ -42,7 +42,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['@typescript-eslint'],
-  ignorePatterns: ['dist', '.cache', 'android', 'ios', 'vendor'],
+  ignorePatterns: ['dist', 'build', 'android', 'ios', 'vendor'],
   rules: { 'no-void': ['error', { allowAsStatement: true }] },
   overrides: [
     {
@@ -77,11 +77,6 @@ module.exports = {
         'src/platform/**',
       ],
       rules: { 'no-bitwise': 'off' },
-    },
-    // Playwright names its fixture callback `use`.
-    {
-      files: ['test/e2e/**', 'test/servers/**'],
-      rules: { 'react-hooks/rules-of-hooks': 'off' },
     },
   ],
 };

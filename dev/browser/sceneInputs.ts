@@ -1,0 +1,74 @@
+import { captureOf } from '../../src/platform/browser/capture';
+import { newCanvas } from '../../src/platform/browser/frames/canvas';
+import type { CameraCapture, Capture, Inputs } from '../../src/types/capture';
+import { handheld, sceneToPicture, type Aim } from '../scene/camera';
+import { drawMachine } from '../scene/machine';
+
+declare global {
+  interface Window {
+    /** Set this to aim the scene camera. Without it, the camera wanders as in a hand. */
+    sceneAim?: (timeMs: number) => Aim;
+  }
+}
+
+let machine: Promise<ImageBitmap> | undefined;
+
+function paintedMachine() {
+  const { rgba, width, height } = drawMachine();
+  return createImageBitmap(new ImageData(rgba, width, height));
+}
+
+/** Two cameras that film our own drawing of a machine. `format` is like `1280x720@30`. */
+export function sceneCameras(format: string): Inputs<CameraCapture> {
+  const [width, height, rate] = format.split(/[x@]/).map(Number);
+  return {
+    list: async () => [
+      { id: 'back', label: 'Machine scene' },
+      { id: 'front', label: 'Machine scene, front camera' },
+    ],
+    async open(inputId = 'back', replacing?: CameraCapture) {
+      replacing?.close();
+      const picture = await (machine ??= paintedMachine());
+      const context = newCanvas({ width, height });
+      const film = () => {
+        context.resetTransform();
+        context.fillRect(0, 0, width, height);
+        context.setTransform(
+          ...sceneToPicture((window.sceneAim ?? handheld)(performance.now()), {
+            width,
+            height,
+          }),
+        );
+        context.drawImage(picture, 0, 0);
+      };
+      const capture = captureOf(context.canvas.captureStream().getTracks()[0]);
+      const timer = setInterval(film, 1000 / rate);
+      return {
+        ...capture,
+        inputId,
+        mirrored: inputId === 'front',
+        // A canvas track calls itself muted whenever the page is busy.
+        watch: () => () => undefined,
+        close() {
+          clearInterval(timer);
+          capture.close();
+        },
+      };
+    },
+  };
+}
+
+/** Two people on one computer would otherwise howl through its speakers. */
+export const silentMicrophones: Inputs<Capture> = {
+  list: async () => [{ id: 'silence', label: 'Silence' }],
+  async open(_, replacing) {
+    replacing?.close();
+    const audio = new AudioContext();
+    const [track] = audio.createMediaStreamDestination().stream.getTracks();
+    return {
+      ...captureOf(track),
+      inputId: 'silence',
+      close: () => audio.close(),
+    };
+  },
+};

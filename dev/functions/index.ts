@@ -1,0 +1,24 @@
+// The dev entry point of the Cloud Functions: the real domains, with local stand-ins.
+import { statSync } from 'node:fs';
+import { initializeApp } from 'firebase-admin/app';
+import { onRequest } from 'firebase-functions/https';
+import { mountDomains } from '../../backend/mount';
+import { PROJECT_ID } from '../addresses';
+import { SERVICE_ACCOUNT } from '../stack/stack';
+import { localPorts } from './ports';
+
+initializeApp({ projectId: PROJECT_ID, serviceAccountId: SERVICE_ACCOUNT });
+
+const { functions, sweep } = mountDomains(localPorts);
+const builtAt = statSync(__filename).mtimeMs;
+
+export default {
+  ...functions,
+  /** Tells which build is loaded, and at /sweep runs the sweep. */
+  dev: onRequest({ timeoutSeconds: 300 }, async (request, response) => {
+    if (request.path === '/sweep') {
+      await sweep();
+    }
+    response.json({ builtAt });
+  }),
+};

@@ -1,0 +1,17 @@
+import { LOGINS, SAMPLE_ORGANISATION } from '../logins';
+import { addMember, addOrganisation } from './people';
+
+/** Fills an empty stack with the sample organisation. */
+export async function seedSample() {
+  const orgId = await addOrganisation(
+    SAMPLE_ORGANISATION.name,
+    SAMPLE_ORGANISATION.id,
+  );
+  const [worker, expert, admin] = await Promise.all(
+    [LOGINS.worker, LOGINS.expert, LOGINS.admin].map(login =>
+      addMember(orgId, login),
+    ),
+  );
+  const team = { orgId, worker, expert, admin };
+  return team;
+}

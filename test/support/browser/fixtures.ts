@@ -1,0 +1,40 @@
+import { test as base, expect } from '@playwright/test';
+import { newTeam } from '../people';
+import { openApp, type App, type AppOptions } from './app';
+import { joinByCode, startCall } from './call';
+
+interface Fixtures {
+  team: Awaited<ReturnType<typeof newTeam>>;
+  /** Opens the app for one more person. The test fails if that page logs an error. */
+  open(options?: AppOptions): Promise<App>;
+  /** A live call: the worker on a phone is its host, and the expert on a PC sees the picture. */
+  call: { worker: App; expert: App; code: string; sessionId: string };
+}
+
+export const test = base.extend<Fixtures>({
+  team: async ({}, provide) => provide(await newTeam()),
+
+  async open({ browser }, provide) {
+    const apps: App[] = [];
+    await provide(async options => {
+      const app = await openApp(browser, options);
+      apps.push(app);
+      return app;
+    });
+    const problems = apps.flatMap(app => app.problems);
+    await Promise.all(apps.map(app => app.context().close()));
+    expect(problems).toEqual([]);
+  },
+
+  async call({ open, team }, provide) {
+    const [worker, expert] = await Promise.all([
+      open({ as: team.worker }),
+      open({ as: team.expert, on: 'pc' }),
+    ]);
+    const started = await startCall(worker);
+    await joinByCode(expert, started.code);
+    await provide({ worker, expert, ...started });
+  },
+});
+
+export { expect };
