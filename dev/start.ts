@@ -4,11 +4,12 @@ import { networkInterfaces } from 'node:os';
 import { LOOPBACK, originOf } from './addresses';
 import { LOGINS, PASSWORD } from './logins';
 import { seedSample } from './sample';
-import { buildBackend, runSweep, startBackend } from './stack/backend';
+import { buildBackend, startBackend } from './stack/backend';
 import { serveLiveClient } from './stack/client';
 import { SetupProblem } from './stack/prerequisites';
 import { fail } from './stack/shutdown';
 import { chosenPort, stackAt, type Stack } from './stack/stack';
+import { runSweep } from './stack/sweep';
 
 const SWEEP_EVERY_MS = 15_000;
 const REBUILD_AFTER_MS = 300;
@@ -49,7 +50,7 @@ async function main() {
   await Promise.all([seedSample(), serveLiveClient(stack)]);
   rebuildOnEdits(stack);
   setInterval(
-    () => runSweep(stack).catch(error => console.error(String(error))),
+    () => runSweep().catch(error => console.error(String(error))),
     SWEEP_EVERY_MS,
   );
 

@@ -7,6 +7,7 @@ import { checkPorts, checkPrograms } from './prerequisites';
 import { fail, onShutdown } from './shutdown';
 import { enterStack, type Stack } from './stack';
 import { STAND_INS } from './standIns';
+import { runSweep } from './sweep';
 
 /** An emulated worker takes one request at a time and seconds to start. */
 const WARM_CALL_WORKERS = 2;
@@ -18,21 +19,9 @@ export const buildBackend = (stack: Stack) =>
     process.versions.node.split('.')[0],
   );
 
-/** The emulator never fires a schedule, so the sweep is asked for. */
-export async function runSweep(stack: Stack) {
-  const response = await fetch(`${functionUrl(stack, 'dev')}/sweep`, {
-    method: 'POST',
-  });
-  if (!response.ok) {
-    throw new Error(
-      `The sweep answered ${response.status}: ${await response.text()}`,
-    );
-  }
-}
-
 export const warmUp = (stack: Stack) =>
   Promise.all([
-    runSweep(stack),
+    runSweep(),
     ...Array.from({ length: WARM_CALL_WORKERS }, () =>
       fetch(functionUrl(stack, 'calls'), { method: 'OPTIONS' }),
     ),
