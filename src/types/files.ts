@@ -1,0 +1,75 @@
+import type { ComponentType, Ref } from 'react';
+import type { Unsubscribe } from '../../core/fields';
+import type { Grant } from '../../core/media/model';
+
+/** A file on this device. Only the device's `Files` knows what its `uri` means. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+export interface Transfer {
+  /** From 0 to 1. */
+  onProgress?(fraction: number): void;
+  signal?: AbortSignal;
+}
+
+/** `library` holds photos and videos. */
+export type PickSource = 'library' | 'documents';
+
+export interface DropListener {
+  onHover(hovering: boolean): void;
+  onDrop(files: LocalFile[]): void;
+}
+
+export interface Files {
+  /** Gives no files if the person cancels. */
+  pick(source: PickSource, multiple: boolean): Promise<LocalFile[]>;
+  /** Files that are dragged onto the window. */
+  watchDrops?(listener: DropListener): Unsubscribe;
+  /** Saves bytes where they outlast a restart and a sign-out, and gives their `uri`. */
+  keep(id: string, bytes: Uint8Array): Promise<string>;
+  /** Frees a kept file, or the app's hold on a picked one. */
+  release(uri: string): Promise<void>;
+  /** Sends a file to the store, without reading it into memory. */
+  send(uri: string, grant: Grant, transfer: Transfer): Promise<void>;
+
+  /** Downloads a file unless the cache has it by that name, and gives an address that views can show. */
+  cache(name: string, grant: () => Promise<Grant>): Promise<string>;
+  clearCache(): Promise<void>;
+  readBytes(cached: string): Promise<Uint8Array>;
+  readText(cached: string): Promise<string>;
+  /** Hands a cached file to the person: to another app on a phone, as a download in a browser. */
+  handOver(cached: string, name: string, mime: string): Promise<void>;
+}
+
+export interface PdfViewProps {
+  /** From `Files.cache`. */
+  uri: string;
+  title: string;
+  onError(error: unknown): void;
+}
+
+export interface PlayerHandle {
+  seek(positionMs: number): void;
+}
+
+export interface PlayerViewProps {
+  ref: Ref<PlayerHandle>;
+  /** Gives a current grant, however long the video has been open. */
+  grant(): Promise<Grant>;
+  paused: boolean;
+  muted: boolean;
+  onPosition(positionMs: number): void;
+  onWaiting(waiting: boolean): void;
+  onEnd(): void;
+  onError(error: unknown): void;
+}
+
+/** Each fills its parent and brings no controls of the app's. */
+export interface Viewers {
+  PdfView: ComponentType<PdfViewProps>;
+  PlayerView: ComponentType<PlayerViewProps>;
+}
