@@ -31,6 +31,11 @@ const messageSchema = z.discriminatedUnion('kind', [
   /** Asks the presenter for a better picture than one with this long side. */
   z.object({ kind: z.literal('wantSharp'), id: idField, longSide: z.number() }),
   z.object({ kind: z.literal('noSharp'), id: idField }),
+  /** How the link looks from the sender's side. */
+  z.object({
+    kind: z.literal('quality'),
+    quality: z.enum(['good', 'fair', 'weak']),
+  }),
 ]);
 
 export type PeerMessage = z.infer<typeof messageSchema>;

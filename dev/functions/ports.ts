@@ -1,11 +1,9 @@
 import type { Ports } from '../../backend/ports';
 import { originOf } from '../addresses';
+import { localRelay } from '../stack/relay';
 import { currentStack } from '../stack/stack';
 
 export const localPorts: Ports = {
   appUrl: () => originOf(currentStack(), 'app'),
-  relay() {
-    const { host, ports } = currentStack();
-    return { urls: [`stun:${host}:${ports.stun}`], secret: 'local' };
-  },
+  relay: () => localRelay(currentStack()),
 };
