@@ -5,6 +5,8 @@ import { setGlobalOptions } from 'firebase-functions/options';
 import * as z from 'zod';
 import { readSettings, tlsAddress } from '../core/settings';
 import { readRelaySettings } from './calls/relay';
+import type { BlobStore } from './media/blobs';
+import { createS3Store, readStoreSettings } from './media/s3';
 import { mountDomains } from './mount';
 
 const general = () =>
@@ -17,14 +19,17 @@ const general = () =>
   );
 
 setGlobalOptions({
-  secrets: ['TURN_SECRET'],
+  secrets: ['TURN_SECRET', 'S3_SECRET_KEY'],
 });
 
 onInit(() => {
   initializeApp({ serviceAccountId: general().SERVICE_ACCOUNT_ID });
 });
 
+let blobs: BlobStore | undefined;
+
 export default mountDomains({
   appUrl: () => general().APP_URL,
+  blobs: () => (blobs ??= createS3Store(readStoreSettings(process.env))),
   relay: () => readRelaySettings(process.env),
 }).functions;

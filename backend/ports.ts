@@ -1,4 +1,5 @@
 import type { RelaySettings } from './calls/relay';
+import type { BlobStore } from './media/blobs';
 
 /**
  * What an entry point hands to the functions. Each is a function because settings
@@ -7,5 +8,6 @@ import type { RelaySettings } from './calls/relay';
 export interface Ports {
   /** Where the PC client is served. Links in invitations point there. */
   appUrl(): string;
+  blobs(): BlobStore;
   relay(): RelaySettings;
 }
