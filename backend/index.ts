@@ -5,6 +5,7 @@ import { setGlobalOptions } from 'firebase-functions/options';
 import * as z from 'zod';
 import { readSettings, tlsAddress } from '../core/settings';
 import { readRelaySettings } from './calls/relay';
+import { readChatSecret } from './chat/wrapping';
 import type { BlobStore } from './media/blobs';
 import { createS3Store, readStoreSettings } from './media/s3';
 import { mountDomains } from './mount';
@@ -19,7 +20,7 @@ const general = () =>
   );
 
 setGlobalOptions({
-  secrets: ['TURN_SECRET', 'S3_SECRET_KEY'],
+  secrets: ['TURN_SECRET', 'S3_SECRET_KEY', 'CHAT_SECRET'],
 });
 
 onInit(() => {
@@ -31,5 +32,6 @@ let blobs: BlobStore | undefined;
 export default mountDomains({
   appUrl: () => general().APP_URL,
   blobs: () => (blobs ??= createS3Store(readStoreSettings(process.env))),
+  chatSecret: () => readChatSecret(process.env),
   relay: () => readRelaySettings(process.env),
 }).functions;

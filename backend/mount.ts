@@ -1,10 +1,11 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { callsDomain } from './calls';
+import { chatDomain } from './chat';
 import type { Ports } from './ports';
 import type { Domain } from './shared/domain';
 import { logFailure } from './shared/errors';
 
-const DOMAINS: ((ports: Ports) => Domain)[] = [callsDomain];
+const DOMAINS: ((ports: Ports) => Domain)[] = [callsDomain, chatDomain];
 
 /** Every Cloud Function by its name, and the sweep that the schedule runs. */
 export function mountDomains(ports: Ports) {

@@ -9,5 +9,7 @@ export interface Ports {
   /** Where the PC client is served. Links in invitations point there. */
   appUrl(): string;
   blobs(): BlobStore;
+  /** Wraps every conversation's key. */
+  chatSecret(): string;
   relay(): RelaySettings;
 }

@@ -1,4 +1,5 @@
 import { LOGINS, SAMPLE_ORGANISATION } from '../logins';
+import { seedChat } from './chat';
 import { addMember, addOrganisation } from './people';
 
 /** Fills an empty stack with the sample organisation. */
@@ -13,5 +14,6 @@ export async function seedSample() {
     ),
   );
   const team = { orgId, worker, expert, admin };
+  await seedChat(team);
   return team;
 }

@@ -6,6 +6,7 @@ import type { ViewPoint } from '../../core/marks/space';
 import type { IceServer, PeerConnection, Track } from '../../core/peer/rtc';
 import type { CameraCapture, Capture, Inputs, VideoCapture } from './capture';
 import type { Frames, VideoViewProps } from './frames';
+import type { KeyStore } from './keyStore';
 
 /** What differs between a phone and a browser. A missing ability hides its button. */
 export interface Device {
@@ -28,6 +29,7 @@ export interface Device {
 
   /** Tells the current state at once, and then each change. */
   watchOnline(listener: (online: boolean) => void): Unsubscribe;
+  keyStore: KeyStore;
   haptic(): void;
   /** Opens the system's share sheet. Cancelling it is no failure. */
   shareText?(text: string): Promise<void>;

@@ -4,6 +4,7 @@ import type { Device } from '../../types/device';
 import { captureScreen, createCameras, microphones } from './capture';
 import { frames } from './frames';
 import { watchKeys, watchWheel } from './input';
+import { createKeyStore } from './keyStore';
 import { keepAwake, shareText, watchOnline } from './page';
 import { playVoice } from './players';
 import { VideoView } from './VideoView';
@@ -37,6 +38,7 @@ export function createBrowserDevice(platform = detectPlatform()): Device {
     frames,
     enterCall: keepAwake,
     watchOnline,
+    keyStore: createKeyStore(),
     haptic: () => navigator.vibrate?.(HAPTIC_MS),
     watchWheel,
     ...(platform === 'pc'
