@@ -1,9 +1,11 @@
-/**
- * @format
- */
+// The production entry point of the phone app.
+import { startApp } from './src/platform/phone/start';
+import { createPhoneDevice } from './src/platform/phone';
+import { phonePersistence } from './src/platform/phone/persistence';
+import { openOperatorProject } from './src/services/firebase';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+/* global BUILD_SETTINGS */
+startApp(() => ({
+  ...openOperatorProject(BUILD_SETTINGS, phonePersistence),
+  device: createPhoneDevice(),
+}));

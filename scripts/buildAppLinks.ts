@@ -1,0 +1,14 @@
+// Adds the app link files to the built PC client.
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { appLinkFiles } from './appLinks';
+
+if (existsSync('.env')) {
+  process.loadEnvFile();
+}
+
+for (const [name, content] of Object.entries(appLinkFiles(process.env))) {
+  const file = path.join('dist/web', name);
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(file, JSON.stringify(content, null, 2));
+}

@@ -1,0 +1,28 @@
+import { Linking, Platform, Share } from 'react-native';
+import Haptics from 'react-native-haptic-feedback';
+import type { Device } from '../../types/device';
+import { enterCall } from './callMode';
+import { cameras, microphones } from './capture';
+import { createConnection } from './connection';
+import { frames } from './frames';
+import { watchOnline } from './system';
+import { VideoView } from './VideoView';
+
+/** The abilities of the installed app. */
+export function createPhoneDevice(): Device {
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    cameras,
+    microphones,
+    openSettings: () => Linking.openSettings(),
+    createConnection,
+    VideoView,
+    frames,
+    enterCall,
+    watchOnline,
+    haptic: () => Haptics.trigger('impactMedium'),
+    async shareText(message) {
+      await Share.share({ message });
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import 'react-native-get-random-values';
+import Settings from 'lucide-react-native/icons/settings-2';
+import { AppRegistry } from 'react-native';
+import { createApp } from '../../../App';
+import { name } from '../../../app.json';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { CentredPage } from '../../components/Page/CentredPage';
+import type { Environment } from '../../types/environment';
+
+/** The app, or a screen that says why it cannot start. */
+export function createRoot(createEnvironment: () => Environment) {
+  try {
+    return createApp(createEnvironment());
+  } catch (error) {
+    return () => (
+      <CentredPage>
+        <EmptyState
+          icon={Settings}
+          tone="red"
+          title="Overshoulder cannot start"
+          line={(error as Error).message}
+        />
+      </CentredPage>
+    );
+  }
+}
+
+export function startApp(createEnvironment: () => Environment) {
+  const Root = createRoot(createEnvironment);
+  AppRegistry.registerComponent(name, () => Root);
+}
