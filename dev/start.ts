@@ -6,6 +6,7 @@ import { LOGINS, PASSWORD } from './logins';
 import { seedSample } from './sample';
 import { buildBackend, startBackend } from './stack/backend';
 import { serveLiveClient } from './stack/client';
+import { announceToPhones } from './stack/phones';
 import { SetupProblem } from './stack/prerequisites';
 import { fail } from './stack/shutdown';
 import { chosenPort, stackAt, type Stack } from './stack/stack';
@@ -46,6 +47,7 @@ async function main() {
     process.argv.includes('--lan') ? lanAddress() : LOOPBACK,
   );
   console.log('Starting the emulators, which takes about half a minute…');
+  announceToPhones(stack);
   await startBackend(stack);
   await Promise.all([seedSample(), serveLiveClient(stack)]);
   rebuildOnEdits(stack);
