@@ -3,10 +3,11 @@ import * as z from 'zod';
 export type WithId<T> = T & { id: string };
 export type Unsubscribe = () => void;
 
-/** Safe as one segment of a document path or a storage key. */
+/** Safe as one segment of a document path or a storage key, and as an object's key. */
 export const idField = z
   .string()
-  .regex(/^[A-Za-z0-9][\w-]{0,63}$/, 'That id is not valid');
+  .regex(/^[A-Za-z0-9][\w-]{0,63}$/, 'That id is not valid')
+  .refine(id => !(id in {}), 'That id is not valid');
 
 // Control characters, and the invisible ones that pasting brings along or that reverse text.
 const INVISIBLE = /[\p{Cc}\u200B\uFEFF\u202A-\u202E\u2066-\u2069]/gu;

@@ -10,3 +10,10 @@ export function createSerialQueue() {
 
 export const pause = (ms: number) =>
   new Promise<void>(resolve => setTimeout(resolve, ms));
+
+/** A promise that is settled from outside. */
+export function deferred<T = void>() {
+  let resolve!: (value: T) => void;
+  const promise = new Promise<T>(settle => (resolve = settle));
+  return { promise, resolve };
+}

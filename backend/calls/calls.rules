@@ -89,7 +89,7 @@ match /sessions/{sessionId} {
     allow read: if isInCall(sessionId);
     allow create: if isOwnAndNew()
       && hasExactly(incoming(), ['authorId', 'bytes', 'createdAt'])
-      && incoming().bytes is bytes && isBetween(incoming().bytes.size(), 1, 16384);
+      && incoming().bytes is bytes && isBetween(incoming().bytes.size(), 1, 16000);
   }
 
   match /stills/{freezeId} {

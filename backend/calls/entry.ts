@@ -4,6 +4,7 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import type { GuestClaims } from '../../core/accounts/model';
 import type { CallsApi } from '../../core/calls/api';
 import type { Participant } from '../../core/calls/model';
+import type { SignalDocument } from '../../core/peer/signal';
 import type { Handlers } from '../shared/domain';
 import { invalid } from '../shared/errors';
 import { db } from '../shared/firestore';
@@ -55,7 +56,7 @@ export const entryHandlers = {
     return { customToken: await getAuth().createCustomToken(uid, claims) };
   },
 
-  async preview({ sessionId, token }, caller) {
+  async preview({ sessionId, token }, caller, ports) {
     const visitor = await identify(caller, sessionId, token);
     const session = await readSession(sessionId);
     checkEntry(session, visitor);
@@ -65,11 +66,13 @@ export const entryHandlers = {
       title: session.title,
       peopleCount: session.presentIds.filter(uid => uid !== visitor.uid).length,
       isHost: session.hostId === visitor.uid,
+      roster: session.roster,
+      iceServers: iceServersFor(visitor.uid, ports.relay()),
     };
   },
 
   async join(
-    { sessionId, token, joinId, platform, hasCamera, status, title },
+    { sessionId, token, joinId, platform, hasCamera, status, title, signals },
     caller,
     ports,
   ) {
@@ -110,6 +113,17 @@ export const entryHandlers = {
       );
       if (!session.presentIds.includes(uid)) {
         change.log('join', uid, { platform });
+      }
+      for (const { to, body } of signals.filter(
+        signal => session.roster[signal.to],
+      )) {
+        const signal: SignalDocument = {
+          from: joinId,
+          to,
+          toUid: session.roster[to].uid,
+          body,
+        };
+        change.transaction.create(sessionPart(sessionId, 'signals'), signal);
       }
       if (title !== undefined && session.hostId === uid) {
         session.title = title;

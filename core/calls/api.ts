@@ -5,7 +5,8 @@ import { idField } from '../fields';
 import { MAX_MARKS } from '../marks/limits';
 import type { IceServer } from '../peer/rtc';
 import { inviteKeyField, tokenField } from './invite';
-import { platformField, titleField, type Session } from './model';
+import { MAX_PEOPLE, SIGNAL_MAX } from './limits';
+import { platformField, titleField, type Roster, type Session } from './model';
 
 /** What the Lobby shows to someone who may enter. */
 export interface CallPreview {
@@ -14,6 +15,9 @@ export interface CallPreview {
   title: string;
   peopleCount: number;
   isHost: boolean;
+  /** With these, a join can bring its offers along. */
+  roster: Roster;
+  iceServers: IceServer[];
 }
 
 export interface Admission {
@@ -51,6 +55,10 @@ export const callsApi = {
         paused: z.boolean(),
       }),
       title: titleField.optional(),
+      signals: z
+        .array(z.object({ to: z.uuid(), body: z.string().max(SIGNAL_MAX) }))
+        .max(MAX_PEOPLE)
+        .default([]),
     }),
   ).gives<Admission>(),
   leave: takes(inSession.extend({ joinId: z.uuid() })).gives(),

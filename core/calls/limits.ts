@@ -1,5 +1,6 @@
 export const MAX_PEOPLE = 6;
 export const TITLE_MAX = 80;
+export const SIGNAL_MAX = 65_536;
 
 export const HEARTBEAT_MS = 20_000;
 /** The sweep drops a participant who has been silent for this long. */

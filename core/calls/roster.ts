@@ -14,6 +14,26 @@ export const peopleOf = (roster: Roster) =>
 export const seatOf = (roster: Roster, uid: string | null) =>
   seatsOf(roster).find(seat => seat.uid === uid);
 
+/** The roster that a join should lead to. Of the new seat, only its owner and its coming last are known. */
+export function rosterAfterJoin(
+  roster: Roster,
+  joinId: string,
+  uid: string,
+): Roster {
+  const others = Object.entries(roster).filter(([, seat]) => seat.uid !== uid);
+  return {
+    ...Object.fromEntries(others),
+    [joinId]: {
+      uid,
+      standing: 'guest',
+      platform: 'pc',
+      hasCamera: false,
+      order: Infinity,
+      rank: Infinity,
+    },
+  };
+}
+
 /** A screen share, else the chosen camera, else the first phone's, else anyone's. */
 export function pickPresenter({
   roster,

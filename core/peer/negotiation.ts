@@ -112,7 +112,9 @@ export class Negotiation {
   }
 
   private addCandidates() {
-    const due = this.waiting.filter(({ round }) => round === this.remoteRound);
+    const due = this.waiting.filter(
+      ({ round }) => round === this.remoteRound && round === this.localRound,
+    );
     this.waiting = this.waiting.filter(({ round }) => round > this.remoteRound);
     due.forEach(({ candidate }) =>
       this.connection?.addIceCandidate(candidate).catch(this.report),

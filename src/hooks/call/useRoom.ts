@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { joinCall, type LiveCall } from '../../redux/call/joinCall';
-import type { JoinRequest } from '../../services/call/connection';
+import type { JoinRequest } from '../../services/call/admission';
 import { LocalMedia } from '../../services/call/localMedia';
 import type { CallEnding } from '../../types/call';
 import { useSend } from '../useStore';

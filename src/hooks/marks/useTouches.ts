@@ -65,7 +65,11 @@ export function useTouches({ onPress, onPinch, onHover }: Handlers) {
       }
     },
     onTouchesUp({ changedTouches }) {
-      changedTouches.forEach(({ id }) => fingers.delete(id));
+      for (const { id, x, y } of changedTouches) {
+        fingers.delete(id);
+        // A quick flick lifts beyond its last reported move.
+        drag.current?.move(viewPoint(x, y));
+      }
       stopDrag('end');
     },
     onTouchesCancel() {

@@ -1,8 +1,5 @@
-import {
-  connect,
-  type Connection,
-  type JoinRequest,
-} from '../../services/call/connection';
+import type { JoinRequest } from '../../services/call/admission';
+import { connect, type Connection } from '../../services/call/connection';
 import type { LocalMedia } from '../../services/call/localMedia';
 import { watchParticipants } from '../../services/call/sessionDocuments';
 import { playVoices } from '../../services/call/voices';

@@ -1,4 +1,3 @@
-import { v4 as uuid } from 'uuid';
 import type { Session } from '../../../core/calls/model';
 import {
   createEmitter,
@@ -6,24 +5,17 @@ import {
   type Watchable,
 } from '../../../core/emitter';
 import type { Unsubscribe } from '../../../core/fields';
-import { Mesh } from '../../../core/peer/mesh';
+import type { Mesh } from '../../../core/peer/mesh';
 import type { CallEnding, CallSeat } from '../../types/call';
 import { describeError, errorCode, isUnreachable } from '../../utils/errors';
-import { currentUid } from '../account/session';
 import { watchDocument, type OnError } from '../documents';
 import { device } from '../environment';
 import { notifyError } from '../notices';
+import { takeSeat, type JoinRequest } from './admission';
 import { askCalls, previewCall } from './entry';
 import { keepLifeline } from './lifeline';
-import { statusOf, type LocalMedia } from './localMedia';
-import { outgoingTo, publishStatus } from './outgoing';
-import { createSignalSender, watchSignals } from './signals';
-
-export interface JoinRequest {
-  sessionId: string;
-  token?: string;
-  title?: string;
-}
+import type { LocalMedia } from './localMedia';
+import { publishStatus } from './outgoing';
 
 /** A joined call: its seat, its links and its session, until it is over for this device. */
 export interface Connection {
@@ -73,8 +65,6 @@ export async function connect(
   request: JoinRequest,
   media: LocalMedia,
 ): Promise<Connection> {
-  const { sessionId } = request;
-  const seat: CallSeat = { sessionId, uid: currentUid(), joinId: uuid() };
   const over = createEmitter<[CallEnding]>();
   let isOver = false;
 
@@ -91,40 +81,19 @@ export async function connect(
     }
   }
 
-  // If this does not arrive, the sweep frees the seat.
-  const giveUpSeat = () => Promise.allSettled([askCalls('leave', seat)]);
-
-  const mesh: Mesh = new Mesh(seat.joinId, {
-    connect: () => device().createConnection(admission.iceServers),
-    signal: createSignalSender(seat),
-    outgoing: to => outgoingTo(to, seat, session.get(), media.state.get()),
-    // The link tries again by itself, and its tile shows that.
-    onError: error => console.warn('A connection step failed.', error),
-  });
-
-  const status = statusOf(media.state.get());
-  const joining = askCalls('join', {
-    ...request,
-    joinId: seat.joinId,
-    platform: device().platform,
-    hasCamera: status.cameraOn,
-    status,
-  });
-  over.subscribe(
-    watchSignals(seat, (from, signal) => mesh.receive(from, signal), report),
+  const { seat, mesh, session, status, joinedAt, hangUp } = await takeSeat(
+    request,
+    media,
+    report,
   );
-  const admission = await joining.catch(error => {
-    finish(LOST);
-    throw error;
-  });
-
-  const session = createWatchable(admission.session);
+  const { sessionId } = seat;
+  const { joinCount } = session.get();
   const reconnecting = createWatchable(false);
   const refreshLinks = () => mesh.forEachLink(link => link.refresh());
 
   function follow(latest: Session | null) {
     // The library may first offer a copy from before this join.
-    if (!latest || latest.joinCount < admission.session.joinCount) {
+    if (!latest || latest.joinCount < joinCount) {
       return;
     }
     if (latest.roster[seat.joinId]) {
@@ -136,14 +105,14 @@ export async function connect(
     }
   }
 
-  mesh.setRoster(admission.session.roster);
+  follow(session.get());
   const measuring = setInterval(
     () => mesh.forEachLink(link => link.measure()),
     MEASURE_EVERY_MS,
   );
   [
     watchDocument<Session>(`sessions/${sessionId}`, follow, async () => {
-      mesh.close();
+      hangUp();
       finish(await askEnding(sessionId));
     }),
     media.state.subscribe(refreshLinks),
@@ -154,7 +123,7 @@ export async function connect(
     }),
     device().enterCall(),
     () => clearInterval(measuring),
-    () => mesh.close(),
+    hangUp,
   ].forEach(stop => over.subscribe(stop));
 
   return {
@@ -163,12 +132,13 @@ export async function connect(
     mesh,
     session,
     reconnecting,
-    joinedAt: admission.serverTime,
+    joinedAt,
     onOver: over.subscribe,
     report,
     leave() {
       if (!isOver) {
-        void giveUpSeat();
+        // If this does not arrive, the sweep frees the seat.
+        void Promise.allSettled([askCalls('leave', seat)]);
         finish({
           message: 'You left the call.',
           chosen: true,

@@ -8,41 +8,79 @@ import {
   type Signal,
   type SignalDocument,
 } from '../../../core/peer/signal';
-import { pause } from '../../../core/serial';
+import { deferred, pause } from '../../../core/serial';
 import type { CallSeat } from '../../types/call';
 import { buildQuery, docAt, type OnError } from '../documents';
 
 /** Lets the first candidates travel in one document with their offer or answer. */
 const GATHER_MS = 10;
+/** A join waits no longer than this for its offers. */
+const OPENING_LIMIT_MS = 400;
 
-export function createSignalSender({ sessionId, joinId }: CallSeat) {
-  const batches = new Map<
-    string,
-    { signals: Signal[]; stored: Promise<void> }
-  >();
+interface Batch {
+  signals: Signal[];
+  stored: Promise<void>;
+}
 
-  async function store(to: SeatEntry, signals: Signal[]) {
-    await pause(GATHER_MS);
-    batches.delete(to.joinId);
-    const document: SignalDocument = {
-      from: joinId,
-      to: to.joinId,
-      toUid: to.uid,
-      body: JSON.stringify(signals),
+/** Sends one seat's signals. Its first offers travel with the join, which saves a round trip. */
+export class SignalSender {
+  private readonly batches = new Map<string, Batch>();
+  private readonly seated = deferred();
+  private onSignal?: () => void;
+
+  constructor(private readonly seat: CallSeat) {}
+
+  send(to: SeatEntry, signal: Signal) {
+    const signals: Signal[] = [];
+    const batch = this.batches.get(to.joinId) ?? {
+      signals,
+      stored: this.store(to, signals),
     };
-    await setDoc(docAt(`sessions/${sessionId}/signals/${uuid()}`), document);
+    this.batches.set(to.joinId, batch);
+    batch.signals.push(signal);
+    this.onSignal?.();
+    return batch.stored;
   }
 
-  return (to: SeatEntry, signal: Signal) => {
-    const signals: Signal[] = [];
-    const batch = batches.get(to.joinId) ?? {
-      signals,
-      stored: store(to, signals),
-    };
-    batches.set(to.joinId, batch);
-    batch.signals.push(signal);
-    return batch.stored;
-  };
+  /** Waits for an offer and a candidate for each of `peers`, and takes them out for the join to carry. */
+  async takeOpening(peers: number) {
+    const ready = deferred();
+    this.onSignal = () =>
+      [...this.batches.values()].filter(({ signals }) => signals.length > 1)
+        .length >= peers && ready.resolve();
+    this.onSignal();
+    await Promise.race([
+      ready.promise.then(() => pause(0)),
+      pause(OPENING_LIMIT_MS),
+    ]);
+    this.onSignal = undefined;
+    return [...this.batches].map(([to, { signals }]) => ({
+      to,
+      body: JSON.stringify(signals.splice(0)),
+    }));
+  }
+
+  /** The join has gone through, so the rules now allow this seat to write. */
+  release() {
+    this.seated.resolve();
+  }
+
+  private async store(to: SeatEntry, signals: Signal[]) {
+    await Promise.all([pause(GATHER_MS), this.seated.promise]);
+    this.batches.delete(to.joinId);
+    if (signals.length > 0) {
+      const document: SignalDocument = {
+        from: this.seat.joinId,
+        to: to.joinId,
+        toUid: to.uid,
+        body: JSON.stringify(signals),
+      };
+      await setDoc(
+        docAt(`sessions/${this.seat.sessionId}/signals/${uuid()}`),
+        document,
+      );
+    }
+  }
 }
 
 export function watchSignals(

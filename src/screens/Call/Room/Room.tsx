@@ -21,13 +21,12 @@ interface Props {
 
 function OpenRoom({
   preview,
-  sessionId,
   token,
   Call,
   onBack,
   onOver,
 }: Props & { preview: CallPreview }) {
-  const { media, call, join } = useRoom({ sessionId, token }, onOver);
+  const { media, call, join } = useRoom({ preview, token }, onOver);
   if (call) {
     return (
       <CallContext value={call}>
