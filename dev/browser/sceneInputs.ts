@@ -1,3 +1,4 @@
+import type { Size } from '../../core/marks/space';
 import { captureOf } from '../../src/platform/browser/capture';
 import { newCanvas } from '../../src/platform/browser/frames/canvas';
 import type { CameraCapture, Capture, Inputs } from '../../src/types/capture';
@@ -8,6 +9,8 @@ declare global {
   interface Window {
     /** Set this to aim the scene camera. Without it, the camera wanders as in a hand. */
     sceneAim?: (timeMs: number) => Aim;
+    /** Set this to turn the scene camera or change its resolution. */
+    sceneSize?: Size;
   }
 }
 
@@ -31,13 +34,16 @@ export function sceneCameras(format: string): Inputs<CameraCapture> {
       const picture = await (machine ??= paintedMachine());
       const context = newCanvas({ width, height });
       const film = () => {
-        context.resetTransform();
-        context.fillRect(0, 0, width, height);
+        // Setting the size also clears the canvas to black.
+        const size = Object.assign(
+          context.canvas,
+          window.sceneSize ?? { width, height },
+        );
         context.setTransform(
-          ...sceneToPicture((window.sceneAim ?? handheld)(performance.now()), {
-            width,
-            height,
-          }),
+          ...sceneToPicture(
+            (window.sceneAim ?? handheld)(performance.now()),
+            size,
+          ),
         );
         context.drawImage(picture, 0, 0);
       };

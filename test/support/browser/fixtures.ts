@@ -2,12 +2,13 @@ import { test as base, expect } from '@playwright/test';
 import { newTeam } from '../people';
 import { openApp, type App, type AppOptions } from './app';
 import { joinByCode, startCall } from './call';
+import { aimCamera } from './marks';
 
 interface Fixtures {
   team: Awaited<ReturnType<typeof newTeam>>;
   /** Opens the app for one more person. The test fails if that page logs an error. */
   open(options?: AppOptions): Promise<App>;
-  /** A live call: the worker on a phone is its host, and the expert on a PC sees the picture. */
+  /** A live call: the worker, its host, holds a phone still, and the expert on a PC sees the picture. */
   call: { worker: App; expert: App; code: string; sessionId: string };
 }
 
@@ -31,6 +32,7 @@ export const test = base.extend<Fixtures>({
       open({ as: team.worker }),
       open({ as: team.expert, on: 'pc' }),
     ]);
+    await aimCamera(worker, {});
     const started = await startCall(worker);
     await joinByCode(expert, started.code);
     await provide({ worker, expert, ...started });

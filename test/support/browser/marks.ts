@@ -77,3 +77,9 @@ export const aimCamera = (page: Page, aim: Partial<Aim>, overMs = 0) =>
     },
     { wanted: aim, duration: overMs },
   );
+
+/** Opens the pen's colours and picks one. The pen must be the tool in hand. */
+export async function pickColor(page: Page, name: string) {
+  await button(page, 'Pen').click();
+  await page.getByRole('radio', { name }).click();
+}
