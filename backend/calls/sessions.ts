@@ -61,6 +61,7 @@ export const newSession = (
   snapshotCount: 0,
   recordingCount: 0,
   cleanedUp: false,
+  counted: false,
 });
 
 export const newEvent = (

@@ -44,3 +44,11 @@ export async function* pagesOf(
         : (await first.startAfter(page[PAGE_SIZE - 1]).get()).docs;
   }
 }
+
+export async function deleteAll(spec: QuerySpec) {
+  for await (const page of pagesOf(spec)) {
+    await page
+      .reduce((batch, { ref }) => batch.delete(ref), db().batch())
+      .commit();
+  }
+}

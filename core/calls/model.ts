@@ -62,6 +62,8 @@ export interface Session<Time = number> {
   recordingCount: number;
   /** Whether its keyframes, stills, signals and guest accounts are gone. */
   cleanedUp: boolean;
+  /** Whether analytics has added it. Set back to false when one of its counts rises. */
+  counted: boolean;
 }
 
 /** What a participant tells the others about their own devices. */
