@@ -63,6 +63,7 @@ function countInSession(
   if (sessionId && (origin === 'snapshot' || origin === 'recording')) {
     transaction.update(sessionRef(sessionId), {
       [`${origin}Count`]: FieldValue.increment(change),
+      counted: false,
     });
   }
 }
@@ -145,21 +146,29 @@ export async function publishItem(
   return item;
 }
 
-/** Removes an item, its stored bytes and the documents under it. Safe to repeat. */
-export async function removeItem(blobs: BlobStore, id: string) {
-  // The document goes last, so that a removal that fails halfway can be found and repeated.
+async function removeContents(blobs: BlobStore, id: string) {
   await blobs.removeFolder(folderOf(id));
   for (const collection of await itemRef(id).listCollections()) {
     await db().recursiveDelete(collection);
   }
+}
+
+/** Removes up to a page of items, with their stored bytes and the documents under them. Safe to repeat. */
+export async function removeItems(blobs: BlobStore, ids: string[]) {
+  // The documents go last, so that a removal that fails halfway can be found and repeated.
+  await Promise.all(ids.map(id => removeContents(blobs, id)));
   await db().runTransaction(async transaction => {
-    const item = await findItem(id, transaction);
-    if (item) {
-      transaction.delete(itemRef(id));
-      countInSession(transaction, item, -1);
+    for (const stored of await transaction.getAll(...ids.map(itemRef))) {
+      if (stored.exists) {
+        transaction.delete(stored.ref);
+        countInSession(transaction, stored.data() as StoredItem, -1);
+      }
     }
   });
 }
+
+export const removeItem = (blobs: BlobStore, id: string) =>
+  removeItems(blobs, [id]);
 
 /** A copy that belongs to the organisation, is in no gallery, and opens only through `share`. */
 export async function copyItem(

@@ -29,17 +29,17 @@ const batchOf = <T extends z.ZodType>(entry: T) =>
   z.array(entry).max(MAX_BATCH, `Ask for at most ${MAX_BATCH} files at once.`);
 
 export const mediaApi = {
-  /** Can be repeated with the same id. Gives no grant if the bytes have already arrived. */
+  /** Can be repeated with the same key. Gives no grant if the bytes have already arrived. */
   begin: takes(
     z.object({
-      id: z.uuid(),
+      key: z.uuid(),
       name: fileNameField,
       mime: z.string().max(255),
       sizeBytes: z.int().min(0),
       tags: tagsField.default([]),
       source: sourceSchema,
     }),
-  ).gives<{ grant: Grant | null }>(),
+  ).gives<{ id: string; grant: Grant | null }>(),
   /** The bytes are sent. uploads/{id} then tells how their check ends. */
   finish: takes(oneItem).gives(),
   /** Gives null for each item that is gone or closed to the caller. */

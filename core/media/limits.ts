@@ -3,7 +3,10 @@ const MB = 1024 * 1024;
 export const MAX_BYTES = { photo: 25 * MB, video: 200 * MB, document: 25 * MB };
 /** Holds a 200-megapixel phone camera's picture, and refuses a small file that unpacks to gigabytes. */
 export const MAX_PIXELS = 210_000_000;
+/** HEIC is unpacked whole, and so is each frame of a video. */
+export const MAX_UNPACKED_PIXELS = 52_000_000;
 export const FILE_NAME_MAX = 160;
+export const UPLOADS_PER_HOUR = 600;
 
 export const TAG_MAX = 30;
 export const MAX_TAGS = 10;

@@ -21,8 +21,16 @@ export const queries = {
     ],
     orderBy: ['createdAt', 'asc'],
   }),
+  actionLog: (sessionId: string) => ({
+    path: `sessions/${sessionId}/events`,
+    orderBy: ['at', 'asc'],
+  }),
   ownedBy: (uid: string) => ({
     path: 'media',
+    where: [['ownerId', '==', uid]],
+  }),
+  uploadsBy: (uid: string) => ({
+    path: 'uploads',
     where: [['ownerId', '==', uid]],
   }),
   lapsedUploads: (now: Date) => ({
