@@ -1,0 +1,4 @@
+import type { RecordingApi } from '../../../core/recording/api';
+import { serverDomain } from '../server';
+
+export const askRecording = serverDomain<RecordingApi>('recording');
