@@ -1,11 +1,16 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { callsDomain } from './calls';
 import { chatDomain } from './chat';
+import { mediaDomain } from './media';
 import type { Ports } from './ports';
 import type { Domain } from './shared/domain';
 import { logFailure } from './shared/errors';
 
-const DOMAINS: ((ports: Ports) => Domain)[] = [callsDomain, chatDomain];
+const DOMAINS: ((ports: Ports) => Domain)[] = [
+  callsDomain,
+  chatDomain,
+  mediaDomain,
+];
 
 /** Every Cloud Function by its name, and the sweep that the schedule runs. */
 export function mountDomains(ports: Ports) {
