@@ -6,6 +6,8 @@ import * as z from 'zod';
 import { readSettings, tlsAddress } from '../core/settings';
 import { readRelaySettings } from './calls/relay';
 import { readChatSecret } from './chat/wrapping';
+import { smsSender } from './delivery/sms';
+import { smtpSender } from './delivery/smtp';
 import type { BlobStore } from './media/blobs';
 import { createS3Store, readStoreSettings } from './media/s3';
 import { mountDomains } from './mount';
@@ -20,7 +22,13 @@ const general = () =>
   );
 
 setGlobalOptions({
-  secrets: ['TURN_SECRET', 'S3_SECRET_KEY', 'CHAT_SECRET'],
+  secrets: [
+    'TURN_SECRET',
+    'S3_SECRET_KEY',
+    'SMTP_PASSWORD',
+    'SMS_TOKEN',
+    'CHAT_SECRET',
+  ],
 });
 
 onInit(() => {
@@ -34,4 +42,6 @@ export default mountDomains({
   blobs: () => (blobs ??= createS3Store(readStoreSettings(process.env))),
   chatSecret: () => readChatSecret(process.env),
   relay: () => readRelaySettings(process.env),
+  mail: () => smtpSender(process.env),
+  sms: () => smsSender(process.env),
 }).functions;

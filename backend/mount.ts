@@ -1,8 +1,10 @@
 import { onSchedule } from 'firebase-functions/scheduler';
+import { accountsDomain } from './accounts';
 import { callsDomain } from './calls';
 import { chatDomain } from './chat';
 import { mediaDomain } from './media';
 import type { Ports } from './ports';
+import { ringingDomain } from './ringing';
 import type { Domain } from './shared/domain';
 import { logFailure } from './shared/errors';
 
@@ -10,6 +12,8 @@ const DOMAINS: ((ports: Ports) => Domain)[] = [
   callsDomain,
   chatDomain,
   mediaDomain,
+  accountsDomain,
+  ringingDomain,
 ];
 
 /** Every Cloud Function by its name, and the sweep that the schedule runs. */

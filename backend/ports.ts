@@ -1,4 +1,6 @@
 import type { RelaySettings } from './calls/relay';
+import type { MailSender } from './delivery/mail';
+import type { SmsSender } from './delivery/sms';
 import type { BlobStore } from './media/blobs';
 
 /**
@@ -12,4 +14,7 @@ export interface Ports {
   /** Wraps every conversation's key. */
   chatSecret(): string;
   relay(): RelaySettings;
+  mail(): MailSender;
+  /** Null where the operator has no gateway. */
+  sms(): SmsSender | null;
 }

@@ -62,6 +62,7 @@ async function main() {
       '',
       `Ready: ${app}`,
       `A worker and an expert side by side, no webcam needed: ${app}/duo.html`,
+      `Mails and texts that the app sends: ${originOf(stack, 'outbox')}`,
       '',
       `Test logins, each with the password "${PASSWORD}":`,
       ...Object.values(LOGINS).map(

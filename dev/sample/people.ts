@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Organisation, User } from '../../core/accounts/model';
+import { findableBy } from '../../core/accounts/search';
 import { PASSWORD } from '../logins';
 import { admin } from '../stack/admin';
 
@@ -28,7 +29,9 @@ export async function addMember(
   };
   await Promise.all([
     auth.setCustomUserClaims(uid, { orgId, role: person.role }),
-    db.doc(`users/${uid}`).set(user),
+    db
+      .doc(`users/${uid}`)
+      .set({ ...user, ...findableBy(user.displayName, user.email) }),
   ]);
   return { ...user, id: uid };
 }
