@@ -11,6 +11,7 @@ import { smtpSender } from './delivery/smtp';
 import type { BlobStore } from './media/blobs';
 import { createS3Store, readStoreSettings } from './media/s3';
 import { mountDomains } from './mount';
+import { STANDARD_PLAN } from './recording/settings';
 
 const general = () =>
   readSettings(
@@ -41,6 +42,7 @@ export default mountDomains({
   appUrl: () => general().APP_URL,
   blobs: () => (blobs ??= createS3Store(readStoreSettings(process.env))),
   chatSecret: () => readChatSecret(process.env),
+  recorder: () => ({ plan: STANDARD_PLAN }),
   relay: () => readRelaySettings(process.env),
   mail: () => smtpSender(process.env),
   sms: () => smsSender(process.env),

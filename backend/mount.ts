@@ -4,6 +4,7 @@ import { callsDomain } from './calls';
 import { chatDomain } from './chat';
 import { mediaDomain } from './media';
 import type { Ports } from './ports';
+import { recordingDomain } from './recording';
 import { ringingDomain } from './ringing';
 import type { Domain } from './shared/domain';
 import { logFailure } from './shared/errors';
@@ -14,6 +15,7 @@ const DOMAINS: ((ports: Ports) => Domain)[] = [
   mediaDomain,
   accountsDomain,
   ringingDomain,
+  recordingDomain,
 ];
 
 /** Every Cloud Function by its name, and the sweep that the schedule runs. */

@@ -2,6 +2,7 @@ import type { RelaySettings } from './calls/relay';
 import type { MailSender } from './delivery/mail';
 import type { SmsSender } from './delivery/sms';
 import type { BlobStore } from './media/blobs';
+import type { RecorderSettings } from './recording/settings';
 
 /**
  * What an entry point hands to the functions. Each is a function because settings
@@ -13,6 +14,7 @@ export interface Ports {
   blobs(): BlobStore;
   /** Wraps every conversation's key. */
   chatSecret(): string;
+  recorder(): RecorderSettings;
   relay(): RelaySettings;
   mail(): MailSender;
   /** Null where the operator has no gateway. */

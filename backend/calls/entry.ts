@@ -5,6 +5,7 @@ import type { GuestClaims } from '../../core/accounts/model';
 import type { CallsApi } from '../../core/calls/api';
 import type { Participant } from '../../core/calls/model';
 import type { SignalDocument } from '../../core/peer/signal';
+import { runningRecording } from '../../core/recording/model';
 import type { Handlers } from '../shared/domain';
 import { invalid } from '../shared/errors';
 import { db } from '../shared/firestore';
@@ -68,6 +69,7 @@ export const entryHandlers = {
       isHost: session.hostId === visitor.uid,
       roster: session.roster,
       iceServers: iceServersFor(visitor.uid, ports.relay()),
+      isRecorded: !!runningRecording(session),
     };
   },
 

@@ -60,6 +60,7 @@ export const newSession = (
   guestsAloneSince: null,
   snapshotCount: 0,
   recordingCount: 0,
+  recordings: [],
   cleanedUp: false,
   counted: false,
 });

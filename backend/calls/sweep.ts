@@ -7,6 +7,7 @@ import {
 } from '../../core/calls/limits';
 import { queries } from '../../core/calls/queries';
 import type { QuerySpec } from '../../core/query';
+import { unfinishedRecordings } from '../../core/recording/model';
 import { logFailure } from '../shared/errors';
 import { db, pagesOf } from '../shared/firestore';
 import { changeSession } from './change';
@@ -67,7 +68,10 @@ const expire = (sessionId: string) =>
     }
   });
 
-async function cleanUp(sessionId: string) {
+async function cleanUp(sessionId: string, session: StoredSession) {
+  if (unfinishedRecordings(session).length > 0) {
+    return;
+  }
   for await (const guests of pagesOf({
     path: `sessions/${sessionId}/guests`,
   })) {

@@ -18,6 +18,7 @@ export interface CallPreview {
   /** With these, a join can bring its offers along. */
   roster: Roster;
   iceServers: IceServer[];
+  isRecorded: boolean;
 }
 
 export interface Admission {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { lineField } from '../fields';
+import type { RecordingStatus } from '../recording/model';
 import { TITLE_MAX } from './limits';
 
 export const platformField = z.enum(['ios', 'android', 'pc']);
@@ -60,6 +61,8 @@ export interface Session<Time = number> {
   guestsAloneSince: Time | null;
   snapshotCount: number;
   recordingCount: number;
+  /** Those that are running, being processed or have failed. */
+  recordings: RecordingStatus[];
   /** Whether its keyframes, stills, signals and guest accounts are gone. */
   cleanedUp: boolean;
   /** Whether analytics has added it. Set back to false when one of its counts rises. */

@@ -8,6 +8,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { announceArrivals } from './listeners/announcements';
+import { announceRecordings } from './listeners/recordingNews';
 import { clearOnSignOut } from './listeners/signOut';
 import { accountSlice, isSignOut } from './slices/account';
 import { boardSlice } from './slices/board';
@@ -23,7 +24,7 @@ const reducer = combineSlices(
   penSlice,
 );
 
-const LISTENERS = [clearOnSignOut, announceArrivals];
+const LISTENERS = [clearOnSignOut, announceArrivals, announceRecordings];
 
 export type State = ReturnType<typeof reducer>;
 export type Dispatch = ThunkDispatch<State, unknown, UnknownAction>;

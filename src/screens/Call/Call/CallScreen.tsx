@@ -52,6 +52,7 @@ const WIDE = {
     'eraser',
     'undo',
     'freeze',
+    'record',
     'point',
     'camera',
     'screen',

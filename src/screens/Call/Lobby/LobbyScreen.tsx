@@ -1,4 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -6,7 +7,7 @@ import * as z from 'zod';
 import type { CallPreview } from '../../../../core/calls/api';
 import { sessionTitle, titleField } from '../../../../core/calls/model';
 import { AppText } from '../../../components/AppText/AppText';
-import { NoNetworkBanner } from '../../../components/Banner/Banner';
+import { Banner, NoNetworkBanner } from '../../../components/Banner/Banner';
 import { Button } from '../../../components/Button/Button';
 import { IconButton } from '../../../components/Button/IconButton';
 import { ErrorText } from '../../../components/ErrorText/ErrorText';
@@ -78,6 +79,13 @@ export function LobbyScreen({ preview, media, onJoin, onBack }: Props) {
             style={styles.details}
             contentContainerStyle={styles.detailsContent}
           >
+            {preview.isRecorded && (
+              <Banner
+                icon={CircleDot}
+                tone="red"
+                text="This call is being recorded."
+              />
+            )}
             <InputProblems media={media} />
             <NoNetworkBanner consequence="Connect to join." />
             {hosting && (

@@ -11,6 +11,7 @@ import { MarkedView } from './MarkedView';
 import { PresenterPill } from './PresenterPill';
 import { QualityPill } from './QualityPill';
 import { Reconnecting } from './Reconnecting';
+import { RecordingBadge } from './RecordingBadge';
 import { stageStyles } from './Stage.styles';
 
 /** The large tile: its frame, its labels, and whatever floats on it. */
@@ -36,6 +37,7 @@ export function Stage({
           ) : (
             presenter && <PresenterPill presenter={presenter} />
           )}
+          <RecordingBadge />
           {badges}
           {!wide && <QualityPill />}
         </View>

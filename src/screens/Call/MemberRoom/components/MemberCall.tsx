@@ -1,6 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useCall, usePowers, useSession } from '../../../../hooks/call/useCall';
+import { useRecordControl } from '../../../../hooks/recording/useRecordControl';
 import { available } from '../../../../utils/controls';
 import { CallScreen } from '../../Call/CallScreen';
 import { InviteSheet } from '../../Invite/InviteSheet';
@@ -11,7 +12,10 @@ function OwnOrganisationCall() {
   const { kind } = useSession();
   const [inviting, setInviting] = useState(false);
 
+  const record = useRecordControl();
+
   const controls = available([
+    record.control,
     kind === 'call' && {
       id: 'invite',
       label: 'Invite',
