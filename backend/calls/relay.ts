@@ -12,6 +12,12 @@ export interface RelaySettings {
 /** Outlasts a shift, since a connection that is rebuilt late in a call signs in again. */
 const CREDENTIAL_SECONDS = 8 * 60 * 60;
 
+/** RFC 7064 and 7065. One address of any other form would make WebRTC refuse every connection. */
+const SERVER = String.raw`([\w.-]+|\[[\da-fA-F:]+\])(:\d{1,5})?`;
+const ICE_URL = new RegExp(
+  `^(stun:${SERVER}|turns?:${SERVER}(\\?transport=(udp|tcp))?)$`,
+);
+
 export function readRelaySettings(
   source: Record<string, unknown>,
 ): RelaySettings {
@@ -21,14 +27,15 @@ export function readRelaySettings(
         .string()
         .transform(list => list.split(/[\s,]+/).filter(Boolean))
         .refine(
-          urls => urls.every(url => /^(stun|turns?):\S+$/.test(url)),
-          'must list stun:, turn: or turns: addresses',
+          urls => urls.every(url => ICE_URL.test(url)),
+          'must list addresses like stun:host:3478 or turns:host:443?transport=tcp',
         )
         .refine(
           urls => urls.some(url => url.startsWith('stun:')),
           'must include a stun: address',
         ),
-      TURN_SECRET: z.string(),
+      // A secret that was set from a file usually ends in a line break.
+      TURN_SECRET: z.string().trim().min(1, 'is empty'),
     },
     source,
   );

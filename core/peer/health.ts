@@ -1,56 +1,153 @@
-import type { Stat } from './rtc';
+import type { Sample } from './sample';
 
-export type Quality = 'good' | 'fair' | 'weak';
+/** Best first. */
+export const QUALITIES = ['good', 'fair', 'weak'] as const;
+export type Quality = (typeof QUALITIES)[number];
+
+export const bestOf = (some: Quality[]) =>
+  QUALITIES.find(quality => some.includes(quality));
+
+export const worstOf = (some: Quality[]) =>
+  QUALITIES[Math.max(0, ...some.map(quality => QUALITIES.indexOf(quality)))];
 
 export interface LinkHealth {
   quality: Quality;
-  /** What this side can send, in bits a second, once WebRTC has an estimate. */
-  available: number | null;
+  /** WebRTC's latest estimate of what this side can send, in bits a second. */
+  estimate: number;
+  /** The same, held steady, and infinite unless the link has really been filled. */
+  capacity: number;
   theySpeak: boolean;
   iSpeak: boolean;
 }
 
 export const UNMEASURED: LinkHealth = {
   quality: 'good',
-  available: null,
+  estimate: Infinity,
+  capacity: Infinity,
   theySpeak: false,
   iSpeak: false,
 };
 
-const SPEAKING_LEVEL = 0.03;
+/**
+ * What this side is sending. Only the large `view` wants enough to show that a link is narrow,
+ * and a `parcel` takes room that WebRTC's estimate does not count.
+ */
+export type Load = 'view' | 'light' | 'parcel';
 
 /** The worst of each measure that still counts as that quality. */
 const GRADES = [
-  { quality: 'good', available: 290_000, roundTrip: 0.25, loss: 0.03 },
-  { quality: 'fair', available: 200_000, roundTrip: 0.5, loss: 0.08 },
+  { quality: 'good', capacity: 280_000, roundTripMs: 400, loss: 0.025 },
+  { quality: 'fair', capacity: 170_000, roundTripMs: 800, loss: 0.08 },
 ] as const;
+/** Getting better takes this much more than staying there. */
+const MARGIN = 1.25;
 
-export function readHealth(stats: Stat[]): LinkHealth {
-  const read = (
-    type: string,
-    field: string,
-    matches = (stat: Stat) => stat.kind === 'audio',
-  ) =>
-    stats.find(
-      stat =>
-        stat.type === type && typeof stat[field] === 'number' && matches(stat),
-    )?.[field] as number | undefined;
-  const inUse = (pair: Stat) => pair.availableOutgoingBitrate !== undefined;
+const WARM_UP_MS = 3000;
+const FALL_AFTER_MS = 2000;
+const RISE_AFTER_MS = 5000;
+/** WebRTC measures the round trip about every 2.5 s, so this spans two readings. */
+const ROUND_TRIP_MS = 3000;
+const MEMORY_MS = 8000;
+/** The estimate stops growing while less than about this share of it is used. */
+const FILLED_SHARE = 0.6;
 
-  const available =
-    read('candidate-pair', 'availableOutgoingBitrate', inUse) ?? null;
-  const roundTrip = read('candidate-pair', 'currentRoundTripTime', inUse) ?? 0;
-  const loss = read('remote-inbound-rtp', 'fractionLost') ?? 0;
-  const grade = GRADES.find(
-    least =>
-      (available ?? Infinity) >= least.available &&
-      roundTrip <= least.roundTrip &&
-      loss <= least.loss,
-  );
-  return {
-    quality: grade?.quality ?? 'weak',
-    available,
-    theySpeak: (read('inbound-rtp', 'audioLevel') ?? 0) > SPEAKING_LEVEL,
-    iSpeak: (read('media-source', 'audioLevel') ?? 0) > SPEAKING_LEVEL,
-  };
+const SPEAKING_LEVEL = 0.03;
+/** Bridges the pauses between words. */
+const SPEAKING_HOLD_MS = 1200;
+
+/** Leaves out the worst interval: one cut is over, and says nothing about the link now. */
+function lossIn(samples: Sample[]) {
+  const losses = samples
+    .slice(1)
+    .map((sample, index) => sample.packetsLost - samples[index].packetsLost);
+  const lost = losses.reduce((a, b) => a + b, 0) - Math.max(0, ...losses);
+  const received =
+    samples[samples.length - 1].packetsReceived - samples[0].packetsReceived;
+  return lost > 0 ? lost / (lost + received) : 0;
+}
+
+/** Turns a connection's jumpy statistics into a verdict that falls quickly and rises slowly. */
+export class HealthMeter {
+  private samples: Sample[] = [];
+  private grades: { at: number; quality: Quality }[] = [];
+  private quality: Quality = 'good';
+  private capacity = Infinity;
+  private startedAt?: number;
+  private filledAt = 0;
+  private now = 0;
+
+  read(sample: Sample, load: Load): LinkHealth {
+    this.now = sample.at;
+    this.startedAt ??= sample.at;
+    this.samples = this.within(MEMORY_MS, [...this.samples, sample]);
+    const warm = this.now - this.startedAt >= WARM_UP_MS;
+    if (load === 'parcel') {
+      this.filledAt = this.now;
+    } else if (warm) {
+      this.followEstimate(sample);
+    }
+    this.followGrade(warm ? this.grade(load) : 'good');
+
+    const lately = this.within(SPEAKING_HOLD_MS, this.samples);
+    return {
+      quality: this.quality,
+      estimate: sample.estimate,
+      capacity: this.capacity,
+      theySpeak: lately.some(each => each.theirLevel > SPEAKING_LEVEL),
+      iSpeak: lately.some(each => each.myLevel > SPEAKING_LEVEL),
+    };
+  }
+
+  private within<T extends { at: number }>(spanMs: number, entries: T[]) {
+    return entries.filter(({ at }) => this.now - at <= spanMs);
+  }
+
+  private lately(spanMs: number, measure: keyof Sample) {
+    return this.within(spanMs, this.samples).map(sample => sample[measure]);
+  }
+
+  private followEstimate(latest: Sample) {
+    const [earlier] = this.within(FALL_AFTER_MS, this.samples);
+    const sending =
+      (8000 * (latest.bytesSent - earlier.bytesSent)) /
+      Math.max(1, latest.at - earlier.at);
+    const highest = Math.max(...this.lately(FALL_AFTER_MS, 'estimate'));
+    const lowest = Math.min(...this.lately(RISE_AFTER_MS, 'estimate'));
+    if (sending >= FILLED_SHARE * highest) {
+      this.filledAt = this.now;
+      this.capacity = Math.min(this.capacity, highest);
+    }
+    this.capacity =
+      this.now - this.filledAt > MEMORY_MS
+        ? Infinity
+        : Math.max(this.capacity, lowest / MARGIN);
+  }
+
+  private grade(load: Load): Quality {
+    const capacity = load === 'light' ? Infinity : this.capacity;
+    const roundTripMs = Math.min(...this.lately(ROUND_TRIP_MS, 'roundTripMs'));
+    const loss = lossIn(this.samples);
+    const met = GRADES.find(worst => {
+      const rising = worstOf([worst.quality, this.quality]) !== worst.quality;
+      const margin = rising ? MARGIN : 1;
+      return (
+        capacity >= worst.capacity * margin &&
+        roundTripMs * margin <= worst.roundTripMs &&
+        // Few packets make a noisy share, which needs more room.
+        loss * margin ** 3 <= worst.loss
+      );
+    });
+    return met?.quality ?? 'weak';
+  }
+
+  private followGrade(quality: Quality) {
+    this.grades = this.within(RISE_AFTER_MS, [
+      ...this.grades,
+      { at: this.now, quality },
+    ]);
+    const over = (spanMs: number) =>
+      this.within(spanMs, this.grades).map(grade => grade.quality);
+    const fallen = worstOf([this.quality, bestOf(over(FALL_AFTER_MS))!]);
+    this.quality = bestOf([fallen, worstOf(over(RISE_AFTER_MS))])!;
+  }
 }

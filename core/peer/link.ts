@@ -1,13 +1,22 @@
 import { createSerialQueue } from '../serial';
-import { parcelBitrate, planVideo, type VideoShare } from './budget';
-import { readHealth, UNMEASURED } from './health';
+import { parcelBitrate, type VideoShare } from './budget';
+import {
+  HealthMeter,
+  UNMEASURED,
+  worstOf,
+  type Load,
+  type Quality,
+} from './health';
+import { KINDS, Media } from './media';
 import { readMessage, type PeerMessage } from './messages';
 import { Negotiation } from './negotiation';
-import { receiveParcels, sendParcel, type Parcel } from './parcels';
+import { ParcelSender, receiveParcels, type Parcel } from './parcels';
 import { Pipe } from './pipe';
 import { nextRetry, type Retry } from './retryPolicy';
 import type { PeerConnection, Stat, Track } from './rtc';
+import { readSample } from './sample';
 import type { Signal } from './signal';
+import { askForSturdyVoice } from './voice';
 
 export interface Outgoing {
   audio: Track | null;
@@ -28,8 +37,6 @@ export interface LinkHost {
 
 export type LinkState = 'connecting' | 'connected' | 'interrupted';
 
-const KINDS = ['audio', 'video'] as const;
-
 /** The connection to one other seat: its media, its two channels and its recovery. */
 export class Link {
   state: LinkState = 'connecting';
@@ -38,14 +45,16 @@ export class Link {
 
   private readonly negotiation: Negotiation;
   private readonly pipes: Record<'messages' | 'parcels', Pipe>;
-  private readonly parcelQueue = createSerialQueue();
-  private readonly senderQueue = createSerialQueue();
+  private readonly parcels: ParcelSender;
+  private mediaQueue = createSerialQueue();
   private connection?: PeerConnection;
-  private applied: {
-    audio?: Track | null;
-    video?: Track | null;
-    plan?: string;
-  } = {};
+  private media?: Media;
+  private meter = new HealthMeter();
+  /** Each side sees only part of a link, so they swap verdicts and go by the worse. */
+  private verdicts: Record<'told' | 'heard', Quality> = {
+    told: 'good',
+    heard: 'good',
+  };
   private attempts = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private closed = false;
@@ -56,7 +65,9 @@ export class Link {
   ) {
     const onMessage = (data: unknown) => {
       const message = readMessage(data);
-      if (message) {
+      if (message?.kind === 'quality') {
+        this.verdicts.heard = message.quality;
+      } else if (message) {
         host.onMessage(message);
       }
     };
@@ -64,10 +75,18 @@ export class Link {
       messages: new Pipe(onMessage, host.onChange),
       parcels: new Pipe(receiveParcels(host.onParcel), host.onChange),
     };
+    this.parcels = new ParcelSender(this.pipes.parcels, kind =>
+      parcelBitrate(kind, host.outgoing().share, this.health),
+    );
     this.negotiation = new Negotiation({
       open: () => this.open(),
       attach: () => this.attach(),
-      send: host.signal,
+      send: signal =>
+        host.signal(
+          'sdp' in signal
+            ? { ...signal, sdp: askForSturdyVoice(signal.sdp) }
+            : signal,
+        ),
       onError: host.onError,
     });
     if (offers) {
@@ -96,31 +115,45 @@ export class Link {
     );
   }
 
-  ship(parcel: Parcel) {
+  /** Settles when the parcel has left, or is given up because it is no longer `wanted`. */
+  async ship(parcel: Parcel, wanted = () => true) {
     if (this.channelsOpen) {
-      this.parcelQueue(() =>
-        sendParcel(this.pipes.parcels, parcel, () =>
-          parcelBitrate(this.health),
-        ),
-      ).catch(this.report);
+      const sending = this.parcels.send(parcel, wanted).catch(this.report);
+      await Promise.all([this.refresh(), sending]);
+      await this.refresh();
     }
   }
 
   /** Brings the senders in line with what the host wants sent. */
   refresh() {
-    return this.senderQueue(() => this.applyOutgoing()).catch(this.report);
+    const { media } = this;
+    return this.mediaQueue(() =>
+      media === this.media
+        ? media?.apply(this.host.outgoing(), this.health, this.parcels.hasStill)
+        : undefined,
+    ).catch(this.report);
   }
 
   async measure() {
-    if (this.state === 'connected') {
-      const stats: Stat[] = [];
-      (await this.connection?.getStats().catch(this.report))?.forEach(stat =>
-        stats.push(stat),
-      );
-      this.health = readHealth(stats);
-      this.host.onChange();
-      await this.refresh();
+    const { meter } = this;
+    if (this.state !== 'connected') {
+      return;
     }
+    const report = await this.connection?.getStats().catch(this.report);
+    if (!report || meter !== this.meter) {
+      return;
+    }
+    const stats: Stat[] = [];
+    report.forEach(stat => stats.push(stat));
+    const seen = meter.read(readSample(stats, Date.now()), this.load);
+    const { quality } = seen;
+    const { told, heard } = this.verdicts;
+    if (quality !== told && this.tell({ kind: 'quality', quality })) {
+      this.verdicts.told = quality;
+    }
+    this.health = { ...seen, quality: worstOf([quality, heard]) };
+    this.host.onChange();
+    await this.refresh();
   }
 
   /** The network is back, so there is no reason to wait for the next attempt. */
@@ -133,14 +166,32 @@ export class Link {
 
   close() {
     this.closed = true;
+    this.media = undefined;
     clearTimeout(this.retryTimer);
+    this.dropChannels();
     this.negotiation.close();
+  }
+
+  private get load(): Load {
+    if (this.parcels.hasStill) {
+      return 'parcel';
+    }
+    const { video, share } = this.host.outgoing();
+    return video && share.role === 'camera' ? 'view' : 'light';
+  }
+
+  private dropChannels() {
+    Object.values(this.pipes).forEach(pipe => pipe.drop());
   }
 
   private open() {
     const connection = this.host.connect();
     this.connection = connection;
-    this.applied = {};
+    this.media = new Media(connection);
+    // A browser never settles what was under way on a connection that is closed.
+    this.mediaQueue = createSerialQueue();
+    this.verdicts = { told: 'good', heard: 'good' };
+    this.dropChannels();
     connection.onconnectionstatechange = () =>
       connection === this.connection &&
       this.onState(connection.connectionState);
@@ -161,48 +212,10 @@ export class Link {
     return connection;
   }
 
-  private transceiver(kind: string) {
-    return this.connection
-      ?.getTransceivers()
-      .find(({ receiver }) => receiver.track.kind === kind);
-  }
-
-  // Both kinds are always negotiated both ways, so a camera can come and go with no new offer.
   private async attach() {
-    for (const kind of KINDS) {
-      const transceiver = this.transceiver(kind);
-      if (transceiver) {
-        transceiver.direction = 'sendrecv';
-      }
-      this.incoming[kind] = transceiver?.receiver.track;
-    }
+    this.incoming = this.media?.openBothWays() ?? {};
     await this.refresh();
     this.host.onChange();
-  }
-
-  private async applyOutgoing() {
-    const { applied } = this;
-    const outgoing = this.host.outgoing();
-    for (const kind of KINDS) {
-      const sender = this.transceiver(kind)?.sender;
-      if (sender && applied[kind] !== outgoing[kind]) {
-        await sender.replaceTrack(outgoing[kind]);
-        applied[kind] = outgoing[kind];
-      }
-    }
-    const plan = planVideo(outgoing.share, this.health);
-    const sender = this.transceiver('video')?.sender;
-    const parameters =
-      JSON.stringify(plan) === applied.plan
-        ? undefined
-        : sender?.getParameters();
-    if (sender && parameters?.encodings.length) {
-      Object.assign(parameters.encodings[0], plan);
-      // The plan sets the size, so WebRTC must not start small or shrink it further.
-      parameters.degradationPreference = 'maintain-resolution';
-      await sender.setParameters(parameters);
-      applied.plan = JSON.stringify(plan);
-    }
   }
 
   private onState(state: string) {
@@ -213,6 +226,8 @@ export class Link {
       void this.refresh();
     } else if (this.state === 'connected') {
       this.state = 'interrupted';
+      // It may come back on another network, so it is judged afresh.
+      this.meter = new HealthMeter();
       this.health = UNMEASURED;
       this.scheduleRetry();
     }

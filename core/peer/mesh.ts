@@ -17,7 +17,7 @@ export interface MeshHost {
   onError(error: unknown): void;
 }
 
-export interface Peer extends Omit<LinkHealth, 'available'> {
+export interface Peer extends Omit<LinkHealth, 'estimate' | 'capacity'> {
   uid: string;
   state: LinkState;
   channelsOpen: boolean;

@@ -19,11 +19,17 @@ export class Pipe {
     return this.greeted && this.channel?.readyState === 'open';
   }
 
-  get backlog() {
-    return this.channel?.bufferedAmount ?? 0;
+  /** A phone reports a closed connection's channels as open for a while longer. */
+  drop() {
+    if (this.channel) {
+      this.channel.onmessage = null;
+      this.channel.onopen = null;
+    }
+    this.channel = undefined;
   }
 
   use(channel: DataChannel, madeHere: boolean) {
+    this.drop();
     this.channel = channel;
     this.greeted = false;
     const opened = () => {

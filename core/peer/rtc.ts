@@ -28,7 +28,6 @@ export interface Encoding {
   maxBitrate?: number;
   maxFramerate?: number;
   scaleResolutionDownBy?: number;
-  priority?: 'very-low' | 'low' | 'medium' | 'high';
 }
 
 export interface SendParameters {
@@ -43,16 +42,22 @@ export interface Sender {
   setParameters(parameters: SendParameters): Promise<void>;
 }
 
+export interface Receiver {
+  readonly track: Track;
+  /** In milliseconds. react-native-webrtc ignores it, and leaves the buffer to adapt by itself. */
+  jitterBufferTarget?: number | null;
+}
+
 export interface Transceiver {
   direction: string;
   readonly sender: Sender;
-  readonly receiver: { readonly track: Track };
+  readonly receiver: Receiver;
 }
 
+/** Without `bufferedAmount`: react-native-webrtc sets it only from native events, never on sending. */
 export interface DataChannel {
   readonly label: string;
   readonly readyState: string;
-  readonly bufferedAmount: number;
   binaryType: string;
   onopen: (() => void) | null;
   onmessage: ((event: { data: unknown }) => void) | null;

@@ -1,6 +1,6 @@
 import { HEARTBEAT_MS, RECONNECT_LIMIT_MS } from '../../../core/calls/limits';
 import type { Unsubscribe } from '../../../core/fields';
-import type { Mesh } from '../../../core/peer/mesh';
+import type { Mesh, Peer } from '../../../core/peer/mesh';
 import type { CallSeat } from '../../types/call';
 import { device } from '../environment';
 import { reconnectNow } from '../network';
@@ -15,9 +15,14 @@ interface Listener {
   onGiveUp(): void;
 }
 
+const countLinks = (peers: Peer[]) => ({
+  connected: peers.filter(peer => peer.state === 'connected').length,
+  interrupted: peers.filter(peer => peer.state === 'interrupted').length,
+});
+
 /**
  * Sends heartbeats, and tells this device's own loss of connection from someone else's:
- * it is cut off if it has no network, or reaches neither the server nor any peer.
+ * it is cut off if the server is silent, and it has no network or reaches no peer either.
  */
 export function keepLifeline(
   seat: CallSeat,
@@ -27,16 +32,14 @@ export function keepLifeline(
   let online = true;
   let serverAnswers = true;
   let cutOff = false;
-  let interrupted = 0;
+  let links = countLinks(mesh.peers.get());
   let stopped = false;
   let overdue: ReturnType<typeof setTimeout> | undefined;
   let giveUp: ReturnType<typeof setTimeout> | undefined;
 
   function review() {
-    const now =
-      !online ||
-      (!serverAnswers &&
-        !mesh.peers.get().some(peer => peer.state === 'connected'));
+    // The system can be wrong about being offline, so an answer from the server overrules it.
+    const now = !serverAnswers && (!online || links.connected === 0);
     if (stopped || now === cutOff) {
       return;
     }
@@ -79,10 +82,13 @@ export function keepLifeline(
     }
   });
   const stopPeers = mesh.peers.subscribe(peers => {
-    const before = interrupted;
-    interrupted = peers.filter(peer => peer.state === 'interrupted').length;
-    if (interrupted > before) {
+    const before = links;
+    links = countLinks(peers);
+    if (links.interrupted > before.interrupted) {
       void beat();
+    } else if (links.connected > before.connected && cutOff) {
+      // After a cut that the system never noticed, a peer's return is the first sign of a network.
+      void reconnectNow();
     }
     review();
   });

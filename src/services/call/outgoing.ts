@@ -3,11 +3,18 @@ import type { SeatEntry } from '../../../core/calls/roster';
 import type { Unsubscribe } from '../../../core/fields';
 import type { Outgoing } from '../../../core/peer/link';
 import type { CallSeat } from '../../types/call';
+import { isUnreachable } from '../../utils/errors';
 import type { OnError } from '../documents';
 import { device } from '../environment';
 import { askCalls } from './entry';
 import { statusOf, type LocalMedia, type LocalState } from './localMedia';
 import { saveStatus } from './sessionDocuments';
+
+const ASK_AGAIN_MS = 2000;
+
+/** A recording's legs overlap for a moment, which is no reason to resize the picture. */
+const receiversIn = ({ roster, presentIds }: Session) =>
+  Math.min(Object.keys(roster).length - 1, presentIds.length);
 
 /** What this device sends to one seat. A recorder takes no thumbnails. */
 export function outgoingTo(
@@ -25,8 +32,9 @@ export function outgoingTo(
     video: source?.track ?? null,
     share: {
       role: session.presenterId === uid ? large : small,
-      receivers: Object.keys(session.roster).length - 1,
+      receivers: receiversIn(session),
       longSide: source?.longSide() ?? 0,
+      frozen: !!session.freeze,
     },
   };
 }
@@ -40,6 +48,22 @@ export function publishStatus(
 ): Unsubscribe {
   let told = joinedWith;
   let sharing = false;
+  let stopped = false;
+
+  // Until this arrives everyone looks at a dead screen, so it outlasts a cut.
+  function handBack() {
+    if (!stopped && !media.state.get().screen) {
+      askCalls('shareScreen', {
+        sessionId: seat.sessionId,
+        active: false,
+      }).catch(error =>
+        isUnreachable(error)
+          ? setTimeout(handBack, ASK_AGAIN_MS)
+          : onError(error),
+      );
+    }
+  }
+
   function publish(local: LocalState) {
     const status = statusOf(local);
     if (JSON.stringify(status) !== JSON.stringify(told)) {
@@ -47,15 +71,16 @@ export function publishStatus(
       told = status;
     }
     if (sharing && !local.screen) {
-      askCalls('shareScreen', {
-        sessionId: seat.sessionId,
-        active: false,
-      }).catch(onError);
+      handBack();
     }
     sharing = !!local.screen;
   }
   publish(media.state.get());
-  return media.state.subscribe(publish);
+  const stopWatching = media.state.subscribe(publish);
+  return () => {
+    stopped = true;
+    stopWatching();
+  };
 }
 
 export async function startScreenShare(
@@ -69,5 +94,9 @@ export async function startScreenShare(
       media.setScreen(null);
       throw error;
     });
+    // Stopped at once, the end may have overtaken the start.
+    if (!media.state.get().screen) {
+      await askCalls('shareScreen', { sessionId, active: false });
+    }
   }
 }

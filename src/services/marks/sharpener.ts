@@ -1,4 +1,6 @@
 import { longSideOf } from '../../../core/marks/space';
+import { isStrained } from '../../../core/peer/budget';
+import type { Link } from '../../../core/peer/link';
 import type { HeldFrame, Still } from '../../types/frames';
 import type { Connection } from '../call/connection';
 import { device } from '../environment';
@@ -8,6 +10,8 @@ import { fitStill } from './stills';
 const WAIT_LIMIT_MS = 40_000;
 const WORTHWHILE_GAIN = 1.15;
 const KEPT_FRAMES = 3;
+/** Stills on their way to one peer. Asking for more is refused. */
+const OWED_LIMIT = 3;
 const WEAK_LINK_BYTES = 80 * 1024;
 const QUALITY = 0.92;
 
@@ -17,6 +21,8 @@ export class Sharpener {
   private readonly frames = new Map<string, Promise<HeldFrame | null>>();
   /** As viewer: the answers still due, by presenter and id. */
   private readonly awaited = new Map<string, (still: Still | null) => void>();
+  /** As presenter: the stills on their way. Taking one out stops it. */
+  private readonly owed = new Set<{ link: Link; id: string }>();
 
   constructor(
     private readonly call: Connection,
@@ -34,6 +40,13 @@ export class Sharpener {
         this.awaited.get(`${uid}/${id}`)?.({ width, height, jpeg: bytes });
       }
     });
+    let frozenId = call.session.get().freeze?.id;
+    call.session.subscribe(({ freeze }) => {
+      if (frozenId && frozenId !== freeze?.id) {
+        this.callOff(frozenId);
+      }
+      frozenId = freeze?.id;
+    });
     call.onOver(() => this.awaited.forEach(settle => settle(null)));
   }
 
@@ -48,7 +61,7 @@ export class Sharpener {
   async sharpen(id: string, still: Still): Promise<Still> {
     const { frames } = device();
     const sharp = await (this.presenting
-      ? this.ownStill(id, longSideOf(still))
+      ? this.ownStill(id, longSideOf(still), this.isFromStrainedPeer(id))
       : this.request(id, longSideOf(still)));
     const pose = sharp && (await frames.align(sharp, still));
     if (!sharp || !pose) {
@@ -71,6 +84,22 @@ export class Sharpener {
     return this.call.session.get().presenterId === this.call.seat.uid;
   }
 
+  private isFromStrainedPeer(id: string) {
+    const { freeze } = this.call.session.get();
+    const link = freeze?.id === id && this.call.mesh.linkOf(freeze.byId);
+    return !!link && isStrained(link.health);
+  }
+
+  /** The still of a freeze that is over would only hold up the live picture. */
+  private callOff(id: string) {
+    this.owed.forEach(debt => {
+      if (debt.id === id) {
+        this.owed.delete(debt);
+        debt.link.tell({ kind: 'noSharp', id });
+      }
+    });
+  }
+
   private remember(id: string, frame: Promise<HeldFrame | null>) {
     this.frames.set(id, frame);
     [...this.frames.keys()]
@@ -78,7 +107,7 @@ export class Sharpener {
       .forEach(old => this.frames.delete(old));
   }
 
-  private async ownStill(id: string, toBeat: number) {
+  private async ownStill(id: string, toBeat: number, strained: boolean) {
     if (
       !this.frames.has(id) &&
       this.presenting &&
@@ -90,24 +119,38 @@ export class Sharpener {
       );
     }
     const frame = await this.frames.get(id);
-    return frame && longSideOf(frame) > toBeat * WORTHWHILE_GAIN
+    // Strained video is blocky even at full size.
+    return frame && (strained || longSideOf(frame) > toBeat * WORTHWHILE_GAIN)
       ? frame.still()
       : null;
   }
 
   private async answer(uid: string, id: string, longSide: number) {
     const link = this.call.mesh.linkOf(uid);
-    // Strained video is blocky even at full size.
-    const strained = link?.health.quality !== 'good';
-    const own = await this.ownStill(id, strained ? 0 : longSide);
-    if (own) {
-      const { width, height, jpeg } = await fitStill(
-        own,
-        strained ? WEAK_LINK_BYTES : undefined,
-      );
-      link?.ship({ kind: 'sharp', id, width, height, bytes: jpeg });
-    } else {
+    const waiting = [...this.owed].filter(debt => debt.link === link);
+    if (!link || waiting.length >= OWED_LIMIT) {
       link?.tell({ kind: 'noSharp', id });
+      return;
+    }
+    const debt = { link, id };
+    const strained = isStrained(link.health);
+    let sharp: Still | null = null;
+    this.owed.add(debt);
+    try {
+      const own = await this.ownStill(id, longSide, strained);
+      sharp =
+        own && (await fitStill(own, strained ? WEAK_LINK_BYTES : undefined));
+      if (sharp) {
+        const { width, height, jpeg: bytes } = sharp;
+        await link.ship({ kind: 'sharp', id, width, height, bytes }, () =>
+          this.owed.has(debt),
+        );
+      }
+    } finally {
+      this.owed.delete(debt);
+      if (!sharp) {
+        link.tell({ kind: 'noSharp', id });
+      }
     }
   }
 
