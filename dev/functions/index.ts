@@ -4,10 +4,16 @@ import { initializeApp } from 'firebase-admin/app';
 import { onRequest } from 'firebase-functions/https';
 import { mountDomains } from '../../backend/mount';
 import { PROJECT_ID } from '../addresses';
-import { SERVICE_ACCOUNT } from '../stack/stack';
+import { currentStack, SERVICE_ACCOUNT } from '../stack/stack';
+import { noteWorker } from '../stack/workers';
 import { localPorts } from './ports';
 
 initializeApp({ projectId: PROJECT_ID, serviceAccountId: SERVICE_ACCOUNT });
+
+// Discovery loads this file too, with no function to run.
+if (process.env.FUNCTION_TARGET) {
+  noteWorker(currentStack(), process.env.FUNCTION_TARGET);
+}
 
 const { functions, sweep } = mountDomains(localPorts);
 const builtAt = statSync(__filename).mtimeMs;
