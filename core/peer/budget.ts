@@ -11,7 +11,7 @@ export interface VideoShare {
   /** The long side of the source. */
   longSide: number;
   /** A still covers the live picture. */
-  frozen: boolean;
+  frozen?: boolean;
 }
 
 /** For all receivers together, except a thumbnail's, which is for each. */
