@@ -4,7 +4,7 @@ import {
   type DocumentSnapshot,
 } from 'firebase-admin/firestore';
 import { v5 as uuidFrom } from 'uuid';
-import type { Conversation } from '../../core/chat/model';
+import { NOT_IN_CONVERSATION, type Conversation } from '../../core/chat/model';
 import type { Member } from '../shared/caller';
 import { forbidden } from '../shared/errors';
 import { db } from '../shared/firestore';
@@ -50,7 +50,7 @@ export const isAmong = (conversation: StoredConversation, member: Member) =>
 export function requireAmong(snapshot: DocumentSnapshot, member: Member) {
   const conversation = conversationIn(snapshot);
   if (!conversation || !isAmong(conversation, member)) {
-    throw forbidden('You are not in this conversation.');
+    throw forbidden(NOT_IN_CONVERSATION);
   }
   return conversation;
 }

@@ -1,5 +1,5 @@
 import type { ChatApi } from '../../core/chat/api';
-import { sessionOfChat } from '../../core/chat/model';
+import { sessionOfChat, tookPart } from '../../core/chat/model';
 import { sessionRef, type StoredSession } from '../calls/sessions';
 import type { Caller } from '../shared/caller';
 import type { Handlers } from '../shared/domain';
@@ -27,11 +27,7 @@ async function readableCallChat(caller: Caller, sessionId: string) {
   const inCall =
     session.presentIds.includes(uid) &&
     (!!member || caller.guest?.sessionId === sessionId);
-  const tookPart =
-    member?.orgId === session.orgId &&
-    session.attendeeIds.includes(uid) &&
-    !session.barredIds.includes(uid);
-  return inCall || tookPart
+  return inCall || (member?.orgId === session.orgId && tookPart(session, uid))
     ? newConversation({ orgId: session.orgId, kind: 'call', sessionId })
     : null;
 }

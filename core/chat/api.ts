@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { takes } from '../api';
 import { idField } from '../fields';
 import { GROUP_MAX, KEYS_AT_ONCE } from './limits';
-import { groupNameField } from './model';
+import { groupForm } from './model';
 
 export const GROUP_FULL = `A group holds up to ${GROUP_MAX} people.`;
 
@@ -19,10 +19,10 @@ export const chatApi = {
   startDirect: takes(z.object({ uid: idField })).gives<Started>(),
   /** Asking again with the same `requestId` gives the same group. */
   startGroup: takes(
-    z.object({ requestId: z.uuid(), title: groupNameField, uids: peopleField }),
+    groupForm.extend({ requestId: z.uuid(), uids: peopleField }),
   ).gives<Started>(),
   add: takes(inConversation.extend({ uids: peopleField })).gives(),
-  rename: takes(inConversation.extend({ title: groupNameField })).gives(),
+  rename: takes(inConversation.extend(groupForm.shape)).gives(),
   leave: takes(inConversation).gives(),
   /** Base64 keys, by conversation. Those that the caller may not read are left out. */
   keys: takes(

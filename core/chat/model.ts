@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { tokenField } from '../calls/invite';
+import type { Session } from '../calls/model';
 import { idField, lineField, type WithId } from '../fields';
 import { MEDIA_KINDS } from '../media/model';
 import { GROUP_NAME_MAX, MESSAGE_MAX } from './limits';
@@ -39,6 +40,8 @@ export interface ReadMarks {
   latest: string;
 }
 
+export const NOT_IN_CONVERSATION = 'You are not in this conversation.';
+
 const CALL_PREFIX = 'call-';
 
 export const callChatId = (sessionId: string) => CALL_PREFIX + sessionId;
@@ -48,10 +51,15 @@ export const sessionOfChat = (conversationId: string) =>
     ? conversationId.slice(CALL_PREFIX.length)
     : null;
 
-export const groupNameField = lineField(GROUP_NAME_MAX).min(
-  1,
-  'Give the group a name',
-);
+/** Whether a member of a call's organisation may still read its chat afterwards. */
+export const tookPart = (
+  session: Pick<Session, 'attendeeIds' | 'barredIds'>,
+  uid: string,
+) => session.attendeeIds.includes(uid) && !session.barredIds.includes(uid);
+
+export const groupForm = z.object({
+  title: lineField(GROUP_NAME_MAX).min(1, 'Give the group a name'),
+});
 
 // Control characters but for tab and line feed, and the overrides that make a link read backwards.
 const HIDDEN = /(?![\t\n])[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { Participant, Session } from '../../../core/calls/model';
+import { callChatId, tookPart } from '../../../core/chat/model';
+import type { WithId } from '../../../core/fields';
+import { useThread } from '../../hooks/chat/useThread';
+import { useMember } from '../../hooks/useAccount';
+import { namesOf } from '../../utils/chat';
+import { AppText } from '../AppText/AppText';
+import { Button } from '../Button/Button';
+import { Card } from '../Card/Card';
+import { ErrorText } from '../ErrorText/ErrorText';
+import { ThreadMessage } from '../MessageRow/ThreadMessage';
+import { Sheet } from '../Sheet/Sheet';
+import { MessageList } from '../Thread/MessageList';
+import { styles } from './ChatExcerpt.styles';
+
+const SHOWN = 5;
+
+interface Props {
+  session: WithId<Session>;
+  participants: WithId<Participant>[];
+}
+
+function Excerpt({ session, participants }: Props) {
+  const thread = useThread(callChatId(session.id));
+  const [whole, setWhole] = useState(false);
+  const newest = thread.items.slice(0, SHOWN);
+  const shared = {
+    thread,
+    names: namesOf(participants.map(person => [person.id, person])),
+    withNames: true,
+  };
+  if (newest.length === 0 && !thread.error) {
+    return null;
+  }
+  return (
+    <View role="region" aria-label="Chat" style={styles.section}>
+      <AppText role="heading" variant="section">
+        Chat
+      </AppText>
+      <Card style={styles.card}>
+        <View>
+          {newest
+            .map(({ id }, index) => (
+              <ThreadMessage key={id} index={index} {...shared} />
+            ))
+            .reverse()}
+        </View>
+        <ErrorText message={thread.error} />
+        {!!thread.error && (
+          <Button kind="soft" label="Try again" onPress={thread.retry} />
+        )}
+        {thread.items.length > SHOWN && (
+          <Button
+            kind="soft"
+            label="Read the whole chat"
+            onPress={() => setWhole(true)}
+          />
+        )}
+      </Card>
+      {whole && (
+        <Sheet tall title="Chat" onClose={() => setWhole(false)}>
+          <MessageList {...shared} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+/** The end of a call's chat, for those who took part. Shows nothing to others, or if nobody wrote. */
+export function ChatExcerpt(props: Props) {
+  const { id } = useMember();
+  return props.session.kind === 'call' && tookPart(props.session, id) ? (
+    <Excerpt {...props} />
+  ) : null;
+}

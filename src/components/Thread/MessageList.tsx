@@ -1,0 +1,95 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
+import { sessionOfChat } from '../../../core/chat/model';
+import type { LiveThread } from '../../hooks/chat/useThread';
+import { useStyles } from '../../hooks/usePalette';
+import type { Entry } from '../../types/chat';
+import { AppText } from '../AppText/AppText';
+import { IconButton } from '../Button/IconButton';
+import { ListStatus } from '../ListStatus/ListStatus';
+import { ThreadMessage, type ThreadLook } from '../MessageRow/ThreadMessage';
+import { threadStyles } from './Thread.styles';
+
+/** Scrolled back further than this, a button leads to the newest message. */
+const FAR_BACK = 400;
+
+const EMPTY = {
+  icon: MessageCircle,
+  title: 'No messages yet',
+  line: 'What you write is encrypted before it is stored.',
+};
+
+export interface MessageListProps extends ThreadLook {
+  thread: LiveThread;
+}
+
+export function MessageList({ thread, ...look }: MessageListProps) {
+  const styles = useStyles(threadStyles);
+  const list = useRef<FlatList<Entry>>(null);
+  const [farBack, setFarBack] = useState(false);
+  const [newest] = thread.items;
+  const justWritten = newest?.status === 'sending' && newest.id;
+  const status = <ListStatus list={thread} empty={EMPTY} />;
+
+  useEffect(() => {
+    if (justWritten) {
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [justWritten]);
+
+  if (!newest) {
+    const isQuietCall =
+      sessionOfChat(thread.conversationId) && !thread.loading && !thread.error;
+    return (
+      <ScrollView contentContainerStyle={styles.vacant}>
+        {isQuietCall ? (
+          <AppText variant="meta" color="secondary" centered>
+            Everyone who joins this call can read its chat.
+          </AppText>
+        ) : (
+          status
+        )}
+      </ScrollView>
+    );
+  }
+  return (
+    <View role="log" aria-label="Messages" style={styles.fill}>
+      <FlatList
+        ref={list}
+        inverted
+        tabIndex={0}
+        data={thread.items}
+        keyExtractor={entry => entry.id}
+        renderItem={({ index }) => (
+          <ThreadMessage thread={thread} index={index} {...look} />
+        )}
+        initialNumToRender={20}
+        windowSize={7}
+        onEndReached={thread.loadMore}
+        onEndReachedThreshold={0.3}
+        onScroll={({ nativeEvent }) =>
+          setFarBack(nativeEvent.contentOffset.y > FAR_BACK)
+        }
+        maintainVisibleContentPosition={
+          farBack ? { minIndexForVisible: 0 } : undefined
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.messages}
+        ListFooterComponent={status}
+      />
+      {farBack && (
+        <IconButton
+          kind="soft"
+          icon={ArrowDown}
+          label="Go to the newest message"
+          style={styles.toNewest}
+          onPress={() =>
+            list.current?.scrollToOffset({ offset: 0, animated: false })
+          }
+        />
+      )}
+    </View>
+  );
+}

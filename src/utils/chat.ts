@@ -1,0 +1,61 @@
+import dayjs from 'dayjs';
+import type { Participant } from '../../core/calls/model';
+import type { Content } from '../../core/chat/model';
+import type { Entry, Names } from '../types/chat';
+import { clockTime, dayName } from './format';
+
+export const DELETED_USER = 'Deleted user';
+export const FILE_NAMES = {
+  photo: 'Photo',
+  video: 'Video',
+  document: 'Document',
+};
+
+/** Messages of one sender that are closer than this share a name and a time. */
+const RUN_GAP_MS = 5 * 60_000;
+
+export const senderName = (senderId: string | null, names: Names) =>
+  senderId === null ? DELETED_USER : (names[senderId] ?? '');
+
+/** The names in a call's chat. A guest chooses theirs, so it is marked. */
+export const namesOf = (
+  participants: [uid: string, Participant | undefined][],
+): Names =>
+  Object.fromEntries(
+    participants.map(([uid, person]) => [
+      uid,
+      person?.isGuest ? `${person.name} (guest)` : person?.name,
+    ]),
+  );
+
+/** A message in one line, for a list or a notice. */
+export function summarise({
+  senderId,
+  content,
+}: {
+  senderId: string | null;
+  content: Content | null;
+}) {
+  if (!content) {
+    return senderId === null
+      ? 'This message was deleted'
+      : 'This message cannot be read';
+  }
+  const subject = content.file
+    ? FILE_NAMES[content.file.kind]
+    : content.call && 'Video call';
+  const line = content.text.replace(/\s+/g, ' ').replace(/^(.{120}).+/u, '$1…');
+  return line || (subject ?? '');
+}
+
+export const sameDay = (a: number, b: number) => dayjs(a).isSame(b, 'day');
+
+export const timeOrDay = (time: number) =>
+  sameDay(time, Date.now()) ? clockTime(time) : dayName(time);
+
+export const inOneRun = (older?: Entry, newer?: Entry) =>
+  !!older &&
+  !!newer &&
+  older.senderId === newer.senderId &&
+  newer.sentAt - older.sentAt < RUN_GAP_MS &&
+  sameDay(older.sentAt, newer.sentAt);
