@@ -2,19 +2,22 @@ import { usePreventRemove } from '@react-navigation/native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ThreadProps } from '../../../components/Thread/Thread';
 import { Toolbar } from '../../../components/Toolbar/Toolbar';
 import { SLOT } from '../../../components/Toolbar/Toolbar.styles';
 import { useCall, useSession } from '../../../hooks/call/useCall';
 import { useMediaControls } from '../../../hooks/call/useMediaControls';
 import { useViewControls } from '../../../hooks/call/useViewControls';
+import { useCallChat } from '../../../hooks/chat/useCallChat';
 import { useLayout } from '../../../hooks/useLayout';
 import { useStyles } from '../../../hooks/usePalette';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { device } from '../../../services/environment';
 import type { Control } from '../../../types/control';
 import { available } from '../../../utils/controls';
+import { CallChat } from '../CallChat/CallChat';
 import { DevicesSheet } from '../Devices/DevicesSheet';
 import { callStyles, SIDE_WIDTH } from './Call.styles';
 import { CallHeader } from './components/CallHeader';
@@ -56,6 +59,7 @@ const WIDE = {
     'point',
     'camera',
     'screen',
+    'chat',
   ],
 };
 
@@ -64,9 +68,11 @@ interface Props {
   extraControls?: Control[];
   /** Shown in the corner of the large tile. */
   badges?: ReactNode;
+  /** The chat, where it can do more than a guest's. */
+  ThreadView?: ComponentType<ThreadProps>;
 }
 
-export function CallScreen({ extraControls = [], badges }: Props) {
+export function CallScreen({ extraControls = [], badges, ThreadView }: Props) {
   const styles = useStyles(callStyles);
   const { wide, short, width } = useLayout();
   const { media } = useCall();
@@ -76,6 +82,10 @@ export function CallScreen({ extraControls = [], badges }: Props) {
   >();
   const close = () => setSheet(undefined);
   const showPeople = () => setSheet('people');
+  const chat = useCallChat();
+  const chatView = kind === 'call' && (
+    <CallChat chat={chat} ThreadView={ThreadView} />
+  );
 
   // The back button asks first, as Leave does.
   usePreventRemove(true, () => setSheet('leave'));
@@ -83,6 +93,7 @@ export function CallScreen({ extraControls = [], badges }: Props) {
   const controls = available([
     ...useViewControls(() => setSheet('clear')),
     ...extraControls,
+    kind === 'call' && chat.control,
     ...useMediaControls(media, () => setSheet('devices')),
     kind === 'call' && {
       id: 'people',
@@ -148,9 +159,11 @@ export function CallScreen({ extraControls = [], badges }: Props) {
           <View style={styles.side}>
             <Tiles onPress={showPeople} />
             {prompt}
+            {chatView}
           </View>
         )}
       </View>
+      {!wide && chatView}
 
       {sheet === 'leave' && <LeaveSheet onClose={close} />}
       {sheet === 'people' && <PeopleSheet onClose={close} />}
