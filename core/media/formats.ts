@@ -46,7 +46,8 @@ export function withoutExtension(name: string) {
 export function fileNameFor({ name, mime }: { name: string; mime: string }) {
   const format = Object.entries(SERVED_TYPES).find(([, type]) => type === mime);
   const stem = withoutExtension(name).replace(/[\\/:*?"<>|]|^\./g, '-');
-  return `${stem || 'file'}.${format?.[0] ?? 'bin'}`;
+  // A disk allows 255 bytes, and a letter can take four.
+  return `${[...stem].slice(0, 62).join('') || 'file'}.${format?.[0] ?? 'bin'}`;
 }
 
 export function sizeProblem(kind: MediaKind, sizeBytes: number) {

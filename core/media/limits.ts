@@ -12,6 +12,8 @@ export const TAG_MAX = 30;
 export const MAX_TAGS = 10;
 
 export const GRANT_LIFETIME_MS = 15 * 60_000;
+/** A player renews its grant when no more than this is left. */
+export const GRANT_MARGIN_MS = 60_000;
 /** Items or grants in one request. */
 export const MAX_BATCH = 100;
 

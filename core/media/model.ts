@@ -66,6 +66,9 @@ export const audiencesOf = ({ id, orgId }: Reader) => [
   ownAudience(id),
 ];
 
+export const isPrivate = ({ audience, ownerId }: MediaItem) =>
+  audience === ownAudience(ownerId);
+
 /** Whether a member who can open an item may also delete or share it. */
 export const mayManage = (
   member: Reader & { role: string },

@@ -24,6 +24,14 @@ export interface DropListener {
   onDrop(files: LocalFile[]): void;
 }
 
+/** Downloaded files by name. Each has a local address, which views can show. */
+export interface Shelf {
+  find(name: string): Promise<string | null>;
+  download(name: string, grant: Grant): Promise<string>;
+  names(): Promise<string[]>;
+  remove(name: string): Promise<void>;
+}
+
 export interface Files {
   /** Gives no files if the person cancels. */
   pick(source: PickSource, multiple: boolean): Promise<LocalFile[]>;
@@ -36,18 +44,20 @@ export interface Files {
   /** Sends a file to the store, without reading it into memory. */
   send(uri: string, grant: Grant, transfer: Transfer): Promise<void>;
 
-  /** Downloads a file unless the cache has it by that name, and gives an address that views can show. */
-  cache(name: string, grant: () => Promise<Grant>): Promise<string>;
-  clearCache(): Promise<void>;
-  readBytes(cached: string): Promise<Uint8Array>;
-  readText(cached: string): Promise<string>;
-  /** Hands a cached file to the person: to another app on a phone, as a download in a browser. */
-  handOver(cached: string, name: string, mime: string): Promise<void>;
+  /** What was looked at lately. */
+  recent: Shelf;
+  /** What must open without a network, also after a restart. */
+  offline: Shelf;
+  readBytes(address: string): Promise<Uint8Array>;
+  readText(address: string): Promise<string>;
+  /** Lets the person save a copy outside the app. Cancelling is no failure. */
+  save(address: string, name: string, mime: string): Promise<void>;
+  /** Shows a document in the system's viewer or another app. */
+  openOutside?(address: string, name: string, mime: string): Promise<void>;
 }
 
 export interface PdfViewProps {
-  /** From `Files.cache`. */
-  uri: string;
+  address: string;
   title: string;
   onError(error: unknown): void;
 }
@@ -58,7 +68,7 @@ export interface PlayerHandle {
 
 export interface PlayerViewProps {
   ref: Ref<PlayerHandle>;
-  /** Gives a current grant, however long the video has been open. */
+  /** Gives a current grant, however long the video has been open. One for a local file has no headers. */
   grant(): Promise<Grant>;
   paused: boolean;
   muted: boolean;
@@ -70,6 +80,6 @@ export interface PlayerViewProps {
 
 /** Each fills its parent and brings no controls of the app's. */
 export interface Viewers {
-  PdfView: ComponentType<PdfViewProps>;
+  PdfView?: ComponentType<PdfViewProps>;
   PlayerView: ComponentType<PlayerViewProps>;
 }

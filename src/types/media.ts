@@ -17,3 +17,11 @@ export interface MediaStore {
 
   remove(id: string): Promise<void>;
 }
+
+/** An upload as it is asked for, and as the outbox stores it. */
+export interface UploadRequest {
+  key: string;
+  file: LocalFile;
+  source: UploadSource;
+  tags: string[];
+}

@@ -1,0 +1,40 @@
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Item } from '../../../core/media/model';
+import { kindAndTime } from '../../utils/media';
+import { DarkArea } from '../DarkArea/DarkArea';
+import { Notices } from '../Notices/Notices';
+import { MediaViewer } from './MediaViewer';
+import { SaveButton, ViewerHeader } from './ViewerHeader';
+
+/** An item on the whole screen, over whatever is going on. It is open while it is mounted. */
+export function MediaModal({ item, onClose }: { item: Item; onClose(): void }) {
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={item.name}
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {/* A modal is a native window of its own, which the app's roots do not reach. */}
+      <SafeAreaProvider>
+        <GestureHandlerRootView>
+          <DarkArea>
+            <ViewerHeader
+              title={item.name}
+              detail={kindAndTime(item)}
+              onBack={onClose}
+            >
+              <SaveButton item={item} />
+            </ViewerHeader>
+            <MediaViewer item={item} />
+          </DarkArea>
+          <Notices />
+        </GestureHandlerRootView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}

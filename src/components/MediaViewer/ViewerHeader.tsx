@@ -1,0 +1,59 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Item } from '../../../core/media/model';
+import { useStyles } from '../../hooks/usePalette';
+import { useTask } from '../../hooks/useTask';
+import { saveToDevice } from '../../services/media/items';
+import { notify, notifyError } from '../../services/notices';
+import { fileSize } from '../../utils/media';
+import { AppText } from '../AppText/AppText';
+import { IconButton } from '../Button/IconButton';
+import { viewerStyles } from './MediaViewer.styles';
+
+interface Props {
+  title: string;
+  detail?: string;
+  onBack(): void;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+export function ViewerHeader({ title, detail, onBack, children }: Props) {
+  const styles = useStyles(viewerStyles);
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
+      <View style={styles.words}>
+        <AppText role="heading" variant="button" numberOfLines={1}>
+          {title}
+        </AppText>
+        {!!detail && (
+          <AppText variant="meta" color="secondary" numberOfLines={1}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function SaveButton({ item }: { item: Item }) {
+  const save = useTask(() => {
+    // A video is streamed, so it is not on the device yet.
+    if (item.kind === 'video') {
+      notify(`Downloading ${fileSize(item.sizeBytes)}…`);
+    }
+    return saveToDevice(item).catch(notifyError);
+  });
+  return (
+    <IconButton
+      icon={Download}
+      label="Save to this device"
+      disabled={save.busy}
+      onPress={save.run}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import type { Item, MediaPart } from '../../../core/media/model';
+import { addressOf } from '../../services/media/downloads';
+import { useLoaded } from '../useLoaded';
+import { useOnline } from '../useStore';
+
+/** An item as it was first seen. Its bytes never change, so a new tag need not load them again. */
+export function useSameFile(item: Item) {
+  const [first, setFirst] = useState(item);
+  if (first.id !== item.id) {
+    setFirst(item);
+  }
+  return first.id === item.id ? first : item;
+}
+
+/** Downloads an item's file and gives its local address. A failure is tried again when the network returns. */
+export function useAddress(item: Item, part: MediaPart = 'original') {
+  const file = useSameFile(item);
+  const address = useLoaded(
+    useCallback(() => addressOf(file, part), [file, part]),
+  );
+  const online = useOnline();
+  const retryFailed = useEffectEvent(() => address.error && address.retry());
+  useEffect(() => {
+    if (online) {
+      retryFailed();
+    }
+  }, [online]);
+  return address;
+}

@@ -1,0 +1,89 @@
+import {
+  CachesDirectoryPath,
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  readFile,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import { saveDocuments } from '@react-native-documents/picker';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import type { Files } from '../../../types/files';
+import { Problem } from '../../../utils/errors';
+import { addressOf, pathOf, removeIfThere } from './paths';
+import { pickFiles, unlessCancelled } from './pickers';
+import { createShelf, finished, makeFolder } from './shelves';
+
+const RECENT = `${CachesDirectoryPath}/media`;
+const OUTBOX = `${DocumentDirectoryPath}/outbox`;
+/** A kept file goes by its name alone, since iOS moves the app's folders at each update. */
+const KEPT = 'kept:';
+
+const locate = (uri: string) =>
+  uri.startsWith(KEPT) ? `${OUTBOX}/${uri.slice(KEPT.length)}` : pathOf(uri);
+
+const send: Files['send'] = async (uri, grant, { onProgress, signal }) => {
+  const path = locate(uri);
+  if (!(await exists(path))) {
+    throw new Problem('This file is no longer on the phone. Choose it again.');
+  }
+  // The library reads what it is given as a URL on iOS, and as a path on Android.
+  const body = BlobUtil.wrap(Platform.OS === 'ios' ? addressOf(path) : path);
+  const request = BlobUtil.fetch('PUT', grant.url, grant.headers, body);
+  request.uploadProgress((sent, total) => onProgress?.(sent / total));
+  signal?.addEventListener('abort', () => request.cancel());
+  await finished(request);
+};
+
+/** A copy under the name that people know it by. The next one replaces it, and a sign-out clears it. */
+async function namedCopy(address: string, name: string) {
+  const folder = `${RECENT}/named`;
+  await removeIfThere(folder);
+  await makeFolder(folder);
+  await copyFile(pathOf(address), `${folder}/${name}`);
+  return `${folder}/${name}`;
+}
+
+export const files: Files = {
+  pick: pickFiles,
+  async keep(id, bytes) {
+    await makeFolder(OUTBOX);
+    await writeFile(locate(KEPT + id), fromByteArray(bytes), 'base64');
+    return KEPT + id;
+  },
+  release: uri => removeIfThere(locate(uri)),
+  send,
+  recent: createShelf(RECENT),
+  offline: createShelf(`${DocumentDirectoryPath}/offline`),
+  readBytes: async address =>
+    toByteArray(await readFile(locate(address), 'base64')),
+  readText: address => BlobUtil.fs.readFile(locate(address), 'utf8'),
+  async save(address, fileName, mimeType) {
+    const [saved] = await saveDocuments({
+      sourceUris: [addressOf(await namedCopy(address, fileName))],
+      fileName,
+      mimeType,
+      copy: true,
+    }).catch(unlessCancelled);
+    if (saved?.error) {
+      throw new Problem('The file could not be saved there.', {
+        cause: saved.error,
+      });
+    }
+  },
+  async openOutside(address, name, mime) {
+    const path = await namedCopy(address, name);
+    try {
+      await (Platform.OS === 'ios'
+        ? BlobUtil.ios.openDocument(path)
+        : BlobUtil.android.actionViewIntent(path, mime));
+    } catch (cause) {
+      throw new Problem(
+        'No app on this phone opens this file. Save it instead.',
+        { cause },
+      );
+    }
+  },
+};

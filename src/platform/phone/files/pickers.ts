@@ -1,0 +1,90 @@
+import { stat } from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import { launchImageLibrary } from 'react-native-image-picker';
+import type { Files, LocalFile } from '../../../types/files';
+import { Problem } from '../../../utils/errors';
+import { pathOf } from './paths';
+
+interface Choice {
+  uri?: string;
+  name?: string | null;
+  type?: string | null;
+}
+
+export function unlessCancelled(error: unknown) {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return [];
+  }
+  throw error;
+}
+
+async function fromLibrary(multiple: boolean): Promise<Choice[]> {
+  const {
+    assets = [],
+    errorCode,
+    errorMessage,
+  } = await launchImageLibrary({
+    mediaType: 'mixed',
+    selectionLimit: multiple ? 0 : 1,
+    // The server converts, so the phone need not.
+    assetRepresentationMode: 'current',
+  });
+  if (errorCode) {
+    throw new Problem(
+      errorCode === 'permission'
+        ? 'Allow access to your photos in Settings.'
+        : 'Your photos could not be opened.',
+      { cause: errorMessage },
+    );
+  }
+  return assets.map(({ uri, fileName, type }) => ({
+    uri,
+    name: fileName,
+    type,
+  }));
+}
+
+const fromDocuments = (allowMultiSelection: boolean): Promise<Choice[]> =>
+  pick({
+    allowMultiSelection,
+    type: [types.pdf, types.docx, types.xlsx, types.plainText],
+  }).catch(unlessCancelled);
+
+/** Android lends a file for a moment and may not know its size, so the app takes a copy. */
+async function ownCopy(uri: string) {
+  if (uri.startsWith('file:')) {
+    return uri;
+  }
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Problem('This file is empty or cannot be read.', {
+      cause: copy.copyError,
+    });
+  }
+  return copy.localUri;
+}
+
+async function adopt({ uri = '', name, type }: Choice): Promise<LocalFile> {
+  const own = await ownCopy(uri);
+  const { size } = await stat(pathOf(own));
+  return {
+    uri: own,
+    name: name || 'Untitled',
+    mime: type ?? '',
+    sizeBytes: size,
+  };
+}
+
+export const pickFiles: Files['pick'] = async (source, multiple) => {
+  const choose = source === 'library' ? fromLibrary : fromDocuments;
+  return Promise.all((await choose(multiple)).map(adopt));
+};
