@@ -5,6 +5,7 @@ import {
 } from 'firebase/auth';
 import { platformField } from '../../core/calls/model';
 import { createBrowserDevice } from '../../src/platform/browser';
+import { serverStore } from '../../src/services/media/serverStore';
 import { mountApp } from '../../web/mount';
 import { portsFrom } from '../addresses';
 import { openEmulatedFirebase } from '../emulatedFirebase';
@@ -34,6 +35,7 @@ if (login && !sessionStorage.getItem(login)) {
 mountApp(() => ({
   appUrl: location.origin,
   firebase,
+  media: serverStore,
   device: {
     ...createBrowserDevice(
       platformField.safeParse(options.get('platform')).data,

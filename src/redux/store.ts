@@ -8,6 +8,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { announceArrivals } from './listeners/announcements';
+import { tendMedia } from './listeners/media';
 import { announceRecordings } from './listeners/recordingNews';
 import { clearOnSignOut } from './listeners/signOut';
 import { accountSlice, isSignOut } from './slices/account';
@@ -24,7 +25,12 @@ const reducer = combineSlices(
   penSlice,
 );
 
-const LISTENERS = [clearOnSignOut, announceArrivals, announceRecordings];
+const LISTENERS = [
+  clearOnSignOut,
+  announceArrivals,
+  announceRecordings,
+  tendMedia,
+];
 
 export type State = ReturnType<typeof reducer>;
 export type Dispatch = ThunkDispatch<State, unknown, UnknownAction>;

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../../core/fields';
 import type { ViewPoint } from '../../core/marks/space';
 import type { IceServer, PeerConnection, Track } from '../../core/peer/rtc';
 import type { CameraCapture, Capture, Inputs, VideoCapture } from './capture';
+import type { Files, Viewers } from './files';
 import type { Frames, VideoViewProps } from './frames';
 import type { KeyStore } from './keyStore';
 
@@ -26,6 +27,9 @@ export interface Device {
   frames: Frames;
   /** Readies the device for a call until the result is called: screen awake, sound routed, voice kept in the background. */
   enterCall(): Unsubscribe;
+
+  files: Files;
+  viewers: Viewers;
 
   /** Tells the current state at once, and then each change. */
   watchOnline(listener: (online: boolean) => void): Unsubscribe;

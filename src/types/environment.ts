@@ -2,6 +2,7 @@ import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { Device } from './device';
+import type { MediaStore } from './media';
 
 export interface FirebaseHandles {
   auth: Auth;
@@ -15,4 +16,5 @@ export interface Environment {
   appUrl: string;
   firebase: FirebaseHandles;
   device: Device;
+  media: MediaStore;
 }

@@ -2,6 +2,8 @@ import type { DevicePlatform } from '../../../core/calls/model';
 import type { PeerConnection } from '../../../core/peer/rtc';
 import type { Device } from '../../types/device';
 import { captureScreen, createCameras, microphones } from './capture';
+import { files } from './files';
+import { viewers } from './files/viewers';
 import { frames } from './frames';
 import { watchKeys, watchWheel } from './input';
 import { createKeyStore } from './keyStore';
@@ -39,6 +41,8 @@ export function createBrowserDevice(platform = detectPlatform()): Device {
     enterCall: keepAwake,
     watchOnline,
     keyStore: createKeyStore(),
+    files,
+    viewers,
     haptic: () => navigator.vibrate?.(HAPTIC_MS),
     watchWheel,
     ...(platform === 'pc'
