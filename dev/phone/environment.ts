@@ -1,5 +1,6 @@
 import { createPhoneDevice } from '../../src/platform/phone';
 import { phonePersistence } from '../../src/platform/phone/persistence';
+import { serverStore } from '../../src/services/media/serverStore';
 import type { Environment } from '../../src/types/environment';
 import { originOf, type StackAddress } from '../addresses';
 import { openEmulatedFirebase } from '../emulatedFirebase';
@@ -8,5 +9,6 @@ import { openEmulatedFirebase } from '../emulatedFirebase';
 export const emulatedEnvironment = (stack: StackAddress): Environment => ({
   appUrl: originOf(stack, 'app'),
   firebase: openEmulatedFirebase(stack, phonePersistence),
+  media: serverStore,
   device: createPhoneDevice(),
 });

@@ -4,7 +4,10 @@ import type { Device } from '../../types/device';
 import { enterCall } from './callMode';
 import { cameras, microphones } from './capture';
 import { createConnection } from './connection';
+import { files } from './files';
+import { viewers } from './files/viewers';
 import { frames } from './frames';
+import { keyStore } from './keyStore';
 import { watchOnline } from './system';
 import { VideoView } from './VideoView';
 
@@ -18,8 +21,11 @@ export function createPhoneDevice(): Device {
     createConnection,
     VideoView,
     frames,
+    files,
+    viewers,
     enterCall,
     watchOnline,
+    keyStore,
     haptic: () => Haptics.trigger('impactMedium'),
     async shareText(message) {
       await Share.share({ message });
