@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
+import { DELETED_USER } from '../../core/accounts/model';
 import type { Participant } from '../../core/calls/model';
 import type { Content } from '../../core/chat/model';
 import type { Entry, Names } from '../types/chat';
 import { clockTime, dayName } from './format';
 
-export const DELETED_USER = 'Deleted user';
 export const FILE_NAMES = {
   photo: 'Photo',
   video: 'Video',

@@ -39,7 +39,7 @@ function announce(conversationId: string) {
 }
 
 /**
- * Stores a message, unless an earlier attempt did, and says whether this one did.
+ * Stores a message, unless an earlier attempt did.
  * A transaction fails when offline, where a plain write would wait and go out later.
  */
 export async function deliver(
@@ -59,19 +59,16 @@ export async function deliver(
     body: sealMessage(key, { ...fields, id }, content),
     sentAt: serverTimestamp(),
   };
-  const isNew = await runTransaction(
+  await runTransaction(
     db(),
     async transaction => {
-      if (isRetry && (await transaction.get(ref)).exists()) {
-        return false;
+      if (!isRetry || !(await transaction.get(ref)).exists()) {
+        transaction.set(ref, message);
       }
-      transaction.set(ref, message);
-      return true;
     },
     { maxAttempts: 1 },
   );
   if (isListed) {
     announce(conversationId);
   }
-  return isNew;
 }

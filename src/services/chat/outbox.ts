@@ -100,11 +100,8 @@ function createOutbox(conversationId: string) {
   async function attempt({ id, content, mediaId }: Outgoing, isRetry = false) {
     try {
       const parcel = { id, conversationId, senderId, content, mediaId };
-      if (await sendInTurn(() => deliver(parcel, isRetry))) {
-        mark(id, 'sent');
-      } else {
-        drop(entry => entry.id === id);
-      }
+      await sendInTurn(() => deliver(parcel, isRetry));
+      mark(id, 'sent');
       return true;
     } catch (error) {
       mark(id, 'failed');
