@@ -1,6 +1,9 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import User from 'lucide-react-native/icons/user';
 import Video from 'lucide-react-native/icons/video';
 import CallsScreen from '../screens/Home/Calls/CallsScreen';
+import ChatScreen from '../screens/Home/Chat/ChatScreen';
+import { UnreadBadge } from '../screens/Home/Chat/UnreadBadge';
 import ProfileScreen from '../screens/Home/Profile/ProfileScreen';
 import type { TabParams } from '../types/navigation';
 import { STACK_DEFAULTS } from './StackContainer';
@@ -15,6 +18,11 @@ export function HomeTabs() {
         name="Calls"
         component={CallsScreen}
         options={{ title: 'Calls', icon: Video }}
+      />
+      <Tabs.Screen
+        name="Chat"
+        component={ChatScreen}
+        options={{ title: 'Chat', icon: MessageCircle, Badge: UnreadBadge }}
       />
       <Tabs.Screen
         name="Profile"

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import MemberRoomScreen from '../screens/Call/MemberRoom/MemberRoomScreen';
 import OpenInviteScreen from '../screens/Call/OpenInvite/OpenInviteScreen';
+import ConversationScreen from '../screens/Chat/Conversation/ConversationScreen';
 import { openAfterSignIn, wantedPath } from '../services/destination';
 import type { MemberParams } from '../types/navigation';
 import { HomeTabs } from './HomeTabs';
@@ -21,11 +22,13 @@ const LINKS: StackLinks<MemberParams> = {
       Home: {
         screens: {
           Calls: '',
+          Chat: 'chat',
           Profile: 'profile',
         },
       },
       Invite: 'join/:token',
       Room: 'call/:sessionId',
+      Conversation: 'chat/:conversationId',
     },
   },
 };
@@ -55,6 +58,11 @@ export default function MemberStack() {
           name="Room"
           component={MemberRoomScreen}
           options={{ title: 'Call', gestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="Conversation"
+          component={ConversationScreen}
+          options={{ title: 'Chat' }}
         />
       </Stack.Navigator>
     </StackContainer>

@@ -17,12 +17,15 @@ export type GuestParams = InviteParams & {
 
 export type TabParams = {
   Calls: undefined;
+  /** `open` is the conversation beside the list, on a wide window. */
+  Chat: { open?: string } | undefined;
   Profile: undefined;
 };
 
 export type MemberParams = InviteParams & {
   Home: NavigatorScreenParams<TabParams> | undefined;
   Room: { sessionId: string; token?: string };
+  Conversation: { conversationId: string };
 };
 
 export type SignedOutScreenProps<Name extends keyof SignedOutParams> =
