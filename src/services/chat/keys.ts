@@ -1,27 +1,16 @@
 import { toByteArray } from 'base64-js';
-import type { ReplyOf } from '../../../core/api';
-import type { ChatApi } from '../../../core/chat/api';
+import { batched } from '../../../core/batched';
 import { KEYS_AT_ONCE } from '../../../core/chat/limits';
 import { NOT_IN_CONVERSATION } from '../../../core/chat/model';
-import { createSerialQueue, pause } from '../../../core/serial';
 import { Problem } from '../../utils/errors';
 import { currentUid } from '../account/session';
 import { device } from '../environment';
 import { perUser } from '../perUser';
 import { askChat } from './api';
 
-interface Ring {
-  held: Map<string, Uint8Array>;
-  wanted: Map<string, Promise<Uint8Array>>;
-  inTurn: ReturnType<typeof createSerialQueue>;
-  /** The request that has not left yet. */
-  batch?: { ids: string[]; reply: Promise<ReplyOf<ChatApi['keys']>> };
-}
-
-const myRing = perUser<Ring>(() => ({
-  held: new Map(),
-  wanted: new Map(),
-  inTurn: createSerialQueue(),
+const myRing = perUser(() => ({
+  held: new Map<string, Uint8Array>(),
+  wanted: new Map<string, Promise<Uint8Array>>(),
 }));
 
 const storedName = (conversationId: string) =>
@@ -31,28 +20,17 @@ const storedName = (conversationId: string) =>
 const warn = (error: unknown) =>
   console.warn('The key store is not available.', error);
 
-/** Keys wanted at about the same time, as by a list's rows, travel in one request. */
-async function askForKey(ring: Ring, conversationId: string) {
-  if (!ring.batch || ring.batch.ids.length === KEYS_AT_ONCE) {
-    const ids: string[] = [];
-    const reply = ring.inTurn(async () => {
-      await pause(0);
-      if (ring.batch?.ids === ids) {
-        ring.batch = undefined;
-      }
-      return askChat('keys', { conversationIds: ids });
-    });
-    ring.batch = { ids, reply };
-  }
-  ring.batch.ids.push(conversationId);
-  return (await ring.batch.reply)[conversationId];
-}
+const askForKey = batched(KEYS_AT_ONCE, async (conversationIds: string[]) => {
+  const keys = await askChat('keys', { conversationIds });
+  return conversationIds.map(id => keys[id]);
+});
 
-async function loadKey(ring: Ring, conversationId: string) {
+async function loadKey(conversationId: string) {
+  const ring = myRing();
   const { keyStore } = device();
   const name = storedName(conversationId);
   const stored = await keyStore.read(name).catch(warn);
-  const encoded = stored || (await askForKey(ring, conversationId));
+  const encoded = stored || (await askForKey(conversationId));
   // A key that arrives after a sign-out must not be stored.
   if (!encoded || ring !== myRing()) {
     throw new Problem(NOT_IN_CONVERSATION);
@@ -70,16 +48,15 @@ export const heldKey = (conversationId: string) =>
 
 /** From memory, else from the device's key store, else from the server. */
 export async function keyFor(conversationId: string) {
-  const ring = myRing();
-  const known =
-    ring.held.get(conversationId) ?? ring.wanted.get(conversationId);
+  const { held, wanted } = myRing();
+  const known = held.get(conversationId) ?? wanted.get(conversationId);
   if (known) {
     return known;
   }
-  const loading = loadKey(ring, conversationId).finally(() =>
-    ring.wanted.delete(conversationId),
+  const loading = loadKey(conversationId).finally(() =>
+    wanted.delete(conversationId),
   );
-  ring.wanted.set(conversationId, loading);
+  wanted.set(conversationId, loading);
   return loading;
 }
 
