@@ -50,12 +50,14 @@ export function fileNameFor({ name, mime }: { name: string; mime: string }) {
   return `${[...stem].slice(0, 62).join('') || 'file'}.${format?.[0] ?? 'bin'}`;
 }
 
+export const sizeLimit = (kind: MediaKind) => `${MAX_BYTES[kind] / 2 ** 20} MB`;
+
 export function sizeProblem(kind: MediaKind, sizeBytes: number) {
   if (sizeBytes === 0) {
     return 'This file is empty.';
   }
   return sizeBytes > MAX_BYTES[kind]
-    ? `This file is too large. A ${kind} can be at most ${MAX_BYTES[kind] / 2 ** 20} MB.`
+    ? `This file is too large. A ${kind} can be at most ${sizeLimit(kind)}.`
     : null;
 }
 

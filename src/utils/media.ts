@@ -13,7 +13,11 @@ export function fileSize(bytes: number) {
     : `${(bytes / 2 ** 20).toFixed(1)} MB`;
 }
 
-const KIND_NAMES = { photo: 'Photo', video: 'Video', document: 'Document' };
+export const KIND_NAMES = {
+  photo: 'Photo',
+  video: 'Video',
+  document: 'Document',
+};
 const ORIGIN_NAMES: Partial<Record<Item['origin'], string>> = {
   snapshot: 'Snapshot',
   recording: 'Recording',

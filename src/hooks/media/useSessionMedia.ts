@@ -5,10 +5,10 @@ import { useMember } from '../useAccount';
 import { usePagedList } from '../usePagedList';
 
 /** A call's snapshots, recordings and other files, oldest first. */
-export function useSessionMedia(sessionId: string, copyName?: string) {
+export function useSessionMedia(sessionId: string) {
   const { orgId } = useMember();
   return usePagedList<MediaItem>(
     useMemo(() => queries.ofSession(orgId, sessionId), [orgId, sessionId]),
-    { pageSize: 60, copyName },
+    { pageSize: 60 },
   );
 }

@@ -1,9 +1,9 @@
 import { clearDownloads } from '../../services/media/downloads';
 import { forgetItems } from '../../services/media/items';
 import {
-  endUploads,
   resumeUploads,
   retryStalledUploads,
+  suspendUploads,
 } from '../../services/media/uploads';
 import { notifyError } from '../../services/notices';
 import { accountChanged, isSignOut } from '../slices/account';
@@ -33,7 +33,7 @@ export function tendMedia(listen: StartListening) {
     effect() {
       forgetItems();
       clearDownloads();
-      return endUploads('suspend');
+      return suspendUploads();
     },
   });
 }

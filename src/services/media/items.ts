@@ -1,25 +1,28 @@
+import { batched } from '../../../core/batched';
 import type { Unsubscribe } from '../../../core/fields';
 import { fileNameFor } from '../../../core/media/formats';
+import { MAX_BATCH } from '../../../core/media/limits';
 import type { Item, MediaItem } from '../../../core/media/model';
 import { errorCode } from '../../utils/errors';
 import { watchDocument, type OnError } from '../documents';
 import { device, environment } from '../environment';
 import { addressOf } from './downloads';
-import { askMedia, batched } from './requests';
+import { askMedia } from './requests';
 
 /** Items seen since the sign-in, so that they open at once, and offline. */
 const seen = new Map<string, Item>();
 let browsed: string[] = [];
 
-const describe = batched((ids: string[]) => askMedia('describe', { ids }));
+const describe = batched(MAX_BATCH, (ids: string[]) =>
+  askMedia('describe', { ids }),
+);
 
 export const seenItem = (id: string) => seen.get(id);
-export const seenItems = () => [...seen.values()];
 
-/** Notes the list that an item is opened from, for stepping through it. */
+/** Notes the list that an item is opened from, for stepping through its photos. */
 export function browse(items: Item[]) {
   items.forEach(item => seen.set(item.id, item));
-  browsed = items.map(item => item.id);
+  browsed = items.filter(({ kind }) => kind === 'photo').map(({ id }) => id);
 }
 
 export function neighboursOf(id: string): { previous?: string; next?: string } {

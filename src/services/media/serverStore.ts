@@ -1,6 +1,7 @@
 import { getDoc } from 'firebase/firestore';
+import { batched } from '../../../core/batched';
 import type { Unsubscribe } from '../../../core/fields';
-import { GRANT_LIFETIME_MS } from '../../../core/media/limits';
+import { GRANT_LIFETIME_MS, MAX_BATCH } from '../../../core/media/limits';
 import {
   FILE_GONE,
   type MediaItem,
@@ -12,13 +13,14 @@ import type { MediaStore } from '../../types/media';
 import { Problem } from '../../utils/errors';
 import { dataOf, docAt, watchDocument } from '../documents';
 import { device } from '../environment';
-import { askMedia, batched } from './requests';
+import { askMedia } from './requests';
 
 // A member's uploads share one rate counter, which parallel requests would fight over.
 const inTurn = createSerialQueue();
 
-const askGrant = batched((wanted: { id: string; part: MediaPart }[]) =>
-  askMedia('grant', { wanted }),
+const askGrant = batched(
+  MAX_BATCH,
+  (wanted: { id: string; part: MediaPart }[]) => askMedia('grant', { wanted }),
 );
 
 function untilChecked(id: string, signal?: AbortSignal) {

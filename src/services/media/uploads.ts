@@ -70,8 +70,8 @@ export const retryStalledUploads = () =>
   at('stalled').forEach(upload => upload.queue());
 
 /** The list is emptied first, so that ending one upload does not start the next. */
-export async function endUploads(how: 'suspend' | 'discard') {
+export async function suspendUploads() {
   const all = uploads.get();
   uploads.set([]);
-  await Promise.all(all.map(upload => upload[how]()));
+  await Promise.all(all.map(upload => upload.suspend()));
 }

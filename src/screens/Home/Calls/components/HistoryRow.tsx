@@ -1,15 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import Camera from 'lucide-react-native/icons/camera';
+import Film from 'lucide-react-native/icons/film';
+import { View } from 'react-native';
 import { sessionTitle, type Session } from '../../../../../core/calls/model';
 import type { WithId } from '../../../../../core/fields';
+import { AppText } from '../../../../components/AppText/AppText';
 import { ListRow } from '../../../../components/ListRow/ListRow';
+import { RecordingPill } from '../../../../components/PendingRecordings/PendingRecordings';
 import { Pill } from '../../../../components/Pill/Pill';
+import { usePalette } from '../../../../hooks/usePalette';
 import type { MemberNavigation } from '../../../../types/navigation';
 import {
   clockTime,
+  counted,
   dayAndTime,
   lengthOfTime,
   peopleCount,
 } from '../../../../utils/format';
+import { styles } from './HistoryRow.styles';
+
+function Count({
+  icon: Icon,
+  count,
+  noun,
+}: {
+  icon: LucideIcon;
+  count: number;
+  noun: string;
+}) {
+  const { secondary } = usePalette();
+  return count > 0 ? (
+    <View role="img" aria-label={counted(count, noun)} style={styles.count}>
+      <Icon size={16} color={secondary} />
+      <AppText variant="label" color="secondary">
+        {count}
+      </AppText>
+    </View>
+  ) : null;
+}
 
 export function HistoryRow({ session }: { session: WithId<Session> }) {
   const navigation = useNavigation<MemberNavigation>();
@@ -28,9 +57,17 @@ export function HistoryRow({ session }: { session: WithId<Session> }) {
   }
   return (
     <ListRow
-      stripe="primary"
+      stripe={session.recordings.length > 0 ? 'warning' : 'primary'}
       title={sessionTitle(session)}
       detail={`${dayAndTime(startedAt)} · ${lengthOfTime(endedAt - startedAt)} · ${peopleCount(session.attendeeIds.length)}`}
+      trailing={
+        <View style={styles.counts}>
+          <Count icon={Camera} count={session.snapshotCount} noun="snapshot" />
+          <Count icon={Film} count={session.recordingCount} noun="recording" />
+          <RecordingPill session={session} />
+        </View>
+      }
+      onPress={() => navigation.navigate('Session', { sessionId: session.id })}
     />
   );
 }

@@ -1,0 +1,90 @@
+import {
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import type { Item } from '../../../../core/media/model';
+import { Button } from '../../../components/Button/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet/ConfirmSheet';
+import { PhotoView } from '../../../components/MediaViewer/PhotoView';
+import { ViewerHeader } from '../../../components/MediaViewer/ViewerHeader';
+import { Toolbar } from '../../../components/Toolbar/Toolbar';
+import { usePenControls } from '../../../hooks/marks/usePenControls';
+import { useSketchpad } from '../../../hooks/media/useSketchpad';
+import { useLayout } from '../../../hooks/useLayout';
+import { useShortcuts } from '../../../hooks/useShortcuts';
+import { useTask } from '../../../hooks/useTask';
+import { saveAnnotatedCopy } from '../../../services/media/annotatedCopy';
+import { notify, notifyError } from '../../../services/notices';
+import type { MemberScreenProps } from '../../../types/navigation';
+import { ItemGate } from '../ItemGate/ItemGate';
+import { styles } from './Annotate.styles';
+
+type Props = MemberScreenProps<'Annotate'>;
+
+function Annotator({
+  item,
+  navigation,
+}: Pick<Props, 'navigation'> & { item: Item }) {
+  const { short } = useLayout();
+  const { marks, editor, undo, canUndo } = useSketchpad();
+  const controls = usePenControls(undo, canUndo);
+  const [saved, setSaved] = useState(false);
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  const save = useTask(() =>
+    saveAnnotatedCopy(item, marks).then(() => setSaved(true), notifyError),
+  );
+
+  useShortcuts(controls);
+  usePreventRemove(marks.length > 0 && !saved, ({ data }) =>
+    setLeaving(data.action),
+  );
+  useEffect(() => {
+    if (saved) {
+      notify('A copy with your marks is saved.');
+      navigation.popTo('Home', { screen: 'Gallery' });
+    }
+  }, [navigation, saved]);
+
+  return (
+    <>
+      <ViewerHeader
+        title="Annotate image"
+        detail={item.name}
+        onBack={navigation.goBack}
+      >
+        <Button
+          label="Save copy"
+          disabled={marks.length === 0}
+          busy={save.busy}
+          onPress={save.run}
+          style={styles.save}
+        />
+      </ViewerHeader>
+      <View style={[styles.body, short && styles.across]}>
+        <View testID="annotator" style={styles.frame}>
+          <PhotoView item={item} marks={marks} editor={editor} />
+        </View>
+        <Toolbar controls={controls} slots={controls.length} upright={short} />
+      </View>
+      {leaving && (
+        <ConfirmSheet
+          title="Discard your marks?"
+          message="They have not been saved."
+          confirmLabel="Discard"
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function AnnotateScreen({ navigation, route }: Props) {
+  return (
+    <ItemGate id={route.params.id} kind="photo">
+      {item => <Annotator item={item} navigation={navigation} />}
+    </ItemGate>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { RADIUS, ROW, SPACE, TARGET } from '../../../constants/theme';
+
+const STEP = {
+  position: 'absolute',
+  top: '50%',
+  marginTop: -TARGET / 2,
+} as const;
+
+export const styles = StyleSheet.create({
+  body: { flex: 1 },
+  across: { flexDirection: 'row', paddingBottom: 10 },
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    marginHorizontal: 10,
+    borderRadius: RADIUS.card,
+  },
+  previous: { ...STEP, left: 8 },
+  next: { ...STEP, right: 8 },
+  below: { flexGrow: 0, maxHeight: '40%' },
+  beside: { flexGrow: 0, width: 340 },
+  details: { gap: 8, paddingHorizontal: SPACE.gutter, paddingVertical: 12 },
+  actions: { ...ROW, flexWrap: 'wrap', gap: 8, paddingTop: 4 },
+  grow: { flexGrow: 1 },
+});

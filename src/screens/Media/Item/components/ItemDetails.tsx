@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Tag from 'lucide-react-native/icons/tag';
+import Video from 'lucide-react-native/icons/video';
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { User } from '../../../../../core/accounts/model';
+import { sessionTitle, type Session } from '../../../../../core/calls/model';
+import { formatLength } from '../../../../../core/measure/length';
+import {
+  isPrivate,
+  mayManage,
+  type Item,
+} from '../../../../../core/media/model';
+import { Avatar } from '../../../../components/Avatar/Avatar';
+import { Button } from '../../../../components/Button/Button';
+import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
+import { IconTile } from '../../../../components/IconTile/IconTile';
+import { ListRow } from '../../../../components/ListRow/ListRow';
+import { Pill } from '../../../../components/Pill/Pill';
+import { TagChips } from '../../../../components/TagEditor/TagChip';
+import { TagSheet } from '../../../../components/TagEditor/TagSheet';
+import { useMember } from '../../../../hooks/useAccount';
+import { useDocument } from '../../../../hooks/useDocument';
+import {
+  changeTags,
+  shareWithOrganisation,
+} from '../../../../services/media/items';
+import type { MemberNavigation } from '../../../../types/navigation';
+import { fileSize } from '../../../../utils/media';
+import { styles } from '../Item.styles';
+
+const facts = ({ width, height, sizeBytes }: Item) =>
+  `${width ? `${width} × ${height} · ` : ''}${fileSize(sizeBytes)}`;
+
+/** Whose an item is and where it comes from, its tags, and what can be done with it. */
+export function ItemDetails({ item }: { item: Item }) {
+  const navigation = useNavigation<MemberNavigation>();
+  const member = useMember();
+  const { id, sessionId, measurementMm } = item;
+  const owner = useDocument<User>(`users/${item.ownerId}`).value;
+  const session = useDocument<Session>(
+    sessionId && `sessions/${sessionId}`,
+  ).value;
+  const [sheet, setSheet] = useState<'tags' | 'share'>();
+  const close = () => setSheet(undefined);
+  const manages = mayManage(member, item);
+  const ownerName = owner?.displayName ?? member.orgName;
+
+  return (
+    <View style={styles.details}>
+      <ListRow
+        bare
+        leading={<Avatar name={ownerName} />}
+        title={ownerName}
+        detail={facts(item)}
+        trailing={
+          measurementMm !== null && (
+            <Pill
+              tone="amber"
+              icon={Ruler}
+              label={formatLength(measurementMm)}
+            />
+          )
+        }
+      />
+      {!!sessionId && (
+        <ListRow
+          bare
+          leading={<IconTile icon={Video} />}
+          title="Open session"
+          detail={session ? sessionTitle(session) : undefined}
+          onPress={() =>
+            navigation.navigate('Session', { sessionId }, { pop: true })
+          }
+        />
+      )}
+      {isPrivate(item) && (
+        <ListRow
+          bare
+          leading={<IconTile icon={Lock} tone="purple" />}
+          title={manages ? 'Share with everyone' : 'Private file'}
+          detail="Only its owner and the chats that it was sent to can open it."
+          onPress={manages ? () => setSheet('share') : undefined}
+        />
+      )}
+      <TagChips
+        tags={item.tags}
+        action="search"
+        onPress={tag =>
+          navigation.popTo('Home', { screen: 'Gallery', params: { tag } })
+        }
+      />
+      <View style={styles.actions}>
+        {item.kind === 'photo' && (
+          <Button
+            icon={PenLine}
+            label="Annotate image"
+            onPress={() => navigation.navigate('Annotate', { id })}
+            style={styles.grow}
+          />
+        )}
+        {(manages || session?.attendeeIds.includes(member.id)) && (
+          <Button
+            kind="neutral"
+            icon={Tag}
+            label={item.tags.length > 0 ? 'Edit tags' : 'Add tags'}
+            onPress={() => setSheet('tags')}
+            style={styles.grow}
+          />
+        )}
+      </View>
+
+      {sheet === 'tags' && (
+        <TagSheet
+          tags={item.tags}
+          onSave={(tags, before) => changeTags(id, before, tags)}
+          onClose={close}
+        />
+      )}
+      {sheet === 'share' && (
+        <ConfirmSheet
+          title="Share with everyone?"
+          message={`Every member of ${member.orgName} will find this file in the gallery. This cannot be undone.`}
+          confirmLabel="Share"
+          onConfirm={() => shareWithOrganisation(id)}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { ROW, SPACE, type Palette } from '../../../constants/theme';
+
+export const LOG_ICON = 32;
+
+export const sessionStyles = (palette: Palette) =>
+  StyleSheet.create({
+    sections: { gap: SPACE.section },
+    section: { gap: SPACE.row },
+    facts: { flexDirection: 'row' },
+    fact: { flexGrow: 1, flexShrink: 1, gap: 2, paddingHorizontal: 4 },
+    divided: { borderLeftWidth: 1, borderLeftColor: palette.divider },
+    action: { ...ROW, gap: 12 },
+    words: { flex: 1 },
+    // Joins the icons of the action log.
+    thread: {
+      position: 'absolute',
+      top: LOG_ICON,
+      bottom: LOG_ICON,
+      left: 16 + LOG_ICON / 2 - 1,
+      width: 2,
+      backgroundColor: palette.divider,
+    },
+  });
