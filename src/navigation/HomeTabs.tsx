@@ -1,9 +1,11 @@
+import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import User from 'lucide-react-native/icons/user';
 import Video from 'lucide-react-native/icons/video';
 import CallsScreen from '../screens/Home/Calls/CallsScreen';
 import ChatScreen from '../screens/Home/Chat/ChatScreen';
 import { UnreadBadge } from '../screens/Home/Chat/UnreadBadge';
+import GalleryScreen from '../screens/Home/Gallery/GalleryScreen';
 import ProfileScreen from '../screens/Home/Profile/ProfileScreen';
 import type { TabParams } from '../types/navigation';
 import { STACK_DEFAULTS } from './StackContainer';
@@ -23,6 +25,11 @@ export function HomeTabs() {
         name="Chat"
         component={ChatScreen}
         options={{ title: 'Chat', icon: MessageCircle, Badge: UnreadBadge }}
+      />
+      <Tabs.Screen
+        name="Gallery"
+        component={GalleryScreen}
+        options={{ title: 'Gallery', icon: Images }}
       />
       <Tabs.Screen
         name="Profile"

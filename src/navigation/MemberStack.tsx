@@ -4,6 +4,9 @@ import { useEffect, useState } from 'react';
 import MemberRoomScreen from '../screens/Call/MemberRoom/MemberRoomScreen';
 import OpenInviteScreen from '../screens/Call/OpenInvite/OpenInviteScreen';
 import ConversationScreen from '../screens/Chat/Conversation/ConversationScreen';
+import AnnotateScreen from '../screens/Media/Annotate/AnnotateScreen';
+import ItemScreen from '../screens/Media/Item/ItemScreen';
+import SessionScreen from '../screens/Media/Session/SessionScreen';
 import { openAfterSignIn, wantedPath } from '../services/destination';
 import type { MemberParams } from '../types/navigation';
 import { HomeTabs } from './HomeTabs';
@@ -23,12 +26,16 @@ const LINKS: StackLinks<MemberParams> = {
         screens: {
           Calls: '',
           Chat: 'chat',
+          Gallery: 'gallery',
           Profile: 'profile',
         },
       },
       Invite: 'join/:token',
       Room: 'call/:sessionId',
       Conversation: 'chat/:conversationId',
+      Item: 'file/:id',
+      Annotate: 'file/:id/annotate',
+      Session: 'history/:sessionId',
     },
   },
 };
@@ -63,6 +70,21 @@ export default function MemberStack() {
           name="Conversation"
           component={ConversationScreen}
           options={{ title: 'Chat' }}
+        />
+        <Stack.Screen
+          name="Item"
+          component={ItemScreen}
+          options={{ title: 'File' }}
+        />
+        <Stack.Screen
+          name="Annotate"
+          component={AnnotateScreen}
+          options={{ title: 'Annotate image', gestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="Session"
+          component={SessionScreen}
+          options={{ title: 'Call history' }}
         />
       </Stack.Navigator>
     </StackContainer>

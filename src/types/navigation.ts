@@ -19,6 +19,7 @@ export type TabParams = {
   Calls: undefined;
   /** `open` is the conversation beside the list, on a wide window. */
   Chat: { open?: string } | undefined;
+  Gallery: { tag?: string } | undefined;
   Profile: undefined;
 };
 
@@ -26,6 +27,9 @@ export type MemberParams = InviteParams & {
   Home: NavigatorScreenParams<TabParams> | undefined;
   Room: { sessionId: string; token?: string };
   Conversation: { conversationId: string };
+  Item: { id: string };
+  Annotate: { id: string };
+  Session: { sessionId: string };
 };
 
 export type SignedOutScreenProps<Name extends keyof SignedOutParams> =

@@ -18,6 +18,8 @@ const CATCH_UP_MS = 10_000;
 /** The frozen view. One's own freeze and unfreeze show at once, and the session has the last word. */
 export class Freezer {
   readonly shown = createWatchable<FrozenView | null>(null);
+  /** The best still that the latest freeze will get. */
+  sharpest?: Promise<FrozenView['still']>;
 
   private readonly requests = createSerialQueue();
   private stopLoading?: Unsubscribe;
@@ -143,7 +145,8 @@ export class Freezer {
     this.shown.set(frozen);
     device().haptic();
     if (frozen) {
-      this.sharpener.sharpen(frozen.id, frozen.still).then(still => {
+      this.sharpest = this.sharpener.sharpen(frozen.id, frozen.still);
+      this.sharpest.then(still => {
         if (still !== frozen.still && this.shown.get() === frozen) {
           this.shown.set({ ...frozen, still });
         }

@@ -21,6 +21,7 @@ export const callStyles = (palette: Palette) =>
     words: { flex: 1 },
     shrink: { flexShrink: 1 },
 
+    shutter: { position: 'absolute', right: 10, bottom: 10 },
     prompt: { gap: 8 },
     floatingPrompt: {
       position: 'absolute',

@@ -4,6 +4,7 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ControlButton } from '../../../components/Button/ControlButton';
 import type { ThreadProps } from '../../../components/Thread/Thread';
 import { Toolbar } from '../../../components/Toolbar/Toolbar';
 import { SLOT } from '../../../components/Toolbar/Toolbar.styles';
@@ -55,6 +56,7 @@ const WIDE = {
     'eraser',
     'undo',
     'freeze',
+    'snapshot',
     'record',
     'point',
     'camera',
@@ -68,11 +70,18 @@ interface Props {
   extraControls?: Control[];
   /** Shown in the corner of the large tile. */
   badges?: ReactNode;
+  /** Lies over the large tile. */
+  overlay?: ReactNode;
   /** The chat, where it can do more than a guest's. */
   ThreadView?: ComponentType<ThreadProps>;
 }
 
-export function CallScreen({ extraControls = [], badges, ThreadView }: Props) {
+export function CallScreen({
+  extraControls = [],
+  badges,
+  overlay,
+  ThreadView,
+}: Props) {
   const styles = useStyles(callStyles);
   const { wide, short, width } = useLayout();
   const { media } = useCall();
@@ -122,11 +131,14 @@ export function CallScreen({ extraControls = [], badges, ThreadView }: Props) {
   const inHeader = places.header.flatMap(
     id => controls.find(control => control.id === id) ?? [],
   );
+  const shutter = !wide && controls.find(({ id }) => id === 'snapshot');
   const invite = controls.find(({ id }) => id === 'invite');
   const prompt = invite && <InvitePrompt onInvite={invite.onPress} />;
   const toolbar = (
     <Toolbar
-      controls={controls.filter(control => !inHeader.includes(control))}
+      controls={controls.filter(
+        control => control !== shutter && !inHeader.includes(control),
+      )}
       priority={places.bar}
       slots={
         short
@@ -152,6 +164,12 @@ export function CallScreen({ extraControls = [], badges, ThreadView }: Props) {
           <Stage badges={badges}>
             {!wide && <Tiles floating onPress={showPeople} />}
             {!wide && prompt}
+            {shutter && (
+              <View style={styles.shutter}>
+                <ControlButton control={shutter} kind="inverse" size={64} />
+              </View>
+            )}
+            {overlay}
           </Stage>
           {toolbar}
         </View>

@@ -1,10 +1,12 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useCall, usePowers, useSession } from '../../../../hooks/call/useCall';
+import { useSnapshot } from '../../../../hooks/media/useSnapshot';
 import { useRecordControl } from '../../../../hooks/recording/useRecordControl';
 import { available } from '../../../../utils/controls';
 import { CallScreen } from '../../Call/CallScreen';
 import { InviteSheet } from '../../Invite/InviteSheet';
+import { SnapshotFeedback } from '../../Snapshot/SnapshotFeedback';
 
 /** The call, with what only members of its organisation can do in it. */
 function OwnOrganisationCall() {
@@ -12,9 +14,11 @@ function OwnOrganisationCall() {
   const { kind } = useSession();
   const [inviting, setInviting] = useState(false);
 
+  const shutter = useSnapshot();
   const record = useRecordControl();
 
   const controls = available([
+    shutter.control,
     record.control,
     kind === 'call' && {
       id: 'invite',
@@ -27,7 +31,10 @@ function OwnOrganisationCall() {
 
   return (
     <>
-      <CallScreen extraControls={controls} />
+      <CallScreen
+        extraControls={controls}
+        overlay={<SnapshotFeedback shutter={shutter} />}
+      />
       {inviting && (
         <InviteSheet sessionId={sessionId} onClose={() => setInviting(false)} />
       )}
