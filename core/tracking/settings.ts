@@ -21,8 +21,8 @@ export const BROWSER_TRACKING: TrackingSettings = {
 export const PHONE_TRACKING: TrackingSettings = {
   longSide: 320,
   framesPerSecond: 30,
-  followWork: 30_000,
-  searchWork: 30_000,
+  followWork: 40_000,
+  searchWork: 40_000,
 };
 
 /** The grey frame size to ask for: the picture's aspect, and never more than its size. */

@@ -1,85 +1,102 @@
-import { AT_REST } from '../marks/space';
+/** The tracker's front: keeps its state, and runs the stages of each step in order. */
 import { allow } from './budget';
 import { readSnapshot, writeSnapshot } from './codec/snapshot';
-import {
-  around,
-  chain,
-  extentOf,
-  isWithin,
-  originOf,
-  STILL,
-  toPose,
-  toTracker,
-  type Warp,
-} from './geometry/warp';
-import { buildPyramid, type Pyramid } from './image/pyramid';
-import { register } from './scene/register';
+import { followMarks } from './follow/follow';
+import { createMark } from './follow/mark';
+import { followAnchor, placementOf } from './follow/place';
+import { checkFrame, shrink } from './image/resize';
+import { advance, type View } from './scene/camera';
+import { remember } from './scene/history';
+import { placeArrivals } from './search/arrival';
+import { scanNearby } from './search/nearby';
+import { searchForMarks } from './search/search';
 import type { TrackingSettings } from './settings';
-import type { Anchor, GreyFrame, Placements, Tracker } from './types';
+import {
+  createKeyframe,
+  createState,
+  groupMarks,
+  STATE_VERSION,
+  type State,
+} from './state';
+import type { GreyFrame, Placements, Tracker } from './types';
 
-const STATE_VERSION = 1;
-const MIN_AGREEMENT = 0.45;
+/** A keyframe may arrive two seconds late, and tracing it takes a few steps more. */
+const HISTORY_SECONDS = 2.3;
 
-interface State {
-  keyframes: Map<string, { pyramid: Pyramid; warp: Warp; found: boolean }>;
-  anchors: Map<string, Anchor>;
-  previous: Pyramid | null;
+function moveMarks(state: State, settings: TrackingSettings): View | null {
+  const groups = groupMarks(state);
+  if (groups.length === 0) {
+    state.search = null;
+    return null;
+  }
+  const view = advance(state.camera, state.history);
+  for (const { keyframe, marks } of groups) {
+    marks.forEach(mark => followAnchor(mark, keyframe, view.timeMs));
+  }
+  followMarks(groups, view, settings.followWork);
+  const left = allow(settings.searchWork);
+  placeArrivals(groups, state.history, view, left);
+  scanNearby(groups, view, allow(left() / 3));
+  searchForMarks(state, groups, view, left);
+  return view;
 }
 
-const pyramidOf = (frame: GreyFrame) =>
-  buildPyramid({ ...frame, pixels: new Uint8Array(frame.pixels) });
-
 function run(state: State, settings: TrackingSettings): Tracker {
-  const { keyframes, anchors } = state;
-  function follow(current: Pyramid) {
-    const left = allow(settings.followWork + settings.searchWork);
-    const motion = state.previous
-      ? register(state.previous, current, STILL).warp
-      : STILL;
-    for (const keyframe of keyframes.values()) {
-      keyframe.warp = chain(keyframe.warp, motion);
-      if (left() > 0) {
-        const { warp, agreement } = register(
-          keyframe.pyramid,
-          current,
-          keyframe.warp,
-        );
-        keyframe.found = agreement >= MIN_AGREEMENT;
-        keyframe.warp = keyframe.found ? warp : keyframe.warp;
-      }
-    }
-    return current;
+  const { keyframes, marks, history } = state;
+  const historyLength = Math.ceil(HISTORY_SECONDS * settings.framesPerSecond);
+
+  function accept(frame: GreyFrame) {
+    checkFrame(frame);
+    return shrink(frame, settings.longSide);
   }
+
   return {
     addKeyframe(id, frame) {
       if (!keyframes.has(id)) {
-        keyframes.set(id, {
-          pyramid: pyramidOf(frame),
-          warp: STILL,
-          found: false,
-        });
+        keyframes.set(id, createKeyframe(id, accept(frame)));
       }
     },
-    removeKeyframe: id => keyframes.delete(id),
-    setAnchor: anchor => anchors.set(anchor.id, anchor),
-    removeAnchor: id => anchors.delete(id),
-    step(frame) {
-      state.previous = anchors.size > 0 ? follow(pyramidOf(frame)) : null;
-      const extent = extentOf(frame);
-      const placements: Placements = {};
-      for (const { id, keyframeId, point } of anchors.values()) {
-        const keyframe = keyframes.get(keyframeId);
-        placements[id] = { state: 'lost', pose: AT_REST };
-        if (keyframe) {
-          const from = extentOf(keyframe.pyramid[0]);
-          const local = around(keyframe.warp, toTracker(point, from));
-          const inView = keyframe.found ? 'tracked' : 'lost';
-          placements[id] = {
-            state: isWithin(originOf(local), extent) ? inView : 'outside',
-            pose: toPose(local, point, from, extent),
-          };
-        }
+    removeKeyframe(id) {
+      keyframes.delete(id);
+      if (state.search?.matching?.keyframeId === id) {
+        state.search.matching = null;
       }
+      marks.forEach(mark => {
+        mark.track = mark.anchor.keyframeId === id ? null : mark.track;
+      });
+    },
+    setAnchor(anchor) {
+      if (
+        !Number.isFinite(anchor.point.x + anchor.point.y + anchor.radius) ||
+        anchor.radius < 0
+      ) {
+        throw new Error(`Anchor ${anchor.id} needs a finite point and radius.`);
+      }
+      const mark = marks.get(anchor.id);
+      if (mark?.anchor.keyframeId === anchor.keyframeId) {
+        mark.anchor = anchor;
+        return;
+      }
+      marks.set(anchor.id, createMark(anchor));
+      const keyframe = keyframes.get(anchor.keyframeId);
+      if (keyframe) {
+        keyframe.arriving = true;
+      }
+    },
+    removeAnchor(id) {
+      marks.delete(id);
+    },
+    step(frame, timeMs) {
+      remember(history, accept(frame), timeMs, historyLength);
+      const view = moveMarks(state, settings);
+      const placements: Placements = {};
+      marks.forEach((mark, id) => {
+        placements[id] = placementOf(
+          mark,
+          keyframes.get(mark.anchor.keyframeId),
+          view,
+        );
+      });
       return placements;
     },
     save: () => writeSnapshot(STATE_VERSION, state),
@@ -87,7 +104,8 @@ function run(state: State, settings: TrackingSettings): Tracker {
 }
 
 export const createTracker = (settings: TrackingSettings) =>
-  run({ keyframes: new Map(), anchors: new Map(), previous: null }, settings);
+  run(createState(), settings);
 
+/** Carries on from `Tracker.save`, with the same results as the tracker that saved. */
 export const restoreTracker = (bytes: Uint8Array, settings: TrackingSettings) =>
   run(readSnapshot(STATE_VERSION, bytes) as State, settings);

@@ -143,3 +143,27 @@ export function misfit(movement: Movement, m: Warp) {
   const ey = (m.b * x + m.d * y + m.f) / w - y - movement.dy;
   return (xx * ex * ex + 2 * xy * ex * ey + yy * ey * ey) / (xx + yy);
 }
+
+/** A straight edge seems this much as sure along itself as across. */
+const FALSE_GRIP = 0.05;
+
+/**
+ * How firmly weighted movements fix a place: `grip` in the direction where they do so
+ * least, which is none along a straight edge, and `most` across that.
+ */
+export function firmnessOf(
+  movements: readonly Movement[],
+  falseGrip = FALSE_GRIP,
+) {
+  let xx = 0;
+  let xy = 0;
+  let yy = 0;
+  for (let i = 0; i < movements.length; i++) {
+    const movement = movements[i];
+    xx += movement.weight * movement.xx;
+    xy += movement.weight * movement.xy;
+    yy += movement.weight * movement.yy;
+  }
+  const most = (xx + yy + Math.hypot(xx - yy, 2 * xy)) / 2;
+  return { grip: xx + yy - most - falseGrip * most, most };
+}

@@ -129,3 +129,38 @@ export function toPose(
   const f = local.f / to.height + 0.5 - b * point.x - d * point.y;
   return [a, b, c, d, e, f];
 }
+
+/** An affine map of offsets, recounted in samples that lie `spacing` apart. */
+export const gridOf = (m: Warp, spacing: number) =>
+  affine(m.a * spacing, m.b * spacing, m.c * spacing, m.d * spacing, m.e, m.f);
+
+/** The distance between the places where two warps put the origin. */
+export const gap = (m: Warp, n: Warp) => Math.hypot(m.e - n.e, m.f - n.f);
+
+const MAX_ZOOM = 12;
+/** A surface squeezed more than this is seen nearly edge-on. */
+const MAX_SQUEEZE = 5;
+
+/** False for a warp that mirrors, flattens or blows up its surface, or holds a NaN. */
+export function isPlausible({ a, b, c, d, e, f, g, h }: Warp) {
+  const area = a * d - b * c;
+  return (
+    area > 1 / (MAX_ZOOM * MAX_ZOOM) &&
+    area < MAX_ZOOM * MAX_ZOOM &&
+    a * a + b * b + c * c + d * d < MAX_SQUEEZE * area &&
+    (g * g + h * h) * SPAN * SPAN < 2 &&
+    Number.isFinite(e + f)
+  );
+}
+
+/** About `share` times as much of a small movement. */
+export const partOf = (m: Warp, share: number): Warp => ({
+  a: 1 + (m.a - 1) * share,
+  b: m.b * share,
+  c: m.c * share,
+  d: 1 + (m.d - 1) * share,
+  e: m.e * share,
+  f: m.f * share,
+  g: m.g * share,
+  h: m.h * share,
+});

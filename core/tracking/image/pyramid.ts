@@ -15,6 +15,10 @@ export type Pyramid = readonly Level[];
 /** A smaller level would show too little to follow. */
 const MIN_LONG_SIDE = 26;
 
+/** The spare frame's memory if it has the right size, or else new memory. */
+export const reuse = (spare: GreyFrame | undefined, length: number) =>
+  spare?.pixels.length === length ? spare.pixels : new Uint8Array(length);
+
 function halve({ pixels, width: stride }: Level, half: Level) {
   const { pixels: out, width, height } = half;
   for (let y = 0, to = 0; y < height; y++) {
@@ -64,10 +68,8 @@ export function buildPyramid(frame: GreyFrame, spare: Pyramid = []): Pyramid {
   while (Math.max(level.width, level.height) >= 2 * MIN_LONG_SIDE) {
     const width = level.width >> 1;
     const height = level.height >> 1;
-    const old = spare[levels.length]?.pixels;
     const half: Level = {
-      pixels:
-        old?.length === width * height ? old : new Uint8Array(width * height),
+      pixels: reuse(spare[levels.length], width * height),
       width,
       height,
       scale: level.scale / 2,
@@ -88,3 +90,11 @@ export function levelFor(pyramid: Pyramid, spacing: number): Level {
   const index = Math.round(Math.log2(spacing * pyramid[0].scale) - 0.1);
   return pyramid[clamp(index || 0, 0, pyramid.length - 1)];
 }
+
+export const copyPyramid = (pyramid: Pyramid, spare: Pyramid = []): Pyramid =>
+  pyramid.map((level, index) => {
+    const pixels = reuse(spare[index], level.pixels.length);
+    pixels.set(level.pixels);
+    const { width, height, scale, centreX, centreY } = level;
+    return { pixels, width, height, scale, centreX, centreY };
+  });

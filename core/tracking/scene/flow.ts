@@ -24,7 +24,7 @@ const SETTLED = 0.1;
 /** The slopes of a cell say nothing about places further off, in samples. */
 const MAX_STEP = 1.5;
 const MIN_MATCH = 0.7;
-const MIN_CONTRAST = 1.5;
+const MIN_CONTRAST = 1.2;
 /** A cell and the border that its slopes need. */
 const FOOTPRINT = CELL + 2;
 /** Places tried each way in a region, in search of a corner. */

@@ -1,6 +1,6 @@
 /** Lines up two whole frames, coarse to fine, starting from a guess. */
 import { fitConsensus } from '../geometry/consensus';
-import type { Stiffness } from '../geometry/fit';
+import { firmnessOf, type Stiffness } from '../geometry/fit';
 import { chain, scaleOf, type Warp } from '../geometry/warp';
 import { levelFor, type Pyramid } from '../image/pyramid';
 import { measureFlow } from './flow';
@@ -9,6 +9,8 @@ export interface Registration {
   readonly warp: Warp;
   /** The share of cells that agree with the warp, averaged over the stages. */
   readonly agreement: number;
+  /** About how many of them fix it in the direction where fewest do. */
+  readonly grip: number;
 }
 
 export interface Stage {
@@ -26,11 +28,19 @@ const STAGES: readonly Stage[] = [
   { spacing: 4, cells: 28, stiffness: FREE },
   { spacing: 2, cells: 40, stiffness: FREE },
 ];
+/** For a guess that knows nothing of the tilt between two views. */
+const WARM_UP: readonly Stage[] = [
+  { spacing: 8, cells: 28, stiffness: FREE },
+  { spacing: 8, cells: 28, stiffness: FREE },
+  { spacing: 4, cells: 40, stiffness: FREE },
+];
 /** In samples. */
 const TOLERANCE = 0.45;
 /** Fewer cells, or a smaller share of them, can agree by chance. */
 const MIN_AGREEING = 4;
 const MIN_SHARE = 0.25;
+/** Over a whole frame the errors in the directions of edges mostly cancel. */
+const FALSE_GRIP = 0.015;
 
 export function register(
   from: Pyramid,
@@ -40,6 +50,7 @@ export function register(
 ): Registration {
   let warp = guess;
   let shares = 0;
+  let grip = 0;
   for (const { spacing, cells, stiffness } of stages) {
     const source = levelFor(from, spacing);
     const target = levelFor(to, scaleOf(warp) / source.scale);
@@ -53,7 +64,18 @@ export function register(
     if (agreeing >= Math.max(MIN_AGREEING, MIN_SHARE * expected)) {
       warp = chain(warp, correction);
       shares += agreeing / expected;
+      grip = Math.max(grip, firmnessOf(movements, FALSE_GRIP).grip);
     }
   }
-  return { warp, agreement: shares / stages.length };
+  return { warp, agreement: shares / stages.length, grip };
+}
+
+/** For a guess that is at most a few pixels off. */
+export const registerClose = (from: Pyramid, to: Pyramid, guess: Warp) =>
+  register(from, to, guess, STAGES.slice(1));
+
+/** For views that lie far apart in time, such as a keyframe and the current frame. */
+export function registerDistant(from: Pyramid, to: Pyramid, guess: Warp) {
+  const rough = register(from, to, guess, WARM_UP);
+  return rough.agreement > 0 ? registerClose(from, to, rough.warp) : rough;
 }

@@ -1,0 +1,91 @@
+/** What the tracker knows about one anchor. Plain data, so that it can be saved. */
+import { AT_REST, type Pose } from '../../marks/space';
+import type { Warp } from '../geometry/warp';
+import type { Pyramid } from '../image/pyramid';
+import { measureTwinGap, type Outline } from '../patch/lookAround';
+import type { Patch } from '../patch/patch';
+import type { Anchor } from '../types';
+
+/** A time long before any frame. */
+export const NEVER = -1e15;
+
+/** A mark whose place in the video has been known at some time. */
+export interface Track {
+  patch: Patch;
+  /** Takes offsets from the patch's point into the current frame. */
+  warp: Warp;
+  /** False from a cut until the mark is found again: `warp` then tells nothing. */
+  oriented: boolean;
+  /** Tracker pixels a millisecond: across the picture, and against the scene. */
+  velocity: { x: number; y: number };
+  ownVelocity: { x: number; y: number };
+  /** Where the mark was in the frame before. */
+  before: Warp;
+  /** The leading tier's score at the last sighting. */
+  score: number;
+  /** That sighting fixed its place in every direction. */
+  firm: boolean;
+  /** How much longer the mark may be shown without a sighting, from 1 down to 0. */
+  confidence: number;
+  /** When it was last looked for, last seen itself, and last placed by its surroundings. */
+  checkedMs: number;
+  seenMs: number;
+  placedMs: number;
+  /** When it last matched the keyframe rather than what was learnt since. */
+  recognisedMs: number;
+  /** When it last moved against the scene. */
+  movedMs: number;
+  learntMs: number;
+  lessons: number;
+  cutMs: number;
+  /** While in doubt: the whole keyframe's warp, and the mark's place on the keyframe. */
+  tether: { readonly scene: Warp; readonly place: Warp } | null;
+  untetheredMs: number;
+  outline: Outline | null;
+  twinGap: number | null;
+}
+
+export interface Mark {
+  anchor: Anchor;
+  track: Track | null;
+  /** The last pose that was reported. */
+  pose: Pose;
+}
+
+export const createMark = (anchor: Anchor): Mark => ({
+  anchor,
+  track: null,
+  pose: AT_REST,
+});
+
+export const createTrack = (
+  patch: Patch,
+  warp: Warp,
+  timeMs: number,
+): Track => ({
+  patch,
+  warp,
+  oriented: true,
+  velocity: { x: 0, y: 0 },
+  ownVelocity: { x: 0, y: 0 },
+  before: warp,
+  score: 1,
+  firm: true,
+  confidence: 0,
+  checkedMs: NEVER,
+  seenMs: NEVER,
+  placedMs: timeMs,
+  recognisedMs: timeMs,
+  movedMs: NEVER,
+  learntMs: timeMs,
+  lessons: 0,
+  cutMs: timeMs,
+  tether: null,
+  untetheredMs: NEVER,
+  outline: null,
+  twinGap: null,
+});
+
+/** Measured when first needed, since most marks are never in doubt. */
+export const twinGapOf = (track: Track, keyframe: Pyramid) =>
+  (track.twinGap ??= measureTwinGap(track.patch, keyframe));

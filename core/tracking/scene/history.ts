@@ -1,0 +1,50 @@
+/** The last frames, kept so that a keyframe that arrives late can be traced to the present. */
+import type { Warp } from '../geometry/warp';
+import { reuse } from '../image/pyramid';
+import { makeThumbnail } from '../image/thumbnail';
+import type { GreyFrame } from '../types';
+
+export interface PastFrame extends GreyFrame {
+  /** Counts frames from the tracker's start. */
+  readonly serial: number;
+  readonly timeMs: number;
+  thumbnail: Float32Array | null;
+  /** The motion to a later frame, once measured; its warp is null if that failed. */
+  link: { readonly serial: number; readonly warp: Warp | null } | null;
+}
+
+/** Oldest first. */
+export type History = PastFrame[];
+
+/** Copies the frame, into the memory of the oldest one once there are `limit`. */
+export function remember(
+  history: History,
+  frame: GreyFrame,
+  timeMs: number,
+  limit: number,
+) {
+  const serial = history.length > 0 ? history[0].serial + history.length : 0;
+  const spare = history.length >= limit ? history.shift() : undefined;
+  const pixels = reuse(spare, frame.pixels.length);
+  pixels.set(frame.pixels);
+  const { width, height } = frame;
+  history.push({
+    width,
+    height,
+    pixels,
+    serial,
+    timeMs,
+    thumbnail: null,
+    link: null,
+  });
+}
+
+export const recall = (
+  history: History,
+  serial: number,
+): PastFrame | undefined => history[serial - history[0].serial];
+
+export const latest = (history: History) => history[history.length - 1];
+
+export const thumbnailOf = (frame: PastFrame) =>
+  (frame.thumbnail ??= makeThumbnail(frame));

@@ -1,0 +1,124 @@
+/** Turns a keyframe's matches into sightings of its marks. Nothing is shown on matches alone. */
+import { distance } from '../../marks/space';
+import type { Allowance } from '../budget';
+import { NEVER, twinGapOf, type Mark } from '../follow/mark';
+import { orient, pointOf, recognise } from '../follow/place';
+import { SAME_SURFACE } from '../follow/tether';
+import { isMoving } from '../follow/update';
+import { around, chain, gap, isPlausible, type Warp } from '../geometry/warp';
+import type { View } from '../scene/camera';
+import { registerDistant } from '../scene/register';
+import type { Group, Keyframe } from '../state';
+import { findCluster } from './cluster';
+import type { Match } from './match';
+import { isAdrift, isMissing } from './wanted';
+
+const MIN_MEMBERS = 5;
+
+const MIN_GRIP = 0.5;
+const MIN_AGREEMENT = 0.4;
+/** Matches within this many tracker pixels of a mark may lie on its part. */
+const PART_RADIUS = 36;
+/** How far a part that was never seen to move may have been taken unnoticed. */
+const MAX_UNSEEN_MOVE = 80;
+/** Marks that get their try even if the matching used up the step's work. */
+const ALWAYS_TRIED = 3;
+
+const sought = (marks: readonly Mark[], view: View) =>
+  marks.filter(mark => isMissing(mark) || isAdrift(mark, view));
+
+/** Checks a guess at the whole keyframe's warp against its pixels, and places its marks by it. */
+export function tryScene(
+  { keyframe, marks }: Group,
+  guess: Warp,
+  view: View,
+  left: Allowance,
+) {
+  const { warp, agreement, grip } = registerDistant(
+    keyframe.pyramid,
+    view.pyramid,
+    guess,
+  );
+  if (agreement < MIN_AGREEMENT || grip < MIN_GRIP || !isPlausible(warp)) {
+    return false;
+  }
+  keyframe.warp = warp;
+  keyframe.foundMs = view.timeMs;
+  sought(marks, view).forEach((mark, index) => {
+    if (
+      (index < ALWAYS_TRIED || left() > 0) &&
+      recognise(
+        mark,
+        keyframe,
+        warp,
+        view,
+        !mark.track || !isMoving(mark.track, view),
+      )
+    ) {
+      return;
+    }
+    if (!mark.track) {
+      keyframe.arriving = true;
+      keyframe.trace = { serial: view.serial, warp };
+    } else if (isMissing(mark) && !isMoving(mark.track, view)) {
+      const agrees =
+        gap(around(warp, pointOf(mark, keyframe)), mark.track.warp) <
+        SAME_SURFACE;
+      if (agrees ? !mark.track.tether : mark.track.confidence === 0) {
+        orient(mark, keyframe, warp, view);
+      }
+    }
+  });
+  return true;
+}
+
+/** For a part that moved by itself, or is much nearer than the rest. */
+function findPart(
+  mark: Mark,
+  keyframe: Keyframe,
+  matches: readonly Match[],
+  motion: Warp,
+  view: View,
+) {
+  const point = pointOf(mark, keyframe);
+  const cluster = findCluster(
+    matches.filter(({ from }) => distance(from, point) < PART_RADIUS),
+  );
+  if (!cluster) {
+    return;
+  }
+  const warp = chain(cluster.warp, motion);
+  const isLikely = cluster.members.length >= MIN_MEMBERS;
+  const { track } = mark;
+  // Machines have many identical parts: a match far from where this one stays is another.
+  const staysElsewhere =
+    track?.oriented &&
+    track.movedMs === NEVER &&
+    gap(around(warp, point), track.warp) > MAX_UNSEEN_MOVE;
+  if (
+    !staysElsewhere &&
+    (isLikely || (track && twinGapOf(track, keyframe.pyramid) === 0))
+  ) {
+    recognise(mark, keyframe, warp, view, isLikely);
+  }
+}
+
+/** `motion` leads from the frame that was matched to the current one. */
+export function conclude(
+  group: Group,
+  matches: readonly Match[],
+  motion: Warp,
+  view: View,
+  left: Allowance,
+) {
+  const cluster =
+    sought(group.marks, view).length > 0 ? findCluster(matches) : null;
+  if (cluster && cluster.members.length >= MIN_MEMBERS) {
+    tryScene(group, chain(cluster.warp, motion), view, left);
+  }
+  sought(group.marks, view).forEach((mark, index) => {
+    if (index < ALWAYS_TRIED || left() > 0) {
+      findPart(mark, group.keyframe, matches, motion, view);
+    }
+  });
+}

@@ -1,0 +1,91 @@
+/** Finds lost marks again by their keyframes' features, a slice of the work in each step. */
+import type { Allowance } from '../budget';
+import { chain, STILL } from '../geometry/warp';
+import { copyPyramid } from '../image/pyramid';
+import type { View } from '../scene/camera';
+import { latest, thumbnailOf } from '../scene/history';
+import type { Group, Search, State } from '../state';
+import { conclude } from './conclude';
+import { createFeatureSet, gatherFeatures } from './features';
+import { matchFeatures } from './match';
+import { mostWanted, wantedGroups } from './wanted';
+
+/** Levels are an octave apart; a second size on one side covers the zooms between. */
+const FRAME_SIZES = [1];
+const KEYFRAME_SIZES = [1, Math.SQRT2];
+/** No further keyframe is matched against a frame older than this. */
+const STALE_MS = 600;
+
+const begin = (view: View, old: Search | null): Search => ({
+  pyramid: copyPyramid(view.pyramid, old?.pyramid),
+  timeMs: view.timeMs,
+  features: createFeatureSet(),
+  motion: STILL,
+  matching: null,
+  finished: false,
+});
+
+function nextGroup(
+  search: Search,
+  state: State,
+  groups: readonly Group[],
+  view: View,
+) {
+  const current = groups.find(
+    ({ keyframe }) => keyframe.id === search.matching?.keyframeId,
+  );
+  if (current) {
+    return current;
+  }
+  search.matching = null;
+  const wanted = wantedGroups(groups, view, search.timeMs);
+  return wanted.length > 0
+    ? mostWanted(wanted, view, thumbnailOf(latest(state.history)))
+    : null;
+}
+
+export function searchForMarks(
+  state: State,
+  groups: readonly Group[],
+  view: View,
+  left: Allowance,
+) {
+  if (state.search && !state.search.finished && view.link !== 'cut') {
+    state.search.motion = chain(state.search.motion, view.motion);
+  } else if (wantedGroups(groups, view, view.timeMs).length > 0) {
+    state.search = begin(view, state.search);
+  } else {
+    if (state.search) {
+      state.search.finished = true;
+    }
+    return;
+  }
+  const { search } = state;
+  while (
+    !search.finished &&
+    gatherFeatures(search.features, search.pyramid, FRAME_SIZES, left) &&
+    left() > 0
+  ) {
+    const group = nextGroup(search, state, groups, view);
+    if (!group) {
+      search.finished = true;
+      return;
+    }
+    const { keyframe } = group;
+    const features = (keyframe.features ??= createFeatureSet());
+    const matching = (search.matching ??= {
+      keyframeId: keyframe.id,
+      matches: [],
+      done: 0,
+    });
+    if (
+      gatherFeatures(features, keyframe.pyramid, KEYFRAME_SIZES, left) &&
+      matchFeatures(matching, search.features, features, left)
+    ) {
+      conclude(group, matching.matches, search.motion, view, left);
+      keyframe.searchedMs = view.timeMs;
+      search.matching = null;
+      search.finished = view.timeMs - search.timeMs > STALE_MS;
+    }
+  }
+}
