@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -18,7 +17,6 @@ import type { Environment } from './src/types/environment';
 /** The app's root component, around what an entry point hands in. */
 export function createApp(environment: Environment) {
   adoptEnvironment(environment);
-  const { Host } = environment.device;
 
   return function App() {
     const [store] = useState(createStore);
@@ -27,14 +25,11 @@ export function createApp(environment: Environment) {
       <Provider store={store}>
         <PaletteContext value={dark ? darkPalette : lightPalette}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <GestureHandlerRootView>
-              <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-              {Host && <Host />}
-              <CrashGuard>
-                <RootNavigator />
-              </CrashGuard>
-              <Notices />
-            </GestureHandlerRootView>
+            <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+            <CrashGuard>
+              <RootNavigator />
+            </CrashGuard>
+            <Notices />
           </SafeAreaProvider>
         </PaletteContext>
       </Provider>

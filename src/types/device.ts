@@ -45,7 +45,4 @@ export interface Device {
     view: View,
     listener: (factor: number, at: ViewPoint) => void,
   ): Unsubscribe;
-
-  /** Mounted once at the root, for work that needs views of its own. */
-  Host?: ComponentType;
 }

@@ -1,6 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
 import Shrink from 'lucide-react-native/icons/shrink';
 import { createWatchable, type Watchable } from '../../../core/emitter';
 import {
@@ -99,14 +102,17 @@ export function MarkCanvas({
           zoom={scale}
         />
       )}
-      <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          role="img"
-          aria-label="Picture with marks"
-          style={styles.touches}
-        />
-      </GestureDetector>
+      {/* With its own root, it works inside a sheet too. */}
+      <GestureHandlerRootView style={styles.touches}>
+        <GestureDetector gesture={gesture}>
+          <View
+            collapsable={false}
+            role="img"
+            aria-label="Picture with marks"
+            style={styles.touches}
+          />
+        </GestureDetector>
+      </GestureHandlerRootView>
       <ViewportContext value={viewport}>{overlay}</ViewportContext>
       {scale > 1 && (
         <IconButton

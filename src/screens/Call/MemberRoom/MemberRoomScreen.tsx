@@ -4,7 +4,9 @@ import { notify } from '../../../services/notices';
 import type { CallEnding } from '../../../types/call';
 import type { MemberScreenProps } from '../../../types/navigation';
 import { Room } from '../Room/Room';
-import { MemberCall } from './components/MemberCall';
+
+const loadCall = () =>
+  import('./components/MemberCall').then(({ MemberCall }) => MemberCall);
 
 export default function MemberRoomScreen({
   navigation,
@@ -28,7 +30,7 @@ export default function MemberRoomScreen({
     <Room
       key={route.params.sessionId}
       {...route.params}
-      Call={MemberCall}
+      loadCall={loadCall}
       onBack={navigation.goBack}
       onOver={setEnding}
     />

@@ -12,8 +12,8 @@ import { LobbyScreen } from '../Lobby/LobbyScreen';
 interface Props {
   sessionId: string;
   token?: string;
-  /** The call screen, with whatever this kind of user adds to it. */
-  Call: ComponentType;
+  /** Gives the call screen for this kind of user. It loads while they are in the Lobby. */
+  loadCall(): Promise<ComponentType>;
   /** They turned back before joining. */
   onBack(): void;
   onOver(ending: CallEnding): void;
@@ -22,12 +22,17 @@ interface Props {
 function OpenRoom({
   preview,
   token,
-  Call,
+  loadCall,
   onBack,
   onOver,
 }: Props & { preview: CallPreview }) {
   const { media, call, join } = useRoom({ preview, token }, onOver);
-  if (call) {
+  const screen = useLoaded(loadCall);
+  const Call = screen.value;
+  if (screen.error || (call && !Call)) {
+    return <CallUnavailable lookUp={screen} onBack={onBack} />;
+  }
+  if (call && Call) {
     return (
       <CallContext value={call}>
         <Call />

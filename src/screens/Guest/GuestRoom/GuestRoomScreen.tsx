@@ -6,8 +6,10 @@ import { CentredPage } from '../../../components/Page/CentredPage';
 import { endSignIn } from '../../../services/account/session';
 import type { Guest } from '../../../types/account';
 import type { CallEnding } from '../../../types/call';
-import { CallScreen } from '../../Call/Call/CallScreen';
 import { Room } from '../../Call/Room/Room';
+
+const loadCall = () =>
+  import('../../Call/Call/CallScreen').then(({ CallScreen }) => CallScreen);
 
 /** All that a guest can reach: one call, and a last screen when it is over. */
 export default function GuestRoomScreen({ guest }: { guest: Guest }) {
@@ -16,7 +18,7 @@ export default function GuestRoomScreen({ guest }: { guest: Guest }) {
     return (
       <Room
         sessionId={guest.sessionId}
-        Call={CallScreen}
+        loadCall={loadCall}
         onBack={endSignIn}
         onOver={setEnding}
       />
