@@ -41,8 +41,10 @@ export async function findColors(
 /** From one screenshot: where the lamp is, and how far the cyan mark is from it as a share of the diagonal. */
 export async function sightLamp(page: Page) {
   const clip = await page.getByTestId('picture').boundingBox();
+  // Thumbnails film the same scene, and buttons may cover the lamp.
+  const style = '[data-testid="stage"] [role="button"] { opacity: 0 }';
   const [lamp, mark] = await findColors(
-    await page.screenshot({ clip }),
+    await page.screenshot({ clip, style }),
     MAGENTA,
     CYAN,
   );
