@@ -1,0 +1,15 @@
+const reactNativeResolver = require('@react-native/jest-preset/jest/resolver');
+
+// Firestore's phone build needs the phone's own networking. Redux's is a bundler's ES module.
+const BUILT_FOR_NODE =
+  /^(firebase|@firebase\/(?!auth$)|@reduxjs|react-redux|immer)/;
+// The tests' own server libraries.
+const IN_NODE_LIBRARY = /node_modules.(@?google|firebase-admin|gaxios)/;
+
+module.exports = (name, options) =>
+  reactNativeResolver(
+    name,
+    BUILT_FOR_NODE.test(name) || IN_NODE_LIBRARY.test(options.basedir)
+      ? { ...options, conditions: ['node', 'require', 'default'] }
+      : options,
+  );
