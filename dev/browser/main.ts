@@ -10,7 +10,7 @@ import { mountApp } from '../../web/mount';
 import { portsFrom } from '../addresses';
 import { openEmulatedFirebase } from '../emulatedFirebase';
 import { PASSWORD } from '../logins';
-import { sceneCameras, silentMicrophones } from './sceneInputs';
+import { filmedSurfaces, sceneCameras, silentMicrophones } from './sceneInputs';
 
 /**
  * A window's name outlasts navigation and reloads, and each frame has its own:
@@ -41,6 +41,8 @@ mountApp(() => ({
       platformField.safeParse(options.get('platform')).data,
     ),
     ...(scene && { cameras: sceneCameras(scene) }),
+    ...(scene &&
+      options.get('platform') === 'ios' && { surfaces: filmedSurfaces(scene) }),
     ...(options.has('silent') && { microphones: silentMicrophones }),
   },
 }));

@@ -4,6 +4,7 @@ import { newCanvas } from '../../src/platform/browser/frames/canvas';
 import type { CameraCapture, Capture, Inputs } from '../../src/types/capture';
 import { handheld, sceneToPicture, type Aim } from '../scene/camera';
 import { drawMachine } from '../scene/machine';
+import { sceneSurfaces } from '../scene/surfaces';
 
 declare global {
   interface Window {
@@ -21,9 +22,23 @@ function paintedMachine() {
   return createImageBitmap(new ImageData(rgba, width, height));
 }
 
+const aimNow = () => (window.sceneAim ?? handheld)(performance.now());
+
+const readFormat = (format: string) => format.split(/[x@]/).map(Number);
+
+/** Measures in the room that the scene cameras film. A sensor's picture is always the wide one. */
+export function filmedSurfaces(format: string) {
+  const [width, height] = readFormat(format);
+  return sceneSurfaces(() => ({
+    ...aimNow(),
+    picture: { width, height },
+    rotation: width < height ? 90 : 0,
+  }));
+}
+
 /** Two cameras that film our own drawing of a machine. `format` is like `1280x720@30`. */
 export function sceneCameras(format: string): Inputs<CameraCapture> {
-  const [width, height, rate] = format.split(/[x@]/).map(Number);
+  const [width, height, rate] = readFormat(format);
   return {
     list: async () => [
       { id: 'back', label: 'Machine scene' },

@@ -8,6 +8,7 @@ import type { CameraCapture, Capture, Inputs, VideoCapture } from './capture';
 import type { Files, Viewers } from './files';
 import type { Frames, VideoViewProps } from './frames';
 import type { KeyStore } from './keyStore';
+import type { Surfaces } from './surfaces';
 
 /** What differs between a phone and a browser. A missing ability hides its button. */
 export interface Device {
@@ -25,6 +26,8 @@ export interface Device {
   /** Present where a remote voice does not play by itself. */
   playVoice?(track: Track): Unsubscribe;
   frames: Frames;
+  /** Present where the device can measure. */
+  surfaces?: Surfaces;
   /** Readies the device for a call until the result is called: screen awake, sound routed, voice kept in the background. */
   enterCall(): Unsubscribe;
 

@@ -2,6 +2,7 @@ import {
   limit,
   onSnapshot,
   serverTimestamp,
+  setDoc,
   updateDoc,
   writeBatch,
 } from 'firebase/firestore';
@@ -50,23 +51,31 @@ export const sendHeartbeat = ({ sessionId, joinId }: CallSeat) =>
     at: serverTimestamp(),
   });
 
-export function saveStatus(
+/** The two kinds of event that a person logs for themselves, as a reference and its data. */
+const ownEvent = (
   { sessionId, uid }: CallSeat,
+  type: 'camera_switch' | 'measure',
+  payload: object,
+) =>
+  [
+    docAt(`sessions/${sessionId}/events/${uuid()}`),
+    { sessionId, actorId: uid, type, payload, at: serverTimestamp() },
+  ] as const;
+
+export const logMeasurement = (seat: CallSeat, measurementMm: number) =>
+  setDoc(...ownEvent(seat, 'measure', { measurementMm }));
+
+export function saveStatus(
+  seat: CallSeat,
   status: MediaStatus,
   switchedCamera: boolean,
 ) {
   const batch = writeBatch(db()).update(
-    docAt(`sessions/${sessionId}/participants/${uid}`),
+    docAt(`sessions/${seat.sessionId}/participants/${seat.uid}`),
     { status },
   );
   if (switchedCamera) {
-    batch.set(docAt(`sessions/${sessionId}/events/${uuid()}`), {
-      sessionId,
-      actorId: uid,
-      type: 'camera_switch',
-      payload: { camera: status.camera },
-      at: serverTimestamp(),
-    });
+    batch.set(...ownEvent(seat, 'camera_switch', { camera: status.camera }));
   }
   return batch.commit();
 }
