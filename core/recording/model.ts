@@ -1,3 +1,5 @@
+import type { Drawing } from '../marks/model';
+
 /**
  * An entry of `Session.recordings`. It leaves the list in the transaction that creates
  * the media item with the same id. Times are the server's, in milliseconds.
@@ -33,9 +35,20 @@ export interface CallMoment {
   kind: 'snapshot' | 'freeze' | 'note';
   atMs: number;
   text: string | null;
+  /** Of a note. */
+  authorId?: string;
 }
 
 /** timeline/call under a recording's media item. */
 export interface Timeline {
   moments: CallMoment[];
+  /** Whose notes it holds, so that a deletion finds it. */
+  authorIds: string[];
 }
+
+/** marks/{id} under a video's media item. The video itself is never changed. */
+export type VideoMark<Time = number> = Omit<Drawing, 'id'> & {
+  authorId: string;
+  atMs: number;
+  createdAt: Time;
+};

@@ -2,9 +2,6 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { Timestamp } from 'firebase-admin/firestore';
 import { sessionTitle } from '../../../core/calls/model';
-import { MAX_MOMENTS } from '../../../core/recording/limits';
-import type { CallMoment, Timeline } from '../../../core/recording/model';
-import { queries } from '../../../core/recording/queries';
 import { readSession, sessionIn, sessionRef } from '../../calls/sessions';
 import type { BlobStore } from '../../media/blobs';
 import { itemRef, publishItem, type ItemDraft } from '../../media/items';
@@ -16,10 +13,10 @@ import {
   readValue,
   recordingRef,
 } from '../records';
-import type { Span } from '../segment';
 import { listedWith, type Recording } from '../state';
 import type { Chunk } from './mp4';
 import { wrapParts, type Carry } from './part';
+import { timelineOf } from './timeline';
 
 const READ_AHEAD = 6;
 
@@ -58,31 +55,6 @@ async function joinParts(blobs: BlobStore, recordingId: string, carry: Carry) {
   return {
     stream: Readable.from(bytes(), { objectMode: false }),
     sizeBytes: fileBytes,
-  };
-}
-
-async function timelineOf(
-  sessionId: string,
-  { from, to }: Span,
-): Promise<Timeline> {
-  const moments: CallMoment[] = [];
-  const add = (kind: CallMoment['kind'], at: Timestamp, text: string | null) =>
-    moments.push({ kind, atMs: Math.ceil(at.toMillis() - from), text });
-  for await (const events of pagesOf(
-    queries.eventsSince(sessionId, new Date(from)),
-  )) {
-    events
-      .filter(event => ['snapshot', 'freeze'].includes(event.get('type')))
-      .forEach(event => add(event.get('type'), event.get('at'), null));
-  }
-  for await (const notes of pagesOf(queries.notes(sessionId))) {
-    notes.forEach(note => add('note', note.get('createdAt'), note.get('text')));
-  }
-  return {
-    moments: moments
-      .filter(({ atMs }) => atMs >= 0 && atMs < to - from)
-      .sort((a, b) => a.atMs - b.atMs)
-      .slice(0, MAX_MOMENTS),
   };
 }
 

@@ -47,7 +47,10 @@ export async function storedReplay(
   const read = async (collection: string, id: string) =>
     (await sessionPart(sessionId, collection, id).get()).data();
   return {
-    marks: [...marks.values()].sort((a, b) => a.from - b.from),
+    // A deleted person's notes have no text.
+    marks: [...marks.values()]
+      .filter(({ type, text }) => type !== 'text' || text)
+      .sort((a, b) => a.from - b.from),
     keyframe: async id => (await read('keyframes', id))?.bytes,
     still: async id =>
       (await read('stills', id)) as StillDocument<Buffer> | undefined,
