@@ -4,11 +4,14 @@ import { useState } from 'react';
 import type { RecordingKey } from '../../../core/recording/api';
 import { runningRecording } from '../../../core/recording/model';
 import { notifyError } from '../../services/notices';
-import { askRecording } from '../../services/recording/recordings';
+import {
+  askRecording,
+  tagRecording,
+} from '../../services/recording/recordings';
 import type { Control } from '../../types/control';
 import { useCall, useSession } from '../call/useCall';
 
-/** The Record button. `stopped` is the recording that this person has just stopped, until `dismiss`. */
+/** The Record button. After this person has stopped a recording, `tagging` holds the props of its tag sheet. */
 export function useRecordControl() {
   const { sessionId } = useCall().seat;
   const running = runningRecording(useSession());
@@ -44,5 +47,10 @@ export function useRecordControl() {
         .finally(() => setAsking(false));
     },
   };
-  return { control, stopped, dismiss: () => setStopped(undefined) };
+  const tagging = stopped && {
+    tags: [],
+    onSave: (tags: string[]) => tagRecording(stopped, tags),
+    onClose: () => setStopped(undefined),
+  };
+  return { control, tagging };
 }
