@@ -1,0 +1,56 @@
+import { mkdirSync } from 'node:fs';
+import type { Plan } from '../../../backend/recording/settings';
+import { handInPlan } from '../../../dev/stack/recorder';
+import { currentStack } from '../../../dev/stack/stack';
+import { joinByCode, startCall } from '../browser/call';
+import { test as base } from '../browser/fixtures';
+import { withSignals } from './signals';
+
+export const VOICES = { worker: 400, expert: 1000 };
+
+interface Fixtures {
+  /** Hands in a plan for this test's recordings, which are small whatever it says. */
+  plan(changes: Partial<Plan>): void;
+  /** Where this test keeps its videos. */
+  folder: string;
+}
+
+export const test = base.extend<Fixtures>({
+  async plan({}, provide) {
+    const handIn = changes =>
+      handInPlan(currentStack(), {
+        longSide: 640,
+        segmentMs: 4000,
+        ...changes,
+      });
+    const undo = handIn({});
+    await provide(handIn);
+    undo();
+  },
+
+  async folder({}, provide, { outputDir }) {
+    mkdirSync(outputDir, { recursive: true });
+    await provide(outputDir);
+  },
+
+  async call({ open, team }, provide) {
+    const [worker, expert] = await Promise.all([
+      open({
+        as: team.worker,
+        on: 'small',
+        prepare: withSignals({ hertz: VOICES.worker, beeps: true }),
+      }),
+      open({
+        as: team.expert,
+        on: 'pc',
+        viewport: { width: 1100, height: 560 },
+        prepare: withSignals({ hertz: VOICES.expert }),
+      }),
+    ]);
+    const started = await startCall(worker);
+    await joinByCode(expert, started.code);
+    await provide({ worker, expert, ...started });
+  },
+});
+
+export { expect } from '../browser/fixtures';
