@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import {
+  CENTER,
+  COLUMN,
+  RADIUS,
+  ROW,
+  SPACE,
+  TARGET,
+  type Palette,
+} from '../../constants/theme';
+
+const DISC = 36;
+
+export const viewerStyles = (palette: Palette) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    content: {
+      ...COLUMN,
+      gap: 12,
+      paddingTop: 12,
+      paddingBottom: SPACE.gutter,
+    },
+    line: { ...ROW, justifyContent: 'space-between', gap: 12 },
+    instruction: { fontSize: 18, lineHeight: 27 },
+    media: {
+      borderRadius: RADIUS.row,
+      backgroundColor: palette.matte,
+      overflow: 'hidden',
+    },
+    enlarge: { position: 'absolute', top: 8, right: 8 },
+    strip: { flexGrow: 0, marginHorizontal: (DISC - TARGET) / 2 },
+    stop: {
+      ...CENTER,
+      width: TARGET,
+      height: TARGET,
+      borderRadius: RADIUS.round,
+    },
+    disc: {
+      ...CENTER,
+      width: DISC,
+      height: DISC,
+      borderRadius: RADIUS.round,
+      borderWidth: 1.5,
+      borderColor: palette.border,
+    },
+    doneDisc: { borderWidth: 0, backgroundColor: palette.tones.green.fill },
+    currentDisc: { borderWidth: 0, backgroundColor: palette.primary },
+  });
