@@ -1,0 +1,63 @@
+import { useCallback } from 'react';
+import type { User } from '../../../../../core/accounts/model';
+import type { WithId } from '../../../../../core/fields';
+import { AppText } from '../../../../components/AppText/AppText';
+import { Button } from '../../../../components/Button/Button';
+import { ErrorText } from '../../../../components/ErrorText/ErrorText';
+import { Loading } from '../../../../components/Loading/Loading';
+import { Sheet } from '../../../../components/Sheet/Sheet';
+import { useLoaded } from '../../../../hooks/useLoaded';
+import { useTask } from '../../../../hooks/useTask';
+import { askDeletion } from '../../../../services/deletion/requests';
+import { notify } from '../../../../services/notices';
+import { Outcomes } from './Outcomes';
+
+interface Props {
+  user: WithId<User>;
+  onClose(): void;
+}
+
+/** What a deletion would do, and the buttons that decide it. Either decision removes the sheet with its row. */
+export function ReviewSheet({ user, onClose }: Props) {
+  const userId = user.id;
+  const review = useLoaded(
+    useCallback(() => askDeletion('review', { userId }), [userId]),
+  );
+  const complete = useTask(async () => {
+    await askDeletion('complete', { userId });
+    notify('Deletion started. It moves to Done when it has finished.');
+  });
+  const withdraw = useTask(() => askDeletion('withdraw', { userId }));
+
+  return (
+    <Sheet title={`Delete ${user.displayName}?`} onClose={onClose}>
+      <AppText color="secondary">{user.email}. This cannot be undone.</AppText>
+      {review.value ? (
+        <Outcomes {...review.value} />
+      ) : (
+        !review.error && <Loading />
+      )}
+      <ErrorText message={review.error ?? complete.error ?? withdraw.error} />
+      {review.error ? (
+        <Button label="Try again" onPress={review.retry} />
+      ) : (
+        <Button
+          kind="danger"
+          label="Delete their data"
+          disabled={!review.value}
+          busy={complete.busy}
+          onPress={complete.run}
+        />
+      )}
+      {/* An active member's request is theirs to take back. */}
+      {!user.active && (
+        <Button
+          kind="neutral"
+          label="Withdraw request"
+          busy={withdraw.busy}
+          onPress={withdraw.run}
+        />
+      )}
+    </Sheet>
+  );
+}
