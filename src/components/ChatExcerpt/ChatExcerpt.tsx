@@ -10,6 +10,7 @@ import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
 import { ErrorText } from '../ErrorText/ErrorText';
+import { Enclosure } from '../MemberThread/Enclosure';
 import { ThreadMessage } from '../MessageRow/ThreadMessage';
 import { Sheet } from '../Sheet/Sheet';
 import { MessageList } from '../Thread/MessageList';
@@ -30,6 +31,7 @@ function Excerpt({ session, participants }: Props) {
     thread,
     names: namesOf(participants.map(person => [person.id, person])),
     withNames: true,
+    Enclosure,
   };
   if (newest.length === 0 && !thread.error) {
     return null;

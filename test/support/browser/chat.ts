@@ -12,6 +12,18 @@ export async function sendMessage(page: Page, text: string) {
   await button(page, 'Send').click();
 }
 
+export async function attachFile(
+  page: Page,
+  source: 'Photo or video' | 'Document',
+  name: string,
+  buffer: Buffer,
+) {
+  await button(page, 'Attach').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, source).click();
+  await (await chooser).setFiles({ name, mimeType: '', buffer });
+}
+
 /** Everything that the page has stored, as one text. */
 export const storedInBrowser = (page: Page) =>
   page
