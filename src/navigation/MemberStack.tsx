@@ -7,6 +7,7 @@ import ConversationScreen from '../screens/Chat/Conversation/ConversationScreen'
 import AnnotateScreen from '../screens/Media/Annotate/AnnotateScreen';
 import ItemScreen from '../screens/Media/Item/ItemScreen';
 import SessionScreen from '../screens/Media/Session/SessionScreen';
+import FinishScreen from '../screens/Self/Finish/FinishScreen';
 import { openAfterSignIn, wantedPath } from '../services/destination';
 import type { MemberParams } from '../types/navigation';
 import { HomeTabs } from './HomeTabs';
@@ -32,6 +33,7 @@ const LINKS: StackLinks<MemberParams> = {
       },
       Invite: 'join/:token',
       Room: 'call/:sessionId',
+      Finish: 'call/:sessionId/finished',
       Conversation: 'chat/:conversationId',
       Item: 'file/:id',
       Annotate: 'file/:id/annotate',
@@ -65,6 +67,11 @@ export default function MemberStack() {
           name="Room"
           component={MemberRoomScreen}
           options={{ title: 'Call', gestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="Finish"
+          component={FinishScreen}
+          options={{ title: 'Self-assistance' }}
         />
         <Stack.Screen
           name="Conversation"

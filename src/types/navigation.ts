@@ -30,6 +30,7 @@ export type MemberParams = InviteParams & {
   Item: { id: string };
   Annotate: { id: string };
   Session: { sessionId: string };
+  Finish: { sessionId: string };
 };
 
 export type SignedOutScreenProps<Name extends keyof SignedOutParams> =

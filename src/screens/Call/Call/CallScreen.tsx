@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Users from 'lucide-react-native/icons/users';
@@ -23,6 +24,7 @@ import { DevicesSheet } from '../Devices/DevicesSheet';
 import { callStyles, SIDE_WIDTH } from './Call.styles';
 import { CallHeader } from './components/CallHeader';
 import { ClearMarksSheet } from './components/ClearMarksSheet';
+import { FinishSheet } from './components/FinishSheet';
 import { InvitePrompt } from './components/InvitePrompt';
 import { LeaveSheet } from './components/LeaveSheet';
 import { PeopleSheet } from './components/PeopleSheet';
@@ -33,7 +35,10 @@ import { WideHeader } from './components/WideHeader';
 
 /** Where controls go, by id and most needed first. Any other is under More. */
 const NARROW = {
-  header: ['leave', 'invite', 'flip', 'mic'],
+  header: {
+    call: ['leave', 'invite', 'flip', 'mic'],
+    self: ['leave', 'record', 'flip', 'mic'],
+  },
   bar: [
     'stroke',
     'arrow',
@@ -46,7 +51,7 @@ const NARROW = {
   ],
 };
 const WIDE = {
-  header: ['people', 'invite'],
+  header: { call: ['people', 'invite'], self: ['check'] },
   bar: [
     'leave',
     'mic',
@@ -119,16 +124,16 @@ export function CallScreen({
     },
     {
       id: 'leave',
-      label: 'Leave',
-      icon: PhoneOff,
-      state: 'alert',
+      ...(kind === 'self'
+        ? { label: 'Finish', icon: Check, state: 'on' }
+        : { label: 'Leave', icon: PhoneOff, state: 'alert' }),
       onPress: () => setSheet('leave'),
     },
   ]);
   useShortcuts(controls);
 
   const places = wide ? WIDE : NARROW;
-  const inHeader = places.header.flatMap(
+  const inHeader = places.header[kind].flatMap(
     id => controls.find(control => control.id === id) ?? [],
   );
   const shutter = !wide && controls.find(({ id }) => id === 'snapshot');
@@ -183,7 +188,12 @@ export function CallScreen({
       </View>
       {!wide && chatView}
 
-      {sheet === 'leave' && <LeaveSheet onClose={close} />}
+      {sheet === 'leave' &&
+        (kind === 'self' ? (
+          <FinishSheet onClose={close} />
+        ) : (
+          <LeaveSheet onClose={close} />
+        ))}
       {sheet === 'people' && <PeopleSheet onClose={close} />}
       {sheet === 'devices' && <DevicesSheet media={media} onClose={close} />}
       {sheet === 'clear' && <ClearMarksSheet onClose={close} />}

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import * as z from 'zod';
 import type { CallPreview } from '../../../../core/calls/api';
@@ -30,9 +30,17 @@ interface Props {
   media: LocalMedia;
   onJoin(title?: string): Promise<void>;
   onBack(): void;
+  /** Shown once the camera and the microphone have been tried. */
+  children?: ReactNode;
 }
 
-export function LobbyScreen({ preview, media, onJoin, onBack }: Props) {
+export function LobbyScreen({
+  preview,
+  media,
+  onJoin,
+  onBack,
+  children,
+}: Props) {
   const styles = useStyles(lobbyStyles);
   const { wide, short } = useLayout();
   const { ready, cameraProblem } = useWatched(media.state);
@@ -42,6 +50,7 @@ export function LobbyScreen({ preview, media, onJoin, onBack }: Props) {
     onJoin(hosting ? title : undefined),
   );
   const beside = wide || short;
+  const verb = preview.kind === 'self' ? 'Start' : 'Join';
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.lobby}>
@@ -73,7 +82,9 @@ export function LobbyScreen({ preview, media, onJoin, onBack }: Props) {
       >
         <CameraPreview media={media} />
         <View style={[styles.panel, beside && styles.sidePanel]}>
-          {wide && <AppText variant="hero">Ready to join?</AppText>}
+          {wide && (
+            <AppText variant="hero">Ready to {verb.toLowerCase()}?</AppText>
+          )}
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.details}
@@ -88,6 +99,7 @@ export function LobbyScreen({ preview, media, onJoin, onBack }: Props) {
             )}
             <InputProblems media={media} />
             <NoNetworkBanner consequence="Connect to join." />
+            {ready && children}
             {hosting && (
               <TextField
                 label="Title (optional)"
@@ -99,7 +111,7 @@ export function LobbyScreen({ preview, media, onJoin, onBack }: Props) {
           </ScrollView>
           <ErrorText message={form.error} />
           <Button
-            label={cameraProblem ? 'Join with audio only' : 'Join'}
+            label={cameraProblem ? `${verb} with audio only` : verb}
             disabled={!ready}
             busy={form.busy}
             onPress={form.submit}

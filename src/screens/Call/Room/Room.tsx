@@ -6,6 +6,7 @@ import { CallContext } from '../../../hooks/call/useCall';
 import { useRoom } from '../../../hooks/call/useRoom';
 import { useLoaded } from '../../../hooks/useLoaded';
 import { previewCall } from '../../../services/call/entry';
+import type { LocalMedia } from '../../../services/call/localMedia';
 import type { CallEnding } from '../../../types/call';
 import { LobbyScreen } from '../Lobby/LobbyScreen';
 
@@ -14,19 +15,24 @@ interface Props {
   token?: string;
   /** Gives the call screen for this kind of user. It loads while they are in the Lobby. */
   loadCall(): Promise<ComponentType>;
+  /** Shown in the Lobby of a self-assistance. */
+  SelfCheck?: ComponentType<{ sessionId: string; media: LocalMedia }>;
   /** They turned back before joining. */
   onBack(): void;
-  onOver(ending: CallEnding): void;
+  onOver(ending: CallEnding & Pick<CallPreview, 'kind'>): void;
 }
 
 function OpenRoom({
   preview,
   token,
   loadCall,
+  SelfCheck,
   onBack,
   onOver,
 }: Props & { preview: CallPreview }) {
-  const { media, call, join } = useRoom({ preview, token }, onOver);
+  const { media, call, join } = useRoom({ preview, token }, ending =>
+    onOver({ ...ending, kind: preview.kind }),
+  );
   const screen = useLoaded(loadCall);
   const Call = screen.value;
   if (screen.error || (call && !Call)) {
@@ -46,7 +52,11 @@ function OpenRoom({
         media={media}
         onJoin={title => join(media, title)}
         onBack={onBack}
-      />
+      >
+        {SelfCheck && preview.kind === 'self' && (
+          <SelfCheck sessionId={preview.sessionId} media={media} />
+        )}
+      </LobbyScreen>
     )
   );
 }

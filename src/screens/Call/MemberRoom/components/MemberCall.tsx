@@ -1,9 +1,11 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
+import { TagSheet } from '../../../../components/TagEditor/TagSheet';
 import { useCall, usePowers, useSession } from '../../../../hooks/call/useCall';
 import { useSnapshot } from '../../../../hooks/media/useSnapshot';
 import { useRecordControl } from '../../../../hooks/recording/useRecordControl';
 import { available } from '../../../../utils/controls';
+import { useSelfCheck } from '../../../Self/Check/useSelfCheck';
 import { CallScreen } from '../../Call/CallScreen';
 import { InviteSheet } from '../../Invite/InviteSheet';
 import { SnapshotFeedback } from '../../Snapshot/SnapshotFeedback';
@@ -16,10 +18,12 @@ function OwnOrganisationCall() {
 
   const shutter = useSnapshot();
   const record = useRecordControl();
+  const check = useSelfCheck();
 
   const controls = available([
     shutter.control,
     record.control,
+    !!check && check.control,
     kind === 'call' && {
       id: 'invite',
       label: 'Invite',
@@ -33,8 +37,11 @@ function OwnOrganisationCall() {
     <>
       <CallScreen
         extraControls={controls}
+        badges={check?.badge}
         overlay={<SnapshotFeedback shutter={shutter} />}
       />
+      {record.tagging && <TagSheet {...record.tagging} />}
+      {check?.sheet}
       {inviting && (
         <InviteSheet sessionId={sessionId} onClose={() => setInviting(false)} />
       )}

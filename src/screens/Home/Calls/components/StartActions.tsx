@@ -9,6 +9,7 @@ import { useTask } from '../../../../hooks/useTask';
 import { createSession } from '../../../../services/call/entry';
 import type { MemberNavigation } from '../../../../types/navigation';
 import { styles } from '../Calls.styles';
+import { SelfAssistanceRow } from './SelfAssistanceRow';
 
 export function StartActions() {
   const navigation = useNavigation<MemberNavigation>();
@@ -30,6 +31,9 @@ export function StartActions() {
       </View>
       <View style={wide && styles.half}>
         <JoinWithCode onFound={call => navigation.navigate('Room', call)} />
+      </View>
+      <View style={wide && styles.half}>
+        <SelfAssistanceRow />
       </View>
     </View>
   );
