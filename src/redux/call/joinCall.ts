@@ -87,7 +87,7 @@ export const joinCall =
 
     dispatch(
       callJoined({
-        uid: seat.uid,
+        ...seat,
         session: session.get(),
         clockOffset: call.joinedAt - Date.now(),
       }),

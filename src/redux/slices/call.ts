@@ -3,6 +3,7 @@ import type { Participant, Session } from '../../../core/calls/model';
 import type { WithId } from '../../../core/fields';
 
 interface CallState {
+  sessionId: string | null;
   session: Session | null;
   /** By uid. */
   participants: Record<string, Participant | undefined>;
@@ -12,6 +13,7 @@ interface CallState {
 }
 
 const initialState: CallState = {
+  sessionId: null,
   session: null,
   participants: {},
   reconnecting: false,
@@ -26,9 +28,15 @@ export const callSlice = createSlice({
       _,
       {
         payload,
-      }: PayloadAction<{ uid: string; session: Session; clockOffset: number }>,
+      }: PayloadAction<{
+        uid: string;
+        sessionId: string;
+        session: Session;
+        clockOffset: number;
+      }>,
     ) => ({
       ...initialState,
+      sessionId: payload.sessionId,
       session: payload.session,
       clockOffset: payload.clockOffset,
     }),

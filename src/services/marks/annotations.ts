@@ -5,12 +5,18 @@ import {
   serverTimestamp,
   setDoc,
   updateDoc,
+  type DocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import { queries } from '../../../core/calls/queries';
 import type { Unsubscribe, WithId } from '../../../core/fields';
 import { MAX_MARKS } from '../../../core/marks/limits';
-import { layerOf, type Annotation, type Mark } from '../../../core/marks/model';
+import {
+  layerOf,
+  pointsField,
+  type Annotation,
+  type Mark,
+} from '../../../core/marks/model';
 import { buildQuery, dataOf, docAt, type OnError } from '../documents';
 
 /** Server stamps can be a little out of order, so each window reaches back this far. */
@@ -49,13 +55,21 @@ export const deleteOwnMark = (sessionId: string, id: string) =>
     changedAt: serverTimestamp(),
   });
 
+// Rules cannot check the type of each point.
+const readMarks = (docs: DocumentSnapshot[]) =>
+  docs
+    .map(dataOf<Annotation>)
+    .filter(mark => mark.deleted || pointsField.safeParse(mark.points).success);
+
 const confirmedIn = (snapshot: QuerySnapshot) =>
-  snapshot
-    .docChanges()
-    .filter(
-      ({ type, doc }) => type !== 'removed' && !doc.metadata.hasPendingWrites,
-    )
-    .map(({ doc }) => dataOf<Annotation>(doc));
+  readMarks(
+    snapshot
+      .docChanges()
+      .filter(
+        ({ type, doc }) => type !== 'removed' && !doc.metadata.hasPendingWrites,
+      )
+      .map(({ doc }) => doc),
+  );
 
 /**
  * Reads the standing marks once, and then watches a moving window of recent changes,
@@ -98,7 +112,7 @@ export function watchMarks(
     snapshot => {
       // What the library remembers from an earlier visit may have been erased since.
       if (!snapshot.metadata.fromCache) {
-        onMarks(snapshot.docs.map(dataOf<Annotation>).reverse());
+        onMarks(readMarks(snapshot.docs).reverse());
         watchChanges(since);
       }
     },

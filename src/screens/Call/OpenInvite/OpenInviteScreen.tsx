@@ -1,24 +1,46 @@
-import { useCallback, useEffect } from 'react';
+import Video from 'lucide-react-native/icons/video';
+import { useCallback, useEffect, useState } from 'react';
+import { Button } from '../../../components/Button/Button';
 import { CallUnavailable } from '../../../components/CallUnavailable/CallUnavailable';
+import { EmptyState } from '../../../components/EmptyState/EmptyState';
+import { CentredPage } from '../../../components/Page/CentredPage';
 import { useLoaded } from '../../../hooks/useLoaded';
+import { useSelect } from '../../../hooks/useStore';
 import { findCallByLink } from '../../../services/call/entry';
 import type { MemberScreenProps } from '../../../types/navigation';
 
-/** Takes a member from an invite link to its Lobby. */
+/** Takes a member from an invite link to its Lobby, asking first if they are in another call. */
 export default function OpenInviteScreen({
   navigation,
   route,
 }: MemberScreenProps<'Invite'>) {
   const { token } = route.params;
   const call = useLoaded(useCallback(() => findCallByLink(token), [token]));
+  const currentId = useSelect(state => state.call.sessionId);
+  const [agreed, setAgreed] = useState(false);
   const sessionId = call.value?.sessionId;
+  const mustAsk =
+    !!sessionId && !!currentId && currentId !== sessionId && !agreed;
 
   useEffect(() => {
-    if (sessionId) {
+    if (sessionId && !mustAsk) {
       // There is only ever one room in the stack.
       navigation.popTo('Room', { sessionId, token });
     }
-  }, [navigation, sessionId, token]);
+  }, [navigation, sessionId, token, mustAsk]);
 
-  return <CallUnavailable lookUp={call} onBack={navigation.goBack} />;
+  if (!mustAsk) {
+    return <CallUnavailable lookUp={call} onBack={navigation.goBack} />;
+  }
+  return (
+    <CentredPage>
+      <EmptyState
+        icon={Video}
+        title="You are in another call"
+        line="Opening this invitation leaves it."
+        action={{ label: 'Leave and open', onPress: () => setAgreed(true) }}
+      />
+      <Button kind="link" label="Back to my call" onPress={navigation.goBack} />
+    </CentredPage>
+  );
 }
