@@ -1,7 +1,10 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { accountsDomain } from './accounts';
+import { analyticsDomain } from './analytics';
 import { callsDomain } from './calls';
 import { chatDomain } from './chat';
+import { deletionDomain } from './deletion';
+import { manualsDomain } from './manuals';
 import { mediaDomain } from './media';
 import type { Ports } from './ports';
 import { recordingDomain } from './recording';
@@ -16,6 +19,9 @@ const DOMAINS: ((ports: Ports) => Domain)[] = [
   accountsDomain,
   ringingDomain,
   recordingDomain,
+  manualsDomain,
+  analyticsDomain,
+  deletionDomain,
 ];
 
 /** Every Cloud Function by its name, and the sweep that the schedule runs. */

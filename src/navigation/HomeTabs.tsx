@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import User from 'lucide-react-native/icons/user';
@@ -6,6 +7,7 @@ import CallsScreen from '../screens/Home/Calls/CallsScreen';
 import ChatScreen from '../screens/Home/Chat/ChatScreen';
 import { UnreadBadge } from '../screens/Home/Chat/UnreadBadge';
 import GalleryScreen from '../screens/Home/Gallery/GalleryScreen';
+import ManualsScreen from '../screens/Home/Manuals/ManualsScreen';
 import ProfileScreen from '../screens/Home/Profile/ProfileScreen';
 import type { TabParams } from '../types/navigation';
 import { STACK_DEFAULTS } from './StackContainer';
@@ -30,6 +32,11 @@ export function HomeTabs() {
         name="Gallery"
         component={GalleryScreen}
         options={{ title: 'Gallery', icon: Images }}
+      />
+      <Tabs.Screen
+        name="Manuals"
+        component={ManualsScreen}
+        options={{ title: 'Manuals', icon: BookOpen }}
       />
       <Tabs.Screen
         name="Profile"

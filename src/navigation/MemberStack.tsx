@@ -1,9 +1,12 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { useOfflineManuals } from '../hooks/manuals/useOfflineManuals';
 import MemberRoomScreen from '../screens/Call/MemberRoom/MemberRoomScreen';
 import OpenInviteScreen from '../screens/Call/OpenInvite/OpenInviteScreen';
 import ConversationScreen from '../screens/Chat/Conversation/ConversationScreen';
+import EditManualScreen from '../screens/Manuals/EditManual/EditManualScreen';
+import ManualScreen from '../screens/Manuals/Manual/ManualScreen';
 import AnnotateScreen from '../screens/Media/Annotate/AnnotateScreen';
 import ItemScreen from '../screens/Media/Item/ItemScreen';
 import SessionScreen from '../screens/Media/Session/SessionScreen';
@@ -28,6 +31,7 @@ const LINKS: StackLinks<MemberParams> = {
           Calls: '',
           Chat: 'chat',
           Gallery: 'gallery',
+          Manuals: 'manuals',
           Profile: 'profile',
         },
       },
@@ -35,6 +39,8 @@ const LINKS: StackLinks<MemberParams> = {
       Room: 'call/:sessionId',
       Finish: 'call/:sessionId/finished',
       Conversation: 'chat/:conversationId',
+      Manual: 'manuals/:id',
+      EditManual: 'manuals/:id/edit',
       Item: 'file/:id',
       Annotate: 'file/:id/annotate',
       Session: 'history/:sessionId',
@@ -51,6 +57,7 @@ function wantedState() {
 }
 
 export default function MemberStack() {
+  useOfflineManuals();
   const [initialState] = useState(wantedState);
   useEffect(() => openAfterSignIn(null), []);
 
@@ -77,6 +84,16 @@ export default function MemberStack() {
           name="Conversation"
           component={ConversationScreen}
           options={{ title: 'Chat' }}
+        />
+        <Stack.Screen
+          name="Manual"
+          component={ManualScreen}
+          options={{ title: 'Manual' }}
+        />
+        <Stack.Screen
+          name="EditManual"
+          component={EditManualScreen}
+          options={{ title: 'Edit manual' }}
         />
         <Stack.Screen
           name="Item"

@@ -20,6 +20,7 @@ export type TabParams = {
   /** `open` is the conversation beside the list, on a wide window. */
   Chat: { open?: string } | undefined;
   Gallery: { tag?: string } | undefined;
+  Manuals: undefined;
   Profile: undefined;
 };
 
@@ -27,6 +28,8 @@ export type MemberParams = InviteParams & {
   Home: NavigatorScreenParams<TabParams> | undefined;
   Room: { sessionId: string; token?: string };
   Conversation: { conversationId: string };
+  Manual: { id: string };
+  EditManual: { id: string };
   Item: { id: string };
   Annotate: { id: string };
   Session: { sessionId: string };

@@ -8,6 +8,7 @@ import { available } from '../../../../utils/controls';
 import { useSelfCheck } from '../../../Self/Check/useSelfCheck';
 import { CallScreen } from '../../Call/CallScreen';
 import { InviteSheet } from '../../Invite/InviteSheet';
+import { useCallManuals } from '../../Manuals/useCallManuals';
 import { SnapshotFeedback } from '../../Snapshot/SnapshotFeedback';
 
 /** The call, with what only members of its organisation can do in it. */
@@ -17,6 +18,7 @@ function OwnOrganisationCall() {
   const [inviting, setInviting] = useState(false);
 
   const shutter = useSnapshot();
+  const manuals = useCallManuals();
   const record = useRecordControl();
   const check = useSelfCheck();
 
@@ -24,6 +26,7 @@ function OwnOrganisationCall() {
     shutter.control,
     record.control,
     !!check && check.control,
+    manuals.control,
     kind === 'call' && {
       id: 'invite',
       label: 'Invite',
@@ -42,6 +45,7 @@ function OwnOrganisationCall() {
       />
       {record.tagging && <TagSheet {...record.tagging} />}
       {check?.sheet}
+      {manuals.sheet}
       {inviting && (
         <InviteSheet sessionId={sessionId} onClose={() => setInviting(false)} />
       )}
