@@ -1,6 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { TagSheet } from '../../../../components/TagEditor/TagSheet';
+import { MemberThread } from '../../../../components/MemberThread/MemberThread';
 import { useCall, usePowers, useSession } from '../../../../hooks/call/useCall';
 import { useSnapshot } from '../../../../hooks/media/useSnapshot';
 import { useRecordControl } from '../../../../hooks/recording/useRecordControl';
@@ -39,6 +40,7 @@ function OwnOrganisationCall() {
   return (
     <>
       <CallScreen
+        ThreadView={MemberThread}
         extraControls={controls}
         badges={check?.badge}
         overlay={<SnapshotFeedback shutter={shutter} />}
