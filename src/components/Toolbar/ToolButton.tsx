@@ -1,10 +1,15 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette, useStyles } from '../../hooks/usePalette';
 import type { Control } from '../../types/control';
 import { AppText } from '../AppText/AppText';
 import { CountBadge } from '../CountBadge/CountBadge';
 import { Tappable } from '../Tappable/Tappable';
 import { toolbarStyles } from './Toolbar.styles';
+
+// A browser knows a pressed button, and a phone a selected one.
+const CHOSEN = {
+  [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: true,
+};
 
 interface Props {
   control: Control;
@@ -31,8 +36,7 @@ export function ToolButton({
   return (
     <Tappable
       aria-label={count ? `${label}, ${count} new` : label}
-      aria-pressed={state === 'on' || undefined}
-      accessibilityState={{ selected: state === 'on' }}
+      {...(state === 'on' && CHOSEN)}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, style]}
