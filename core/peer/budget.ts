@@ -117,7 +117,12 @@ export function parcelBitrate(
   if (kind === 'keyframe' && !strained) {
     return MOST_FOR_PARCELS;
   }
-  const room = afterVoice(Math.min(health.estimate, health.capacity), health);
-  const share = strained && frozen ? room - HIDDEN.maxBitrate : room / 2;
+  const { estimate, capacity } = health;
+  // Without video the estimate sinks. The capacity, its low edge from before, is safe to fill.
+  const known = Number.isFinite(capacity) ? capacity / USABLE_SHARE : 0;
+  const share =
+    strained && frozen
+      ? afterVoice(Math.max(estimate, known), health) - HIDDEN.maxBitrate
+      : afterVoice(estimate, health) / 2;
   return Math.min(MOST_FOR_PARCELS, Math.max(LEAST.parcel, share));
 }

@@ -1,3 +1,4 @@
+import { createWatchable } from '../../../core/emitter';
 import { longSideOf } from '../../../core/marks/space';
 import { isStrained } from '../../../core/peer/budget';
 import type { Link } from '../../../core/peer/link';
@@ -17,6 +18,8 @@ const QUALITY = 0.92;
 
 /** Replaces a still of degraded video by the presenter's own frame of that moment. */
 export class Sharpener {
+  /** The ids of the stills whose sharp copies are awaited over a slow link. */
+  readonly delayed = createWatchable<string[]>([]);
   /** As presenter: one frame for each freeze or snapshot, so that all who ask get the same. */
   private readonly frames = new Map<string, Promise<HeldFrame | null>>();
   /** As viewer: the answers still due, by presenter and id. */
@@ -157,20 +160,21 @@ export class Sharpener {
   private request(id: string, longSide: number) {
     const { presenterId } = this.call.session.get();
     const key = `${presenterId}/${id}`;
+    const link = this.call.mesh.linkOf(presenterId);
+    const { delayed } = this;
     return new Promise<Still | null>(resolve => {
       const settle = (still: Still | null) => {
         clearTimeout(timer);
         this.awaited.delete(key);
+        delayed.set(delayed.get().filter(other => other !== id));
         resolve(still);
       };
       const timer = setTimeout(() => settle(null), WAIT_LIMIT_MS);
       this.awaited.set(key, settle);
-      if (
-        !this.call.mesh
-          .linkOf(presenterId)
-          ?.tell({ kind: 'wantSharp', id, longSide })
-      ) {
+      if (!link?.tell({ kind: 'wantSharp', id, longSide })) {
         settle(null);
+      } else if (isStrained(link.health)) {
+        delayed.set([...delayed.get(), id]);
       }
     });
   }
