@@ -2,6 +2,7 @@ import { SERVED_TYPES } from '../../../core/media/formats';
 import { MAX_UNPACKED_PIXELS } from '../../../core/media/limits';
 import { runTool } from '../ffmpeg';
 import { loadSharp } from '../thumbnail';
+import { endsInsideBox } from './boxes';
 import { CUT_OFF, limitPixels, Unusable, type Checked } from './checked';
 
 interface Stream {
@@ -59,6 +60,9 @@ const playsEverywhere = (video: Stream) =>
 async function convert(path: string, format: string): Promise<Checked> {
   // Naming the container keeps ffmpeg from reading the file as a playlist of others.
   const container = ['webm', 'mkv'].includes(format) ? 'matroska' : 'mov';
+  if (container === 'mov' && (await endsInsideBox(path))) {
+    throw new Unusable(CUT_OFF);
+  }
   const input = ['-f', container, '-i', path];
   const { video, audio } = await probe(input);
   limitPixels(video, MAX_UNPACKED_PIXELS);
