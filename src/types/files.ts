@@ -48,7 +48,8 @@ export interface Files {
   recent: Shelf;
   /** What must open without a network, also after a restart. */
   offline: Shelf;
-  readBytes(address: string): Promise<Uint8Array>;
+  /** Takes a `uri` or an address. */
+  readBytes(file: string): Promise<Uint8Array>;
   readText(address: string): Promise<string>;
   /** Lets the person save a copy outside the app. Cancelling is no failure. */
   save(address: string, name: string, mime: string): Promise<void>;

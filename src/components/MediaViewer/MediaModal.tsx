@@ -1,5 +1,4 @@
 import { Modal } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Item } from '../../../core/media/model';
 import { kindAndTime } from '../../utils/media';
@@ -19,21 +18,19 @@ export function MediaModal({ item, onClose }: { item: Item; onClose(): void }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      {/* A modal is a native window of its own, which the app's roots do not reach. */}
+      {/* A modal is a native window of its own, with its own insets. */}
       <SafeAreaProvider>
-        <GestureHandlerRootView>
-          <DarkArea>
-            <ViewerHeader
-              title={item.name}
-              detail={kindAndTime(item)}
-              onBack={onClose}
-            >
-              <SaveButton item={item} />
-            </ViewerHeader>
-            <MediaViewer item={item} />
-          </DarkArea>
-          <Notices />
-        </GestureHandlerRootView>
+        <DarkArea>
+          <ViewerHeader
+            title={item.name}
+            detail={kindAndTime(item)}
+            onBack={onClose}
+          >
+            <SaveButton item={item} />
+          </ViewerHeader>
+          <MediaViewer item={item} />
+        </DarkArea>
+        <Notices />
       </SafeAreaProvider>
     </Modal>
   );

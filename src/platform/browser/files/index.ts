@@ -110,8 +110,10 @@ export const files: Files = {
   // In memory, so that a shared PC keeps nothing once the tab is closed.
   recent: createShelf(inMemory()),
   offline: createShelf(onDisk('offline')),
-  readBytes: async address =>
-    new Uint8Array(await (await fetch(address)).arrayBuffer()),
+  async readBytes(file) {
+    const content = (await placeOf(file).get(file)) ?? (await fetch(file));
+    return new Uint8Array(await content.arrayBuffer());
+  },
   readText: async address => (await fetch(address)).text(),
   save: async (href, download) =>
     Object.assign(document.createElement('a'), { href, download }).click(),

@@ -1,4 +1,4 @@
-import { stat } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, stat } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -6,10 +6,11 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { Files, LocalFile } from '../../../types/files';
 import { Problem } from '../../../utils/errors';
-import { pathOf } from './paths';
+import { addressOf, pathOf } from './paths';
 
 interface Choice {
   uri?: string;
@@ -56,9 +57,9 @@ const fromDocuments = (allowMultiSelection: boolean): Promise<Choice[]> =>
     type: [types.pdf, types.docx, types.xlsx, types.plainText],
   }).catch(unlessCancelled);
 
-/** Android lends a file for a moment and may not know its size, so the app takes a copy. */
+/** The app deletes a picked file once it is sent, so it must be a copy. Android may only lend the original. */
 async function ownCopy(uri: string) {
-  if (uri.startsWith('file:')) {
+  if (Platform.OS === 'ios' || uri.startsWith(addressOf(CachesDirectoryPath))) {
     return uri;
   }
   const [copy] = await keepLocalCopy({

@@ -21,6 +21,6 @@ export const styles = StyleSheet.create({
   below: { flexGrow: 0, maxHeight: '40%' },
   beside: { flexGrow: 0, width: 340 },
   details: { gap: 8, paddingHorizontal: SPACE.gutter, paddingVertical: 12 },
-  actions: { ...ROW, flexWrap: 'wrap', gap: 8, paddingTop: 4 },
-  grow: { flexGrow: 1 },
+  actions: { ...ROW, gap: 8 },
+  grow: { flex: 1 },
 });

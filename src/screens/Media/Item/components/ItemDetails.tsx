@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Ruler from 'lucide-react-native/icons/ruler';
+import Send from 'lucide-react-native/icons/send';
 import Tag from 'lucide-react-native/icons/tag';
 import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
@@ -16,12 +17,15 @@ import {
 } from '../../../../../core/media/model';
 import { Avatar } from '../../../../components/Avatar/Avatar';
 import { Button } from '../../../../components/Button/Button';
+import { ControlButton } from '../../../../components/Button/ControlButton';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
 import { IconTile } from '../../../../components/IconTile/IconTile';
 import { ListRow } from '../../../../components/ListRow/ListRow';
 import { Pill } from '../../../../components/Pill/Pill';
+import { ShareToChat } from '../../../../components/ShareToChat/ShareToChat';
 import { TagChips } from '../../../../components/TagEditor/TagChip';
 import { TagSheet } from '../../../../components/TagEditor/TagSheet';
+import { CONTROL_HEIGHT } from '../../../../constants/theme';
 import { useMember } from '../../../../hooks/useAccount';
 import { useDocument } from '../../../../hooks/useDocument';
 import {
@@ -29,6 +33,7 @@ import {
   shareWithOrganisation,
 } from '../../../../services/media/items';
 import type { MemberNavigation } from '../../../../types/navigation';
+import { available } from '../../../../utils/controls';
 import { fileSize } from '../../../../utils/media';
 import { styles } from '../Item.styles';
 
@@ -39,18 +44,55 @@ const facts = ({ width, height, sizeBytes }: Item) =>
 export function ItemDetails({ item }: { item: Item }) {
   const navigation = useNavigation<MemberNavigation>();
   const member = useMember();
-  const { id, sessionId, measurementMm } = item;
+  const { id, kind, sessionId, measurementMm } = item;
   const owner = useDocument<User>(`users/${item.ownerId}`).value;
   const session = useDocument<Session>(
     sessionId && `sessions/${sessionId}`,
   ).value;
-  const [sheet, setSheet] = useState<'tags' | 'share'>();
+  const [sheet, setSheet] = useState<'tags' | 'share' | 'chat'>();
   const close = () => setSheet(undefined);
   const manages = mayManage(member, item);
   const ownerName = owner?.displayName ?? member.orgName;
+  const [main, ...others] = available([
+    kind === 'photo' && {
+      id: 'annotate',
+      label: 'Annotate image',
+      icon: PenLine,
+      onPress: () => navigation.navigate('Annotate', { id }),
+    },
+    {
+      id: 'chat',
+      label: 'Share to chat',
+      icon: Send,
+      onPress: () => setSheet('chat'),
+    },
+    (manages || !!session?.attendeeIds.includes(member.id)) && {
+      id: 'tags',
+      label: item.tags.length > 0 ? 'Edit tags' : 'Add tags',
+      icon: Tag,
+      onPress: () => setSheet('tags'),
+    },
+  ]);
 
   return (
     <View style={styles.details}>
+      <View style={styles.actions}>
+        <Button {...main} style={styles.grow} />
+        {others.map(control => (
+          <ControlButton
+            key={control.id}
+            control={control}
+            size={CONTROL_HEIGHT}
+          />
+        ))}
+      </View>
+      <TagChips
+        tags={item.tags}
+        action="search"
+        onPress={tag =>
+          navigation.popTo('Home', { screen: 'Gallery', params: { tag } })
+        }
+      />
       <ListRow
         bare
         leading={<Avatar name={ownerName} />}
@@ -86,33 +128,10 @@ export function ItemDetails({ item }: { item: Item }) {
           onPress={manages ? () => setSheet('share') : undefined}
         />
       )}
-      <TagChips
-        tags={item.tags}
-        action="search"
-        onPress={tag =>
-          navigation.popTo('Home', { screen: 'Gallery', params: { tag } })
-        }
-      />
-      <View style={styles.actions}>
-        {item.kind === 'photo' && (
-          <Button
-            icon={PenLine}
-            label="Annotate image"
-            onPress={() => navigation.navigate('Annotate', { id })}
-            style={styles.grow}
-          />
-        )}
-        {(manages || session?.attendeeIds.includes(member.id)) && (
-          <Button
-            kind="neutral"
-            icon={Tag}
-            label={item.tags.length > 0 ? 'Edit tags' : 'Add tags'}
-            onPress={() => setSheet('tags')}
-            style={styles.grow}
-          />
-        )}
-      </View>
 
+      {sheet === 'chat' && (
+        <ShareToChat files={[{ mediaId: id, kind }]} onClose={close} />
+      )}
       {sheet === 'tags' && (
         <TagSheet
           tags={item.tags}

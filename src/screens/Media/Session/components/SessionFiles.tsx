@@ -2,6 +2,7 @@ import type { Session } from '../../../../../core/calls/model';
 import type { WithId } from '../../../../../core/fields';
 import type { MediaItem } from '../../../../../core/media/model';
 import { AppText } from '../../../../components/AppText/AppText';
+import { MakeManualButton } from '../../../../components/MakeManualButton/MakeManualButton';
 import { TileSet } from '../../../../components/MediaGrid/TileSet';
 import { PendingRecordings } from '../../../../components/PendingRecordings/PendingRecordings';
 import { UploadList } from '../../../../components/UploadList/UploadList';
@@ -39,6 +40,7 @@ export function SessionFiles({ session, files }: Props) {
         )}
       </Section>
       <UploadList uploads={waiting} />
+      <MakeManualButton session={session} />
       {recordings.length + session.recordings.length > 0 && (
         <Section title="Recordings">
           <PendingRecordings session={session} />
