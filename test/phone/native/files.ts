@@ -1,13 +1,129 @@
-// Libraries that need their native half as soon as they are imported.
-jest.doMock('@dr.pogodin/react-native-fs', () => ({
-  exists: async () => false,
-}));
-for (const name of [
-  '@react-native-documents/picker',
-  'react-native-blob-util',
-  'react-native-image-picker',
-  'react-native-pdf',
-  'react-native-video',
-]) {
-  jest.doMock(name, () => ({}));
+// The file libraries, on this computer's disk and network. Pickers and viewers only note what they are asked.
+import { Buffer } from 'node:buffer';
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import * as fs from 'node:fs/promises';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { createElement, useImperativeHandle } from 'react';
+import { Platform } from 'react-native';
+import { currentStack } from '../../../dev/stack/stack';
+
+const home = path.join(currentStack().folder, `phone-${randomUUID()}`);
+const lent = new Map<string, Buffer>();
+
+export const disk = {
+  CachesDirectoryPath: `${home}/caches`,
+  DocumentDirectoryPath: `${home}/documents`,
+
+  exists: async (file: string) => existsSync(file),
+  mkdir: (folder: string) => fs.mkdir(folder, { recursive: true }),
+  unlink: (file: string) => fs.rm(file, { recursive: true }),
+  moveFile: fs.rename,
+  copyFile: fs.copyFile,
+  readdir: fs.readdir,
+  readFile: fs.readFile,
+  writeFile: fs.writeFile,
+  stat: fs.stat,
+};
+
+/** The names of all the files that the app holds. */
+export async function filesOnPhone() {
+  const entries = await fs.readdir(home, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries.filter(entry => entry.isFile()).map(({ name }) => name);
 }
+
+async function temporaryCopy(name: string, bytes: Buffer) {
+  const folder = `${disk.CachesDirectoryPath}/${randomUUID()}`;
+  await disk.mkdir(folder);
+  await fs.writeFile(`${folder}/${name}`, bytes);
+  return pathToFileURL(`${folder}/${name}`).href;
+}
+
+const request =
+  (options: { path?: string }) =>
+  (method: string, url: string, headers: object, wrapped?: string) => {
+    const cancelled = new AbortController();
+    const file = wrapped?.replace('wrapped:', '');
+    async function run() {
+      const body =
+        file &&
+        (await fs.readFile(
+          Platform.OS === 'ios'
+            ? decodeURIComponent(new URL(file).pathname)
+            : file,
+        ));
+      const response = await fetch(url, {
+        method,
+        headers,
+        body,
+        signal: cancelled.signal,
+      });
+      const bytes = Buffer.from(await response.arrayBuffer());
+      await (options.path && fs.writeFile(options.path, bytes));
+      return { info: () => ({ status: response.status }) };
+    }
+    return Object.assign(run(), {
+      uploadProgress: jest.fn(),
+      cancel: () => cancelled.abort(),
+    });
+  };
+
+export const openedOutside = jest.fn(async () => true);
+export const seeks = jest.fn();
+export const library = { launchImageLibrary: jest.fn() };
+export const documents = {
+  types: {},
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error: object) => 'code' in error,
+  pick: jest.fn(),
+  saveDocuments: jest.fn(async () => [{ error: null }]),
+  keepLocalCopy: async ({ files: [{ uri, fileName }] }) => [
+    {
+      status: 'success',
+      localUri: await temporaryCopy(fileName, lent.get(uri)),
+    },
+  ],
+};
+
+/** What the person will choose in the next photo picker. */
+export async function willPickPhoto(fileName: string, bytes: Buffer) {
+  const uri = await temporaryCopy(fileName, bytes);
+  library.launchImageLibrary.mockResolvedValueOnce({
+    assets: [{ uri, fileName }],
+  });
+}
+
+/** What the person will choose in the next document picker. Android only lends it. */
+export async function willPickDocument(name: string, bytes: Buffer) {
+  const uri =
+    Platform.OS === 'ios'
+      ? await temporaryCopy(name, bytes)
+      : `content://documents/${lent.size}`;
+  lent.set(uri, bytes);
+  documents.pick.mockResolvedValueOnce([{ uri, name, type: null }]);
+}
+
+function Video({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ seek: seeks }));
+  return createElement('Video', { testID: 'player', ...props });
+}
+
+const Pdf = props => createElement('Pdf', { testID: 'pdf', ...props });
+
+jest.doMock('@dr.pogodin/react-native-fs', () => disk);
+jest.doMock('@react-native-documents/picker', () => documents);
+jest.doMock('react-native-image-picker', () => library);
+jest.doMock('react-native-pdf', () => Pdf);
+jest.doMock('react-native-video', () => Video);
+jest.doMock('react-native-blob-util', () => ({
+  fetch: request({}),
+  config: options => ({ fetch: request(options) }),
+  wrap: (file: string) => `wrapped:${file}`,
+  fs: { readFile: fs.readFile },
+  ios: { openDocument: openedOutside },
+  android: { actionViewIntent: openedOutside },
+}));
