@@ -10,11 +10,12 @@ import { mountApp } from '../../web/mount';
 import { portsFrom } from '../addresses';
 import { openEmulatedFirebase } from '../emulatedFirebase';
 import { PASSWORD } from '../logins';
+import { deviceStore } from './deviceStore';
 import { filmedSurfaces, sceneCameras, silentMicrophones } from './sceneInputs';
 
 /**
  * A window's name outlasts navigation and reloads, and each frame has its own:
- * `login=EMAIL`, `platform=ios|android|pc`, `scene=WIDTHxHEIGHT@RATE` and `silent`.
+ * `login=EMAIL`, `platform=ios|android|pc`, `scene=WIDTHxHEIGHT@RATE`, `store=device` and `silent`.
  */
 const options = new URLSearchParams(window.name);
 const login = options.get('login') ?? undefined;
@@ -35,7 +36,7 @@ if (login && !sessionStorage.getItem(login)) {
 mountApp(() => ({
   appUrl: location.origin,
   firebase,
-  media: serverStore,
+  media: options.get('store') === 'device' ? deviceStore : serverStore,
   device: {
     ...createBrowserDevice(
       platformField.safeParse(options.get('platform')).data,

@@ -4,6 +4,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { onRequest } from 'firebase-functions/https';
 import { mountDomains } from '../../backend/mount';
 import { PROJECT_ID } from '../addresses';
+import { deviceItems } from '../deviceStore/function';
 import { currentStack, SERVICE_ACCOUNT } from '../stack/stack';
 import { noteWorker } from '../stack/workers';
 import { localPorts } from './ports';
@@ -20,6 +21,7 @@ const builtAt = statSync(__filename).mtimeMs;
 
 export default {
   ...functions,
+  deviceItems: deviceItems(localPorts),
   /** Tells which build is loaded, and at /sweep runs the sweep. */
   dev: onRequest({ timeoutSeconds: 300 }, async (request, response) => {
     if (request.path === '/sweep') {

@@ -1,5 +1,6 @@
 import { LOGINS, SAMPLE_ORGANISATION } from '../logins';
 import { seedChat } from './chat';
+import { seedGallery } from './gallery';
 import { addMember, addOrganisation } from './people';
 
 /** Fills an empty stack with the sample organisation. */
@@ -14,6 +15,7 @@ export async function seedSample() {
     ),
   );
   const team = { orgId, worker, expert, admin };
+  await seedGallery(team);
   await seedChat(team);
   return team;
 }
