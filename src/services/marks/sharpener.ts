@@ -158,23 +158,35 @@ export class Sharpener {
   }
 
   private request(id: string, longSide: number) {
-    const { presenterId } = this.call.session.get();
+    const { mesh, session } = this.call;
+    const { presenterId, freeze } = session.get();
     const key = `${presenterId}/${id}`;
-    const link = this.call.mesh.linkOf(presenterId);
     const { delayed } = this;
     return new Promise<Still | null>(resolve => {
       const settle = (still: Still | null) => {
         clearTimeout(timer);
+        stopAsking();
         this.awaited.delete(key);
         delayed.set(delayed.get().filter(other => other !== id));
         resolve(still);
       };
+      const ask = () => {
+        const link = mesh.linkOf(presenterId);
+        if (!link?.tell({ kind: 'wantSharp', id, longSide })) {
+          return false;
+        }
+        stopAsking();
+        if (isStrained(link.health)) {
+          delayed.set([...delayed.get(), id]);
+        }
+        return true;
+      };
       const timer = setTimeout(() => settle(null), WAIT_LIMIT_MS);
+      const stopAsking = mesh.peers.subscribe(ask);
       this.awaited.set(key, settle);
-      if (!link?.tell({ kind: 'wantSharp', id, longSide })) {
+      // A newcomer sees a freeze before their channel opens. A snapshot must not wait for one.
+      if (!ask() && freeze?.id !== id) {
         settle(null);
-      } else if (isStrained(link.health)) {
-        delayed.set([...delayed.get(), id]);
       }
     });
   }
