@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { createWatchable } from '../../../core/emitter';
 import type { Unsubscribe } from '../../../core/fields';
+import { isStrained } from '../../../core/peer/budget';
 import { createSerialQueue } from '../../../core/serial';
 import type { FrozenView } from '../../types/call';
 import type { Connection } from '../call/connection';
@@ -49,9 +50,7 @@ export class Freezer {
     this.capturing = true;
     const frozen = await this.capture().finally(() => (this.capturing = false));
     await this.request(frozen, async () => {
-      const strained = this.call.mesh.peers
-        .get()
-        .some(peer => peer.quality === 'weak');
+      const strained = this.call.mesh.peers.get().some(isStrained);
       await saveFrozenView(this.call.seat, {
         ...frozen,
         still: await fitStill(

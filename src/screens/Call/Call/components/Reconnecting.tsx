@@ -14,7 +14,7 @@ export function Reconnecting() {
   return (
     <View style={styles.veil}>
       <View role="alert" style={styles.reconnecting}>
-        <ActivityIndicator aria-hidden size="large" color={palette.link} />
+        <ActivityIndicator aria-hidden color={palette.link} />
         <AppText variant="title">Reconnecting</AppText>
         <AppText color="secondary" centered>
           Marks that you draw now are sent when you are back.

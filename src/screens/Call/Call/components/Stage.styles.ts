@@ -47,15 +47,18 @@ export const stageStyles = (palette: Palette) =>
 
     veil: {
       ...FILL,
-      ...CENTER,
+      alignItems: 'center',
+      // The middle stays free for drawing.
+      justifyContent: 'flex-end',
+      padding: 12,
       backgroundColor: palette.shadow,
       pointerEvents: 'none',
     },
     reconnecting: {
       alignItems: 'center',
-      gap: 8,
+      gap: 4,
       maxWidth: 280,
-      padding: 20,
+      padding: 14,
       borderRadius: RADIUS.card,
       backgroundColor: palette.overlay,
     },

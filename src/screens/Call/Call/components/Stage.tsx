@@ -12,6 +12,7 @@ import { PresenterPill } from './PresenterPill';
 import { QualityPill } from './QualityPill';
 import { Reconnecting } from './Reconnecting';
 import { RecordingBadge } from './RecordingBadge';
+import { SharpeningPill } from './SharpeningPill';
 import { stageStyles } from './Stage.styles';
 
 /** The large tile: its frame, its labels, and whatever floats on it. */
@@ -37,6 +38,7 @@ export function Stage({
           ) : (
             presenter && <PresenterPill presenter={presenter} />
           )}
+          <SharpeningPill />
           <RecordingBadge />
           {badges}
           {!wide && <QualityPill />}
