@@ -8,6 +8,7 @@ import { files } from './files';
 import { viewers } from './files/viewers';
 import { frames } from './frames';
 import { keyStore } from './keyStore';
+import NativeSurfaces from './specs/NativeSurfacesIOS';
 import { watchOnline } from './system';
 import { VideoView } from './VideoView';
 
@@ -21,6 +22,7 @@ export function createPhoneDevice(): Device {
     createConnection,
     VideoView,
     frames,
+    surfaces: NativeSurfaces?.isSupported() ? NativeSurfaces : undefined,
     files,
     viewers,
     enterCall,
