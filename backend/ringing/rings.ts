@@ -80,24 +80,29 @@ const moveRing = (
     return { ...ring, state };
   });
 
-async function stopRinging(ref: DocumentReference, ports: Ports, by?: string) {
+async function stopRinging(ref: DocumentReference, ports: Ports, by?: Member) {
   const ring = await moveRing(
     ref,
     async ({ state, fromId, toId, sessionId }) => {
-      if (state !== 'ringing' || (by && by !== fromId)) {
+      if (state !== 'ringing') {
         return null;
       }
+      const session = await readSession(sessionId);
+      if (by && by.id !== fromId) {
+        checkInviter(session, by);
+      }
       // They may have come in by the code meanwhile.
-      const { presentIds } = await readSession(sessionId);
-      return presentIds.includes(toId) ? 'accepted' : 'missed';
+      return session.presentIds.includes(toId) ? 'accepted' : 'missed';
     },
   );
+  const missed = ring?.state === 'missed';
   if (
-    ring?.state === 'missed' &&
+    missed &&
     Date.now() - ring.rungAt.toMillis() >= RING_MS - CLOCK_SLACK_MS
   ) {
     await mailLink(ring, ports);
   }
+  return { missed };
 }
 
 function checkRingable(session: StoredSession, member: Member) {
@@ -161,8 +166,8 @@ export const ringHandlers = {
   },
 
   async hangUp({ sessionId, uid }, caller, ports) {
-    const { id, orgId } = await caller.member();
-    await stopRinging(ringRef(orgId, sessionId, uid), ports, id);
+    const member = await caller.member();
+    return stopRinging(ringRef(member.orgId, sessionId, uid), ports, member);
   },
 
   // An answer that crosses the caller's hanging up still counts.

@@ -9,8 +9,8 @@ const toMember = ofCall.extend({ uid: idField });
 
 export const ringingApi = {
   ring: takes(toMember).gives(),
-  /** The caller stops ringing. If the ring had run its time, the link is mailed. */
-  hangUp: takes(toMember).gives(),
+  /** Stops a ring. If it had run its time, the link is mailed. */
+  hangUp: takes(toMember).gives<{ missed: boolean }>(),
   answer: takes(
     ofCall.extend({ answer: z.enum(['accepted', 'declined', 'dismissed']) }),
   ).gives(),

@@ -1,0 +1,7 @@
+/** Spread on a field that takes an email address. */
+export const EMAIL_INPUT = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
