@@ -62,8 +62,9 @@ export async function changeMember(
 ) {
   const member = await db().runTransaction(async transaction => {
     const before = userIn(await transaction.get(userRef(uid)));
-    // A deleted user has no address.
-    if (before?.orgId !== orgId || !before.email) {
+    // Once a deletion has begun, only its own deactivation is let through.
+    const gone = !before?.email || (before.deleted && changes.active !== false);
+    if (gone || before.orgId !== orgId) {
       throw missing('That person is not a member of your organisation.');
     }
     const { role = before.role, active = before.active } = changes;

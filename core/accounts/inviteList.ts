@@ -10,6 +10,9 @@ export const isInvitee = (entry: ListEntry): entry is Invitee =>
 
 const WORD = /[^\s,;|<>()[\]"“”]+/g;
 const CELL_BREAK = /[\t,;|]/;
+const MAIL_CLUTTER = /^ ?(?:to|cc|bcc|from):|\b<mailto:[^<>]{1,254}>/gi;
+/** One quoted or tabbed cell, such as `"Wilson, Farah"`. */
+const SURNAME_FIRST = /(^|[\t"])([^\t",@]{1,60}), ([^\t",@]{1,60})(?=[\t"])/g;
 const HEADING = /^(?:(?:work |business )?e-?)?mail(?: address)?$/i;
 
 const roleIn = (cell: string) =>
@@ -64,7 +67,7 @@ function person(address: string, cells: string[], chosen: Role): ListEntry {
 
 function readLine(line: string, role: Role): ListEntry[] {
   const { addresses, gaps } = splitAtAddresses(
-    line.replace(/^\s*(?:to|cc|bcc|from):/i, ''),
+    line.replace(MAIL_CLUTTER, '').replace(SURNAME_FIRST, '$1$3 $2'),
   );
   const text = tidyLine(line);
   if (addresses.length === 0) {

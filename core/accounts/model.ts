@@ -26,6 +26,8 @@ export interface User<Time = number> {
   displayName: string;
   role: Role;
   active: boolean;
+  /** Set from the moment that the deletion of their data begins. */
+  deleted?: boolean;
   createdAt: Time;
 }
 

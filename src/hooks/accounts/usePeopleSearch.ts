@@ -17,19 +17,26 @@ function useSearchKey(text: string) {
   return key;
 }
 
-/** The organisation's members by name, oneself among them, narrowed by a search. */
-export function usePeopleSearch(text: string, active = true) {
+export type Standing = 'active' | 'deactivated' | 'invited';
+
+/** The organisation's people of one standing, by name, narrowed by a search. */
+export function useDirectory<Person = User | Invitation>(
+  text: string,
+  standing: Standing,
+) {
   const { orgId } = useMember();
   const key = useSearchKey(text);
-  return usePagedList<User>(
-    useMemo(() => queries.members(orgId, active, key), [orgId, active, key]),
+  return usePagedList<Person>(
+    useMemo(
+      () =>
+        standing === 'invited'
+          ? queries.invitations(orgId, key)
+          : queries.members(orgId, standing === 'active', key),
+      [orgId, standing, key],
+    ),
   );
 }
 
-export function useInvitationSearch(text: string) {
-  const { orgId } = useMember();
-  const key = useSearchKey(text);
-  return usePagedList<Invitation>(
-    useMemo(() => queries.invitations(orgId, key), [orgId, key]),
-  );
-}
+/** Members, oneself among them. */
+export const usePeopleSearch = (text: string, active = true) =>
+  useDirectory<User>(text, active ? 'active' : 'deactivated');

@@ -1,0 +1,69 @@
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import type { Invitation } from '../../../../../core/accounts/model';
+import type { WithId } from '../../../../../core/fields';
+import { AppText } from '../../../../components/AppText/AppText';
+import { Button } from '../../../../components/Button/Button';
+import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
+import { ErrorText } from '../../../../components/ErrorText/ErrorText';
+import { Sheet } from '../../../../components/Sheet/Sheet';
+import { INVITE_OUTCOMES } from '../../../../hooks/accounts/useInviteList';
+import { useTask } from '../../../../hooks/useTask';
+import { askAccounts } from '../../../../services/account/access';
+import { notify } from '../../../../services/notices';
+import { Problem } from '../../../../utils/errors';
+import { dayAndTime } from '../../../../utils/format';
+import { PersonRow } from './PersonRow';
+import { RolePicker } from './RolePicker';
+
+export function InvitationSheet({
+  invitation,
+  onClose,
+}: {
+  invitation: WithId<Invitation>;
+  onClose(): void;
+}) {
+  const { email, name, invitedAt, expiresAt } = invitation;
+  const [role, setRole] = useState(invitation.role);
+  const [asking, setAsking] = useState(false);
+  const resend = useTask(async () => {
+    const [outcome] = await askAccounts('invite', {
+      invitees: [{ email, name, role }],
+    });
+    if (outcome !== 'invited') {
+      throw new Problem(`${INVITE_OUTCOMES[outcome]}.`);
+    }
+    notify('Invitation sent again');
+  });
+
+  return (
+    <Sheet title="Invitation" onClose={onClose}>
+      <PersonRow person={invitation} />
+      <AppText color="secondary">
+        {`Sent: ${dayAndTime(invitedAt)}\nValid until: ${dayAndTime(expiresAt)}`}
+      </AppText>
+      <RolePicker role={role} onChoose={setRole} />
+      <ErrorText message={resend.error} />
+      <Button
+        icon={Send}
+        label={role === invitation.role ? 'Resend' : 'Resend with this role'}
+        busy={resend.busy}
+        onPress={resend.run}
+      />
+      <Button
+        kind="softDanger"
+        label="Withdraw"
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmSheet
+          title="Withdraw the invitation?"
+          message={`The link that was mailed to ${email} stops working.`}
+          confirmLabel="Withdraw now"
+          onConfirm={() => askAccounts('withdraw', { email }).then(onClose)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
