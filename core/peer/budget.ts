@@ -41,6 +41,8 @@ const USABLE_SHARE = 0.9;
 const BITRATE_STEP = 10_000;
 const LEAST = { video: 20_000, parcel: 30_000 };
 const MOST_FOR_PARCELS = 8_000_000;
+/** The rest of a parcel's packet is headers. */
+const PAYLOAD_SHARE = 0.9;
 /** Keeps a picture that nobody sees alive, so that it needs no keyframe to return. */
 const HIDDEN = { maxBitrate: 10_000, maxFramerate: 1 };
 
@@ -124,5 +126,8 @@ export function parcelBitrate(
     strained && frozen
       ? afterVoice(Math.max(estimate, known), health) - HIDDEN.maxBitrate
       : afterVoice(estimate, health) / 2;
-  return Math.min(MOST_FOR_PARCELS, Math.max(LEAST.parcel, share));
+  return Math.min(
+    MOST_FOR_PARCELS,
+    Math.max(LEAST.parcel, PAYLOAD_SHARE * share),
+  );
 }
