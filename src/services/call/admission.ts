@@ -1,3 +1,4 @@
+import { waitForPendingWrites } from 'firebase/firestore';
 import { v4 as uuid } from 'uuid';
 import type { CallPreview } from '../../../core/calls/api';
 import type { Session } from '../../../core/calls/model';
@@ -5,9 +6,10 @@ import { peopleOf, rosterAfterJoin } from '../../../core/calls/roster';
 import { createWatchable, type Watchable } from '../../../core/emitter';
 import type { Outgoing } from '../../../core/peer/link';
 import { Mesh } from '../../../core/peer/mesh';
+import { pause } from '../../../core/serial';
 import type { CallSeat } from '../../types/call';
 import { currentUid } from '../account/session';
-import type { OnError } from '../documents';
+import { db, type OnError } from '../documents';
 import { device } from '../environment';
 import { askCalls } from './entry';
 import { statusOf, type LocalMedia } from './localMedia';
@@ -19,6 +21,8 @@ export interface JoinRequest {
   token?: string;
   title?: string;
 }
+
+const LAST_WRITES_MS = 3000;
 
 const NOTHING_YET: Outgoing = {
   audio: null,
@@ -92,4 +96,13 @@ export async function takeSeat(
     hangUp();
     throw error;
   }
+}
+
+/** Lets the last marks arrive first, as rules refuse them afterwards. If this fails, the sweep frees the seat. */
+export async function giveUpSeat(seat: CallSeat) {
+  await Promise.race([
+    Promise.allSettled([waitForPendingWrites(db())]),
+    pause(LAST_WRITES_MS),
+  ]);
+  await Promise.allSettled([askCalls('leave', seat)]);
 }

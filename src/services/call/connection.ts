@@ -11,7 +11,7 @@ import { describeError, errorCode, isUnreachable } from '../../utils/errors';
 import { watchDocument, type OnError } from '../documents';
 import { device } from '../environment';
 import { notifyError } from '../notices';
-import { takeSeat, type JoinRequest } from './admission';
+import { giveUpSeat, takeSeat, type JoinRequest } from './admission';
 import { askCalls, previewCall } from './entry';
 import { keepLifeline } from './lifeline';
 import type { LocalMedia } from './localMedia';
@@ -137,8 +137,7 @@ export async function connect(
     report,
     leave() {
       if (!isOver) {
-        // If this does not arrive, the sweep frees the seat.
-        void Promise.allSettled([askCalls('leave', seat)]);
+        void giveUpSeat(seat);
         finish({
           message: 'You left the call.',
           chosen: true,
