@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { operatorSettings } from '../../scripts/operatorSettings';
 import {
   DEFAULT_PORT,
   LOOPBACK,
@@ -18,12 +18,8 @@ export interface Stack extends StackAddress {
 export const SERVICE_ACCOUNT = `functions@${PROJECT_ID}.iam.gserviceaccount.com`;
 
 /** The first port of `npm run dev`, from the environment or a .env file. */
-export function chosenPort() {
-  if (existsSync('.env')) {
-    process.loadEnvFile();
-  }
-  return Number(process.env.OVERSHOULDER_PORT ?? DEFAULT_PORT);
-}
+export const chosenPort = () =>
+  Number(operatorSettings().OVERSHOULDER_PORT ?? DEFAULT_PORT);
 
 export const stackAt = (firstPort: number, host = LOOPBACK): Stack => ({
   host,
