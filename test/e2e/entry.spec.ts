@@ -1,5 +1,4 @@
-import { PASSWORD } from '../../dev/logins';
-import { button, field, openTab } from '../support/browser/app';
+import { button, field, openTab, signIn } from '../support/browser/app';
 import {
   enterCode,
   expectFramesToAdvance,
@@ -14,12 +13,6 @@ import {
 import { expect, test } from '../support/browser/fixtures';
 import { startCall as startWithoutMedia, stored } from '../support/calls';
 import { signedIn, stranger } from '../support/people';
-
-async function signIn(page, email: string, password = PASSWORD) {
-  await field(page, 'Email').fill(email);
-  await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
-}
 
 test('sign-in explains each failure inline, and lasts until sign-out', async ({
   open,

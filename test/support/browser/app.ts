@@ -1,5 +1,6 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import { originOf } from '../../../dev/addresses';
+import { PASSWORD } from '../../../dev/logins';
 import { currentStack } from '../../../dev/stack/stack';
 
 export const SCREENS = {
@@ -127,3 +128,9 @@ export const field = (page: Page, label: string) =>
 
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click();
+
+export async function signIn(page: Page, email: string, password = PASSWORD) {
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
