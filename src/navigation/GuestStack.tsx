@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import MailedLinkScreen from '../screens/Account/MailedLink/MailedLinkScreen';
 import GuestNameScreen from '../screens/Guest/GuestName/GuestNameScreen';
 import GuestRoomScreen from '../screens/Guest/GuestRoom/GuestRoomScreen';
 import type { Guest } from '../types/account';
@@ -14,7 +15,11 @@ const Stack = createNativeStackNavigator<GuestParams>();
 const LINKS: StackLinks<GuestParams> = {
   config: {
     initialRouteName: 'GuestRoom',
-    screens: { GuestRoom: '', Invite: 'join/:token' },
+    screens: {
+      GuestRoom: '',
+      MailedLink: 'account/:token',
+      Invite: 'join/:token',
+    },
   },
 };
 
@@ -25,6 +30,7 @@ export function GuestStack({ guest }: { guest: Guest }) {
         <Stack.Screen name="GuestRoom" options={{ title: 'Call' }}>
           {() => <GuestRoomScreen guest={guest} />}
         </Stack.Screen>
+        <Stack.Screen name="MailedLink" component={MailedLinkScreen} />
         <Stack.Screen
           name="Invite"
           component={GuestNameScreen}

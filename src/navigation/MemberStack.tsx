@@ -2,6 +2,9 @@ import { getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { useOfflineManuals } from '../hooks/manuals/useOfflineManuals';
+import MailedLinkScreen from '../screens/Account/MailedLink/MailedLinkScreen';
+import DashboardScreen from '../screens/Admin/Dashboard/DashboardScreen';
+import { IncomingCalls } from '../screens/Call/Incoming/IncomingCalls';
 import MemberRoomScreen from '../screens/Call/MemberRoom/MemberRoomScreen';
 import OpenInviteScreen from '../screens/Call/OpenInvite/OpenInviteScreen';
 import ConversationScreen from '../screens/Chat/Conversation/ConversationScreen';
@@ -35,6 +38,8 @@ const LINKS: StackLinks<MemberParams> = {
           Profile: 'profile',
         },
       },
+      Admin: 'admin/:section?',
+      MailedLink: 'account/:token',
       Invite: 'join/:token',
       Room: 'call/:sessionId',
       Finish: 'call/:sessionId/finished',
@@ -65,6 +70,12 @@ export default function MemberStack() {
     <StackContainer links={LINKS} initialState={initialState}>
       <Stack.Navigator {...STACK_DEFAULTS}>
         <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen
+          name="Admin"
+          component={DashboardScreen}
+          options={{ title: 'Admin dashboard' }}
+        />
+        <Stack.Screen name="MailedLink" component={MailedLinkScreen} />
         <Stack.Screen
           name="Invite"
           component={OpenInviteScreen}
@@ -111,6 +122,7 @@ export default function MemberStack() {
           options={{ title: 'Call history' }}
         />
       </Stack.Navigator>
+      <IncomingCalls />
     </StackContainer>
   );
 }

@@ -1,5 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import MailedLinkScreen from '../screens/Account/MailedLink/MailedLinkScreen';
+import RequestLinkScreen from '../screens/Account/RequestLink/RequestLinkScreen';
 import SignInScreen from '../screens/Account/SignIn/SignInScreen';
 import GuestNameScreen from '../screens/Guest/GuestName/GuestNameScreen';
 import { openAfterSignIn } from '../services/destination';
@@ -17,6 +19,9 @@ const LINKS: StackLinks<SignedOutParams> = {
     initialRouteName: 'SignIn',
     screens: {
       SignIn: '',
+      MagicLink: 'sign-in-link',
+      ForgotPassword: 'forgot-password',
+      MailedLink: 'account/:token',
       Invite: 'join/:token',
     },
   },
@@ -39,6 +44,17 @@ export function SignedOutStack() {
           component={SignInScreen}
           options={{ title: 'Sign in' }}
         />
+        <Stack.Screen
+          name="MagicLink"
+          component={RequestLinkScreen}
+          options={{ title: 'Sign in with a link' }}
+        />
+        <Stack.Screen
+          name="ForgotPassword"
+          component={RequestLinkScreen}
+          options={{ title: 'Forgot password' }}
+        />
+        <Stack.Screen name="MailedLink" component={MailedLinkScreen} />
         <Stack.Screen
           name="Invite"
           component={GuestNameScreen}

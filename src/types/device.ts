@@ -9,6 +9,7 @@ import type { Files, Viewers } from './files';
 import type { Frames, VideoViewProps } from './frames';
 import type { KeyStore } from './keyStore';
 import type { Surfaces } from './surfaces';
+import type { Ringer } from './ringer';
 
 /** What differs between a phone and a browser. A missing ability hides its button. */
 export interface Device {
@@ -38,6 +39,7 @@ export interface Device {
   watchOnline(listener: (online: boolean) => void): Unsubscribe;
   keyStore: KeyStore;
   haptic(): void;
+  ringer: Ringer;
   /** Opens the system's share sheet. Cancelling it is no failure. */
   shareText?(text: string): Promise<void>;
 

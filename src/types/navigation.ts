@@ -4,11 +4,16 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-/** Where an invite link leads, whoever opens it. */
-type InviteParams = { Invite: { token: string } };
+/** Where a call's link and an account's mailed link lead, whoever opens them. */
+type InviteParams = {
+  Invite: { token: string };
+  MailedLink: { token: string };
+};
 
 export type SignedOutParams = InviteParams & {
   SignIn: undefined;
+  MagicLink: { email: string } | undefined;
+  ForgotPassword: { email: string } | undefined;
 };
 
 export type GuestParams = InviteParams & {
@@ -25,6 +30,7 @@ export type TabParams = {
 };
 
 export type MemberParams = InviteParams & {
+  Admin: { section?: string } | undefined;
   Home: NavigatorScreenParams<TabParams> | undefined;
   Room: { sessionId: string; token?: string };
   Conversation: { conversationId: string };
@@ -41,4 +47,8 @@ export type SignedOutScreenProps<Name extends keyof SignedOutParams> =
 export type MemberScreenProps<Name extends keyof MemberParams> =
   NativeStackScreenProps<MemberParams, Name>;
 export type InviteScreenProps = NativeStackScreenProps<InviteParams, 'Invite'>;
+export type MailedLinkScreenProps = NativeStackScreenProps<
+  InviteParams,
+  'MailedLink'
+>;
 export type MemberNavigation = NativeStackNavigationProp<MemberParams>;

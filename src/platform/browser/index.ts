@@ -9,6 +9,7 @@ import { watchKeys, watchWheel } from './input';
 import { createKeyStore } from './keyStore';
 import { keepAwake, shareText, watchOnline } from './page';
 import { playVoice } from './players';
+import { createRinger } from './ringer';
 import { VideoView } from './VideoView';
 
 const HAPTIC_MS = 20;
@@ -43,6 +44,7 @@ export function createBrowserDevice(platform = detectPlatform()): Device {
     keyStore: createKeyStore(),
     files,
     viewers,
+    ringer: createRinger(platform === 'pc'),
     haptic: () => navigator.vibrate?.(HAPTIC_MS),
     watchWheel,
     ...(platform === 'pc'

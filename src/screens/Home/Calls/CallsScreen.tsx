@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Video from 'lucide-react-native/icons/video';
 import { AppText } from '../../../components/AppText/AppText';
 import { NoNetworkBanner } from '../../../components/Banner/Banner';
+import { CallAlertsRow } from '../../../components/CallAlertsRow/CallAlertsRow';
 import { HeroAvatar } from '../../../components/HeroHeader/HeroAvatar';
 import { HeroHeader } from '../../../components/HeroHeader/HeroHeader';
 import { ListPage } from '../../../components/Page/ListPage';
@@ -9,6 +10,7 @@ import { Tappable } from '../../../components/Tappable/Tappable';
 import { useHistory } from '../../../hooks/call/useHistory';
 import { useMember } from '../../../hooks/useAccount';
 import type { MemberNavigation } from '../../../types/navigation';
+import { MissedCalls } from '../../Call/Incoming/MissedCalls';
 import { styles } from './Calls.styles';
 import { HistoryRow } from './components/HistoryRow';
 import { StartActions } from './components/StartActions';
@@ -44,6 +46,8 @@ export default function CallsScreen() {
       }}
     >
       <NoNetworkBanner consequence="Calls need a connection." />
+      <MissedCalls />
+      <CallAlertsRow untilAnswered />
       <AppText role="heading" variant="section" style={styles.heading}>
         Recent calls
       </AppText>
