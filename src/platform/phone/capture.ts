@@ -69,11 +69,18 @@ export const cameras: Inputs<CameraCapture> = {
     const mirrored = facingMode === 'user';
     const release = publishVideo(stream, LOCAL);
     const states = createEmitter<[CaptureState]>();
+    let lit = false;
+    const setTorch = async (on: boolean) =>
+      InCallManager.setFlashOn((lit = on), 1);
 
     const stopWatching = watchBackground(background => {
       // Android takes the camera from an app in the background and, unlike iOS, does not hand it back.
       if (Platform.OS === 'android') {
         track.enabled = !background;
+      }
+      // The torch goes out with the camera, and does not come back with it.
+      if (lit && !background) {
+        void setTorch(true);
       }
       states.emit(background ? 'paused' : 'live');
     });
@@ -86,9 +93,7 @@ export const cameras: Inputs<CameraCapture> = {
       mirrored,
       longSide: () => Math.max(width, height),
       watch: states.subscribe,
-      setTorch: hasTorch
-        ? async on => InCallManager.setFlashOn(on, 1)
-        : undefined,
+      setTorch: hasTorch ? setTorch : undefined,
       close() {
         stopWatching();
         release();

@@ -8,6 +8,7 @@ import { files } from './files';
 import { viewers } from './files/viewers';
 import { frames } from './frames';
 import { keyStore } from './keyStore';
+import { ringer } from './ringer';
 import NativeSurfaces from './specs/NativeSurfacesIOS';
 import { watchOnline } from './system';
 import { VideoView } from './VideoView';
@@ -28,6 +29,7 @@ export function createPhoneDevice(): Device {
     enterCall,
     watchOnline,
     keyStore,
+    ringer,
     haptic: () => Haptics.trigger('impactMedium'),
     async shareText(message) {
       await Share.share({ message });

@@ -57,6 +57,12 @@ async function checkRelease(platform: string, linked: object) {
         ),
         [],
       );
+      // With two builds of it, Auth registers with one and the app asks the other.
+      assert.equal(
+        release.sources.filter(file => file.includes('@firebase/app/dist'))
+          .length,
+        1,
+      );
       for (const value of Object.values(SETTINGS)) {
         assert.ok(release.text.includes(value), `${value} is not written in`);
       }
