@@ -54,12 +54,7 @@ export function sceneCameras(format: string): Inputs<CameraCapture> {
           context.canvas,
           window.sceneSize ?? { width, height },
         );
-        context.setTransform(
-          ...sceneToPicture(
-            (window.sceneAim ?? handheld)(performance.now()),
-            size,
-          ),
-        );
+        context.setTransform(...sceneToPicture(aimNow(), size));
         context.drawImage(picture, 0, 0);
       };
       const capture = captureOf(context.canvas.captureStream().getTracks()[0]);

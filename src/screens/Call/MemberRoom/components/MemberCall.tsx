@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { TagSheet } from '../../../../components/TagEditor/TagSheet';
 import { MemberThread } from '../../../../components/MemberThread/MemberThread';
 import { useCall, usePowers, useSession } from '../../../../hooks/call/useCall';
+import { useMeasureControl } from '../../../../hooks/measure/useMeasureControl';
 import { useSnapshot } from '../../../../hooks/media/useSnapshot';
 import { useRecordControl } from '../../../../hooks/recording/useRecordControl';
 import { available } from '../../../../utils/controls';
@@ -10,6 +11,7 @@ import { useSelfCheck } from '../../../Self/Check/useSelfCheck';
 import { CallScreen } from '../../Call/CallScreen';
 import { InviteSheet } from '../../Invite/InviteSheet';
 import { useCallManuals } from '../../Manuals/useCallManuals';
+import { MeasureOverlay } from '../../Measure/MeasureOverlay';
 import { SnapshotFeedback } from '../../Snapshot/SnapshotFeedback';
 
 /** The call, with what only members of its organisation can do in it. */
@@ -22,12 +24,15 @@ function OwnOrganisationCall() {
   const manuals = useCallManuals();
   const record = useRecordControl();
   const check = useSelfCheck();
+  const measure = useMeasureControl();
 
   const controls = available([
-    shutter.control,
+    // The measuring panel takes the shutter's place.
+    !measure.measurer && shutter.control,
     record.control,
     !!check && check.control,
     manuals.control,
+    measure.control,
     kind === 'call' && {
       id: 'invite',
       label: 'Invite',
@@ -43,7 +48,18 @@ function OwnOrganisationCall() {
         ThreadView={MemberThread}
         extraControls={controls}
         badges={check?.badge}
-        overlay={<SnapshotFeedback shutter={shutter} />}
+        overlay={
+          <>
+            {measure.measurer && (
+              <MeasureOverlay
+                measurer={measure.measurer}
+                shutter={shutter}
+                onClose={measure.close}
+              />
+            )}
+            <SnapshotFeedback shutter={shutter} />
+          </>
+        }
       />
       {record.tagging && <TagSheet {...record.tagging} />}
       {check?.sheet}
