@@ -1,7 +1,7 @@
 import { LOGINS, SAMPLE_ORGANISATION } from '../logins';
 import { seedChat } from './chat';
 import { seedGallery } from './gallery';
-import { addMember, addOrganisation } from './people';
+import { addMember, addOrganisation, type SampleMember } from './people';
 
 /** Fills an empty stack with the sample organisation. */
 export async function seedSample() {
@@ -14,8 +14,12 @@ export async function seedSample() {
       addMember(orgId, login),
     ),
   );
-  const team = { orgId, worker, expert, admin };
+  await seedContent({ orgId, worker, expert, admin });
+}
+
+export async function seedContent(
+  team: { orgId: string } & Record<keyof typeof LOGINS, SampleMember>,
+) {
   await seedGallery(team);
   await seedChat(team);
-  return team;
 }
