@@ -41,6 +41,6 @@ function Permission({ alerts, untilAnswered }: Props & { alerts: CallAlerts }) {
 
 /** Turns on notifications of calls, on a device that has them. */
 export function CallAlertsRow(props: Props) {
-  const alerts = device().ringer?.alerts;
+  const { alerts } = device().ringer;
   return alerts && <Permission alerts={alerts} {...props} />;
 }

@@ -1,11 +1,12 @@
 import { useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { signInForm } from '../../../../core/accounts/model';
 import { AppText } from '../../../components/AppText/AppText';
 import { Button } from '../../../components/Button/Button';
 import { Card } from '../../../components/Card/Card';
 import { ErrorText } from '../../../components/ErrorText/ErrorText';
 import { JoinWithCode } from '../../../components/JoinWithCode/JoinWithCode';
+import { EMAIL_INPUT } from '../../../components/TextField/emailInput';
 import { PasswordField } from '../../../components/TextField/PasswordField';
 import { TextField } from '../../../components/TextField/TextField';
 import { WelcomePage } from '../../../components/WelcomePage/WelcomePage';
@@ -13,6 +14,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useForm } from '../../../hooks/useForm';
 import { signInWithPassword } from '../../../services/account/session';
 import type { SignedOutScreenProps } from '../../../types/navigation';
+import { styles } from './SignIn.styles';
 
 export default function SignInScreen({
   navigation,
@@ -24,6 +26,9 @@ export default function SignInScreen({
     { email: '', password: '' },
     ({ email, password }) => signInWithPassword(email, password),
   );
+
+  const typed = form.field('email').value;
+  const carried = typed ? { email: typed } : undefined;
 
   return (
     <WelcomePage
@@ -43,11 +48,8 @@ export default function SignInScreen({
       }
     >
       <TextField
+        {...EMAIL_INPUT}
         label="Email"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordInput.current?.focus()}
@@ -68,6 +70,20 @@ export default function SignInScreen({
         }
       />
       <Button label="Sign in" busy={form.busy} onPress={form.submit} />
+      <View style={styles.otherWays}>
+        <Button
+          kind="link"
+          label="Email me a link"
+          onPress={() => navigation.navigate('MagicLink', carried)}
+          style={styles.otherWay}
+        />
+        <Button
+          kind="link"
+          label="Forgot password?"
+          onPress={() => navigation.navigate('ForgotPassword', carried)}
+          style={styles.otherWay}
+        />
+      </View>
     </WelcomePage>
   );
 }
