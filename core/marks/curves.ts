@@ -40,7 +40,11 @@ function handleAt(
 
 /** A smooth curve through every point. A single point gives a dot. */
 export function curveThrough(given: ViewPoint[]): Curve {
-  const points = given.length === 1 ? [given[0], given[0]] : given;
+  // A canvas leaves out a line of no length, so a dot is given a little.
+  const points =
+    given.length === 1
+      ? [given[0], viewPoint(given[0].x + 0.2, given[0].y)]
+      : given;
   const handles = points.map((point, index) =>
     handleAt(points[index - 1], point, points[index + 1]),
   );
