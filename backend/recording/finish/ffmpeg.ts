@@ -35,6 +35,8 @@ export async function* streamFfmpeg(
     complaint = `${complaint}${words}`.slice(-COMPLAINT_MAX);
   };
   child.on('error', complain).stderr?.on('data', complain);
+  // An input's pipe can still be reset after its last byte was written.
+  child.stdio.forEach(pipe => pipe?.on('error', complain));
   const exited = new Promise(resolve => child.on('close', resolve));
   const fed = Promise.allSettled(
     inputs.map(({ data }, index) =>

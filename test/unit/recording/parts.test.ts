@@ -53,6 +53,14 @@ test('sound that is encoded in parts of any length joins with no gap, click or s
   expect(errors.reduce((a, b) => Math.max(a, b))).toBeLessThan(600);
 });
 
+test('ffmpeg may end with input unread', async () => {
+  const input = {
+    options: '-f rawvideo -pix_fmt gray -s 2x2',
+    data: [Buffer.alloc(100_000)],
+  };
+  expect(await runFfmpeg([input], '-frames:v 1 -f rawvideo')).toHaveLength(4);
+});
+
 test('a VP8 picture is turned upright, and one that cannot be decoded costs only its own segment', async () => {
   const redThenBlue = 'color=red:s=128x72,drawbox=x=64:c=blue:t=fill';
   const ivf = await runFfmpeg(
