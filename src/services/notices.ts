@@ -1,12 +1,12 @@
 import Toast from 'react-native-toast-message';
 import { describeError } from '../utils/errors';
 
-export const notify = (text: string) =>
-  Toast.show({ type: 'info', text1: text, visibilityTime: 2500 });
+// Not at once: a sheet that the same press closes would take the notice away with it.
+function show(type: 'info' | 'error', text1: string, visibilityTime: number) {
+  setTimeout(() => Toast.show({ type, text1, visibilityTime }), 0);
+}
+
+export const notify = (text: string) => show('info', text, 2500);
 
 export const notifyError = (error: unknown) =>
-  Toast.show({
-    type: 'error',
-    text1: describeError(error),
-    visibilityTime: 5000,
-  });
+  show('error', describeError(error), 5000);
