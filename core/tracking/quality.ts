@@ -6,9 +6,9 @@ const REGIONS = 6;
 /** About this many samples along the long side. */
 const SAMPLES = 100;
 /** A step in brightness that noise and compression do not produce. */
-const EDGE = 10;
+const EDGE = 7;
 /** A view with a smaller share of edges has nothing to hold a mark. */
-const MIN_EDGE_SHARE = 0.006;
+const MIN_EDGE_SHARE = 0.003;
 const DARK_MEAN = 40;
 /** The movement, in pixels, from which two views count as different. */
 const MAX_MOVEMENT = 0.4;

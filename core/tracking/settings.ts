@@ -13,8 +13,8 @@ export interface TrackingSettings {
 export const BROWSER_TRACKING: TrackingSettings = {
   longSide: 320,
   framesPerSecond: 30,
-  followWork: 150_000,
-  searchWork: 250_000,
+  followWork: 110_000,
+  searchWork: 130_000,
 };
 
 /** Hermes has no JIT and shares its thread with the UI, so a step does less. */

@@ -1,6 +1,7 @@
 /** The tracker's front: keeps its state, and runs the stages of each step in order. */
 import { allow } from './budget';
 import { readSnapshot, writeSnapshot } from './codec/snapshot';
+import { ease } from './follow/ease';
 import { followMarks } from './follow/follow';
 import { createMark } from './follow/mark';
 import { followAnchor, placementOf } from './follow/place';
@@ -9,6 +10,7 @@ import { advance, type View } from './scene/camera';
 import { remember } from './scene/history';
 import { placeArrivals } from './search/arrival';
 import { scanNearby } from './search/nearby';
+import type { Round } from './search/round';
 import { searchForMarks } from './search/search';
 import type { TrackingSettings } from './settings';
 import {
@@ -35,9 +37,13 @@ function moveMarks(state: State, settings: TrackingSettings): View | null {
   }
   followMarks(groups, view, settings.followWork);
   const left = allow(settings.searchWork);
-  placeArrivals(groups, state.history, view, left);
-  scanNearby(groups, view, allow(left() / 3));
-  searchForMarks(state, groups, view, left);
+  placeArrivals(state.history, { groups, view, left });
+  // The two ways of searching take turns to go first, so that neither starves.
+  const searches = [scanNearby, (round: Round) => searchForMarks(state, round)];
+  for (const search of view.serial % 2 ? searches : searches.reverse()) {
+    search({ groups, view, left });
+  }
+  state.marks.forEach(({ track }) => track && ease(track, view));
   return view;
 }
 

@@ -9,7 +9,13 @@ import type { Group, Keyframe } from '../state';
 import { NEVER, type Track } from './mark';
 import { isCertain } from './evidence';
 import { recover } from './recover';
-import { isMoving, predict, recordMiss, recordSighting } from './update';
+import {
+  isHeld,
+  isMoving,
+  predict,
+  recordMiss,
+  recordSighting,
+} from './update';
 
 interface Turn {
   readonly track: Track;
@@ -21,18 +27,20 @@ interface Turn {
 /** Marks this near the picture, in tracker pixels, still have part of their patch in it. */
 const EDGE_MARGIN = 6;
 /** The share of the work that goes to glances; the rest is kept for marks in trouble. */
-const GLANCE_SHARE = 0.4;
+const GLANCE_SHARE = 0.5;
 /** A part that moves by itself cannot wait as long for its turn. */
 const MOVING_URGENCY = 4;
+/** Among very many marks, one waits at most this long on the scene's motion alone. */
+const MAX_UNCHECKED_MS = 2000;
 /** A glance is enough if it scores about as before, this close to the expected place. */
 
 const GLANCE_DROP = 0.12;
 const GLANCE_GAP = 1.5;
 
-function takeGlance(turn: Turn, view: View) {
-  const { track } = turn;
+/** The quick look at where a mark is expected, which is all that most marks need. */
+export function takeGlance(track: Track, view: View) {
   const glance = locate(track.patch, 'recent', view.pyramid, track.warp, 1);
-  turn.glance = glance;
+
   if (
     isCertain(glance) &&
     glance.score >= track.score - GLANCE_DROP &&
@@ -41,6 +49,7 @@ function takeGlance(turn: Turn, view: View) {
     track.tether = null;
     recordSighting(track, glance, view);
   }
+  return glance;
 }
 
 export function followMarks(
@@ -71,19 +80,19 @@ export function followMarks(
 
   const left = allow(work);
   for (const turn of turns) {
-    if (
-      turn.track.confidence > 0 &&
-      turn.track.placedMs !== NEVER &&
-      left() > (1 - GLANCE_SHARE) * work
-    ) {
-      takeGlance(turn, view);
+    if (isHeld(turn.track, view) && left() > (1 - GLANCE_SHARE) * work) {
+      turn.glance = takeGlance(turn.track, view);
     }
   }
   for (const { track, keyframe, glance } of turns) {
     const isSettled = glance
       ? track.seenMs === view.timeMs
-      : track.confidence === 1 && view.link === 'measured';
+      : track.confidence === 1 &&
+        view.link === 'measured' &&
+        isHeld(track, view) &&
+        view.timeMs - track.seenMs < MAX_UNCHECKED_MS;
     if (isSettled) {
+      track.placedMs = view.timeMs;
       continue;
     }
     if (left() > 0) {

@@ -21,10 +21,16 @@ export interface Track {
   ownVelocity: { x: number; y: number };
   /** Where the mark was in the frame before. */
   before: Warp;
+  /** Where it was expected in this frame, before any sighting. */
+  expected: Warp;
+  /** How it was shown in the last frame, and how far that trailed `warp`. */
+  shown: 'surely' | 'loosely' | 'not';
+  lag: { x: number; y: number };
   /** The leading tier's score at the last sighting. */
   score: number;
-  /** That sighting fixed its place in every direction. */
+  /** That sighting fixed its place in every direction, and did so precisely. */
   firm: boolean;
+  clear: boolean;
   /** How much longer the mark may be shown without a sighting, from 1 down to 0. */
   confidence: number;
   /** When it was last looked for, last seen itself, and last placed by its surroundings. */
@@ -69,8 +75,12 @@ export const createTrack = (
   velocity: { x: 0, y: 0 },
   ownVelocity: { x: 0, y: 0 },
   before: warp,
+  expected: warp,
+  shown: 'not',
+  lag: { x: 0, y: 0 },
   score: 1,
   firm: true,
+  clear: false,
   confidence: 0,
   checkedMs: NEVER,
   seenMs: NEVER,

@@ -124,7 +124,7 @@ export function placementOf(
   }
   const { x, y } = toTracker(anchor.point, keyframe.extent);
   const local = around(
-    track.warp,
+    chain(track.warp, shift(track.lag.x, track.lag.y)),
     trackerPoint(x - track.patch.point.x, y - track.patch.point.y),
   );
   const inView = isWithin(originOf(local), view.extent);

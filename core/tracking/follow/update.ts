@@ -12,6 +12,7 @@ import {
 import type { Fit } from '../patch/align';
 import { isBlind, PAUSE_MS, type View } from '../scene/camera';
 import { carry } from '../scene/motion';
+import { isClear } from './evidence';
 import { takeLesson } from './lesson';
 import { NEVER, type Track } from './mark';
 
@@ -71,18 +72,15 @@ export function predict(track: Track, view: View) {
         }
       : null;
   track.before = track.warp;
-  track.warp = nudged(
+  track.warp = track.expected = nudged(
     around(carry(track.warp, view.motion, view.extent), CENTRE),
     track.ownVelocity,
     view.elapsedMs,
   );
 }
 
-export function recordSighting(
-  track: Track,
-  { warp, score, grip }: Fit,
-  view: View,
-) {
+export function recordSighting(track: Track, fit: Fit, view: View) {
+  const { warp, score, grip } = fit;
   const { timeMs, elapsedMs } = view;
   const { velocity, ownVelocity } = track;
   const unseenMs = Math.max(elapsedMs, timeMs - track.seenMs);
@@ -108,6 +106,7 @@ export function recordSighting(
   }
   track.warp = warp;
   track.score = score;
+  track.clear = !track.tether && isClear(fit);
   track.confidence = 1;
   track.oriented = true;
   track.checkedMs = track.seenMs = track.placedMs = timeMs;

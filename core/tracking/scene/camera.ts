@@ -26,6 +26,8 @@ export interface View {
   readonly timeMs: number;
   readonly elapsedMs: number;
   readonly motion: Warp;
+  /** The share of the scene that moved so. */
+  readonly agreement: number;
   /** `guessed`: blurred or blank, so the last motion is assumed to go on. `cut`: another scene. */
   readonly link: 'measured' | 'guessed' | 'cut';
 }
@@ -95,6 +97,7 @@ export function advance(camera: Camera, history: History): View {
     timeMs: frame.timeMs,
     elapsedMs,
     motion,
+    agreement: camera.agreement,
     link: measured ? 'measured' : unlinked,
   };
 }

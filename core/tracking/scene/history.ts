@@ -7,6 +7,8 @@ import type { GreyFrame } from '../types';
 export interface PastFrame extends GreyFrame {
   /** Counts frames from the tracker's start. */
   readonly serial: number;
+  /** The caller's time, and the tracker's own, which never stands still or runs back. */
+  readonly clockMs: number;
   readonly timeMs: number;
   thumbnail: Float32Array | null;
   /** The motion to a later frame, once measured; its warp is null if that failed. */
@@ -20,10 +22,14 @@ export type History = PastFrame[];
 export function remember(
   history: History,
   frame: GreyFrame,
-  timeMs: number,
+  clockMs: number,
   limit: number,
 ) {
-  const serial = history.length > 0 ? history[0].serial + history.length : 0;
+  const last =
+    history.length > 0 ? latest(history) : { serial: -1, clockMs, timeMs: 0 };
+  const serial = last.serial + 1;
+  const timeMs =
+    last.timeMs + (clockMs > last.clockMs + 1 ? clockMs - last.clockMs : 1);
   const spare = history.length >= limit ? history.shift() : undefined;
   const pixels = reuse(spare, frame.pixels.length);
   pixels.set(frame.pixels);
@@ -33,6 +39,7 @@ export function remember(
     height,
     pixels,
     serial,
+    clockMs,
     timeMs,
     thumbnail: null,
     link: null,

@@ -65,7 +65,8 @@ export const scanScene = (sketch: Sketch, to: Pyramid, guess: Warp) =>
       score: peak.score,
     }));
 
-function* guesses(from: Pyramid, to: Pyramid, expected: Warp) {
+/** Starting points for lining up two frames, the likeliest first. */
+export function* guessMotions(from: Pyramid, to: Pyramid, expected = STILL) {
   yield expected;
   const turns = isUpright(from) === isUpright(to) ? [] : QUARTER_TURNS;
   yield* turns;
@@ -90,7 +91,7 @@ export function measureMotion(
 ): Registration | null {
   let best: Registration | null = null;
   let needed = MIN_AGREEMENT;
-  for (const guess of guesses(from, to, expected)) {
+  for (const guess of guessMotions(from, to, expected)) {
     const found = register(from, to, guess);
     if (
       found.agreement >= needed &&

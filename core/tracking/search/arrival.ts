@@ -1,5 +1,6 @@
 /** Places new marks without a search, by tracing their keyframe through the recent frames. */
 import type { Allowance } from '../budget';
+import { takeGlance } from '../follow/follow';
 import { orient } from '../follow/place';
 import { recover } from '../follow/recover';
 import { chain, isWithin, originOf } from '../geometry/warp';
@@ -15,6 +16,7 @@ import {
 } from '../scene/history';
 import { measureMotion } from '../scene/motion';
 import type { Group, Keyframe } from '../state';
+import type { Round } from './round';
 
 const MIN_LIKENESS = 0.6;
 /** Of frames that look equally alike, the newest needs the least tracing. */
@@ -87,19 +89,17 @@ function welcome(
       const track = orient(mark, keyframe, keyframe.trace.warp, view);
       placed += track ? 1 : 0;
       if (track && isWithin(originOf(track.warp), view.extent)) {
-        recover(track, keyframe, view, null);
+        const glance = takeGlance(track, view);
+        if (track.confidence === 0) {
+          recover(track, keyframe, view, glance);
+        }
       }
     }
   }
   return true;
 }
 
-export function placeArrivals(
-  groups: readonly Group[],
-  history: History,
-  view: View,
-  left: Allowance,
-) {
+export function placeArrivals(history: History, { groups, view, left }: Round) {
   // Newest first: someone may be drawing on it now.
   for (let i = groups.length - 1; i >= 0 && left() > 0; i--) {
     const { keyframe } = groups[i];

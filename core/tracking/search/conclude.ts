@@ -1,6 +1,6 @@
 /** Turns a keyframe's matches into sightings of its marks. Nothing is shown on matches alone. */
 import { distance } from '../../marks/space';
-import type { Allowance } from '../budget';
+
 import { NEVER, twinGapOf, type Mark } from '../follow/mark';
 import { orient, pointOf, recognise } from '../follow/place';
 import { SAME_SURFACE } from '../follow/tether';
@@ -9,8 +9,10 @@ import { around, chain, gap, isPlausible, type Warp } from '../geometry/warp';
 import type { View } from '../scene/camera';
 import { registerDistant } from '../scene/register';
 import type { Group, Keyframe } from '../state';
+import { shareBearings } from './bearings';
 import { findCluster } from './cluster';
 import type { Match } from './match';
+import type { Round } from './round';
 import { isAdrift, isMissing } from './wanted';
 
 const MIN_MEMBERS = 5;
@@ -31,8 +33,7 @@ const sought = (marks: readonly Mark[], view: View) =>
 export function tryScene(
   { keyframe, marks }: Group,
   guess: Warp,
-  view: View,
-  left: Allowance,
+  { groups, view, left }: Round,
 ) {
   const { warp, agreement, grip } = registerDistant(
     keyframe.pyramid,
@@ -41,6 +42,9 @@ export function tryScene(
   );
   if (agreement < MIN_AGREEMENT || grip < MIN_GRIP || !isPlausible(warp)) {
     return false;
+  }
+  if (keyframe.warp) {
+    shareBearings(groups, keyframe.warp, warp, view);
   }
   keyframe.warp = warp;
   keyframe.foundMs = view.timeMs;
@@ -108,13 +112,13 @@ export function conclude(
   group: Group,
   matches: readonly Match[],
   motion: Warp,
-  view: View,
-  left: Allowance,
+  round: Round,
 ) {
+  const { view, left } = round;
   const cluster =
     sought(group.marks, view).length > 0 ? findCluster(matches) : null;
   if (cluster && cluster.members.length >= MIN_MEMBERS) {
-    tryScene(group, chain(cluster.warp, motion), view, left);
+    tryScene(group, chain(cluster.warp, motion), round);
   }
   sought(group.marks, view).forEach((mark, index) => {
     if (index < ALWAYS_TRIED || left() > 0) {

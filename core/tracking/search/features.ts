@@ -27,6 +27,9 @@ export const WORDS = 8;
 const WORD_BITS = 16;
 /** Pixels between corners, by level. The full size is left out: blur and noise rule there. */
 const CORNER_SPACING = [0, 8, 5];
+/** Levels are an octave apart; a second size on one side covers the zooms between. */
+export const FRAME_SIZES = [1];
+export const KEYFRAME_SIZES = [1, Math.SQRT2];
 const GRID = 7;
 const DIRECTION_RADIUS = 5;
 

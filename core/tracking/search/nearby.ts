@@ -2,7 +2,7 @@
  * Finds a keyframe that should be about in view, as when the worker looks back. Its turn and
  * size are known well enough, so a coarse scan will do, and that works through blur.
  */
-import type { Allowance } from '../budget';
+
 import { NEVER } from '../follow/mark';
 import {
   around,
@@ -15,6 +15,7 @@ import type { View } from '../scene/camera';
 import { scanScene, sketchScene } from '../scene/motion';
 import type { Group } from '../state';
 import { tryScene } from './conclude';
+import type { Round } from './round';
 import { isAdrift, isMissing } from './wanted';
 
 /** In tracker pixels: further out, too little of the keyframe can be in view. */
@@ -50,14 +51,15 @@ function isDue({ keyframe, marks }: Group, view: View) {
   });
 }
 
-function scanFor(group: Group, guess: Warp, view: View, left: Allowance) {
+function scanFor(group: Group, guess: Warp, round: Round) {
+  const { view } = round;
   const { keyframe, marks } = group;
   keyframe.scannedMs = view.timeMs;
   const knownMs = Math.max(
     keyframe.foundMs,
     ...marks.map(({ track }) => track?.placedMs ?? NEVER),
   );
-  if (view.timeMs - knownMs <= FRESH_MS && tryScene(group, guess, view, left)) {
+  if (view.timeMs - knownMs <= FRESH_MS && tryScene(group, guess, round)) {
     return;
   }
   keyframe.sketch ??= sketchScene(keyframe.pyramid);
@@ -70,21 +72,18 @@ function scanFor(group: Group, guess: Warp, view: View, left: Allowance) {
     best &&
     best.score >= Math.max(MIN_SCORE, MIN_LEAD * (next?.score ?? 0))
   ) {
-    tryScene(group, best.warp, view, left);
+    tryScene(group, best.warp, round);
   }
 }
 
-export function scanNearby(
-  groups: readonly Group[],
-  view: View,
-  left: Allowance,
-) {
+export function scanNearby(round: Round) {
+  const { groups, view, left } = round;
   const due = groups
     .filter(group => isDue(group, view))
     .sort((a, b) => a.keyframe.scannedMs - b.keyframe.scannedMs);
   for (const group of due) {
     if (group.keyframe.warp && left() > 0) {
-      scanFor(group, group.keyframe.warp, view, left);
+      scanFor(group, group.keyframe.warp, round);
     }
   }
 }

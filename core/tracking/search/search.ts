@@ -1,18 +1,21 @@
 /** Finds lost marks again by their keyframes' features, a slice of the work in each step. */
-import type { Allowance } from '../budget';
+
 import { chain, STILL } from '../geometry/warp';
 import { copyPyramid } from '../image/pyramid';
 import type { View } from '../scene/camera';
 import { latest, thumbnailOf } from '../scene/history';
 import type { Group, Search, State } from '../state';
 import { conclude } from './conclude';
-import { createFeatureSet, gatherFeatures } from './features';
+import {
+  createFeatureSet,
+  FRAME_SIZES,
+  gatherFeatures,
+  KEYFRAME_SIZES,
+} from './features';
 import { matchFeatures } from './match';
+import type { Round } from './round';
 import { mostWanted, wantedGroups } from './wanted';
 
-/** Levels are an octave apart; a second size on one side covers the zooms between. */
-const FRAME_SIZES = [1];
-const KEYFRAME_SIZES = [1, Math.SQRT2];
 /** No further keyframe is matched against a frame older than this. */
 const STALE_MS = 600;
 
@@ -44,12 +47,8 @@ function nextGroup(
     : null;
 }
 
-export function searchForMarks(
-  state: State,
-  groups: readonly Group[],
-  view: View,
-  left: Allowance,
-) {
+export function searchForMarks(state: State, round: Round) {
+  const { groups, view, left } = round;
   if (state.search && !state.search.finished && view.link !== 'cut') {
     state.search.motion = chain(state.search.motion, view.motion);
   } else if (wantedGroups(groups, view, view.timeMs).length > 0) {
@@ -82,7 +81,7 @@ export function searchForMarks(
       gatherFeatures(features, keyframe.pyramid, KEYFRAME_SIZES, left) &&
       matchFeatures(matching, search.features, features, left)
     ) {
-      conclude(group, matching.matches, search.motion, view, left);
+      conclude(group, matching.matches, search.motion, round);
       keyframe.searchedMs = view.timeMs;
       search.matching = null;
       search.finished = view.timeMs - search.timeMs > STALE_MS;
