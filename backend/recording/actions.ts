@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { queries } from '../../core/media/queries';
 import type { RecordingApi } from '../../core/recording/api';
-import { MAX_LISTED_RECORDINGS } from '../../core/recording/limits';
+import {
+  MAX_LISTED_RECORDINGS,
+  STARTS_ALLOWED,
+} from '../../core/recording/limits';
 import { runningRecording } from '../../core/recording/model';
 import { changeSession, requireSeat } from '../calls/change';
 import { readSession, type StoredSession } from '../calls/sessions';
@@ -10,6 +13,7 @@ import type { Member } from '../shared/caller';
 import type { Handlers } from '../shared/domain';
 import { forbidden, logFailure, notNow, tooMany } from '../shared/errors';
 import { pagesOf } from '../shared/firestore';
+import { limitRate } from '../shared/rateLimit';
 import { queuedCrew, type Crew } from './jobs';
 import {
   changeInCall,
@@ -73,8 +77,14 @@ export async function startRecording(
 }
 
 export const recordingHandlers = {
-  start: async ({ sessionId }, caller, ports) =>
-    startRecording(queuedCrew(ports), sessionId, await caller.member()),
+  async start({ sessionId }, caller, ports) {
+    const member = await caller.member();
+    await limitRate(
+      [{ key: `record:${member.id}`, ...STARTS_ALLOWED }],
+      'You have started many recordings. Try again in a few minutes.',
+    );
+    return startRecording(queuedCrew(ports), sessionId, member);
+  },
 
   async stop(key, caller, ports) {
     const member = await caller.member();

@@ -9,6 +9,7 @@ import {
   dropLegs,
   storeValue,
   unseatLegs,
+  workFolder,
 } from '../records';
 import type { Segment } from '../segment';
 import type { Plan } from '../settings';
@@ -110,14 +111,16 @@ export class LegLease {
 
   async store(segment: Segment) {
     const { from, to } = segment;
-    const key = await storeValue(
-      this.crew.ports.blobs(),
-      this.job.recordingId,
-      segment,
-    );
-    await changeRecording(this.crew, this.job, ({ waiting }) => {
+    const { recordingId } = this.job;
+    const blobs = this.crew.ports.blobs();
+    const key = await storeValue(blobs, recordingId, segment);
+    const listed = await changeRecording(this.crew, this.job, ({ waiting }) => {
       waiting.push({ from, to, key });
     });
+    // A leg that was given up for dead can wake after the recording is cleared away.
+    if (!listed) {
+      await blobs.removeFolder(workFolder(recordingId));
+    }
   }
 
   close() {

@@ -18,6 +18,7 @@ const FOURCC = { h264: 'H264', vp8: 'VP80' };
 const TURNS = ['', 'transpose=clock,', 'hflip,vflip,', 'transpose=cclock,'];
 /** Frames are numbered at this rate, so that one that fails to decode shifts no other. */
 const NOMINAL_RATE = 30;
+const MAX_PIXELS = 4096 * 4096;
 const FRAME_MARKER = 'FRAME\n';
 
 function ivfOf({ codec, frames }: Clip, count: number) {
@@ -99,7 +100,7 @@ export async function* decodePictures(
     const wanted = new Set(indexes);
     const ivf = ivfOf(clip, indexes[indexes.length - 1] + 1);
     const stream = streamFfmpeg(
-      [{ options: '-threads 1 -f ivf', data: [ivf] }],
+      [{ options: `-threads 1 -max_pixels ${MAX_PIXELS} -f ivf`, data: [ivf] }],
       `-filter_threads 1 -vf ${TURNS[turns]}${scale} -r ${NOMINAL_RATE} -pix_fmt yuv420p -f yuv4mpegpipe`,
     );
     let index = 0;
