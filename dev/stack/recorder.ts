@@ -7,25 +7,32 @@ import {
 } from '../../backend/recording/settings';
 import type { Stack } from './stack';
 
-const planFile = ({ folder }: Stack) => path.join(folder, 'recorder.json');
+const settingsFile = ({ folder }: Stack) => path.join(folder, 'recorder.json');
 
-/** Changes the plan of the recordings that start from now on. Gives the way to undo that. */
-export function handInPlan(stack: Stack, plan: Partial<Plan>) {
-  writeFileSync(planFile(stack), JSON.stringify(plan));
-  return () => rmSync(planFile(stack), { force: true });
+/** Changes the recordings that start from now on. Gives the way to undo that. */
+export function handInPlan(
+  stack: Stack,
+  plan: Partial<Plan>,
+  network?: RecorderSettings['network'],
+) {
+  writeFileSync(settingsFile(stack), JSON.stringify({ plan, network }));
+  return () => rmSync(settingsFile(stack), { force: true });
 }
 
 /** The real recorder, kept to the stack's own address. */
-export const localRecorder = (stack: Stack): RecorderSettings => ({
-  plan: {
-    ...STANDARD_PLAN,
-    ...(existsSync(planFile(stack)) &&
-      JSON.parse(readFileSync(planFile(stack), 'utf8'))),
-  },
-  network: {
-    iceUseIpv4: false,
-    iceUseIpv6: false,
-    iceAdditionalHostAddresses: [stack.host],
-    iceInterfaceAddresses: { udp4: stack.bind },
-  },
-});
+export function localRecorder(stack: Stack): RecorderSettings {
+  const file = settingsFile(stack);
+  const given: Partial<RecorderSettings> = existsSync(file)
+    ? JSON.parse(readFileSync(file, 'utf8'))
+    : {};
+  return {
+    plan: { ...STANDARD_PLAN, ...given.plan },
+    network: {
+      iceUseIpv4: false,
+      iceUseIpv6: false,
+      iceAdditionalHostAddresses: [stack.host],
+      iceInterfaceAddresses: { udp4: stack.bind },
+      ...given.network,
+    },
+  };
+}

@@ -8,21 +8,19 @@ import { withSignals } from './signals';
 
 export const VOICES = { worker: 400, expert: 1000 };
 
+const SMALL = { longSide: 640, segmentMs: 4000 };
+
 interface Fixtures {
   /** Hands in a plan for this test's recordings, which are small whatever it says. */
-  plan(changes: Partial<Plan>): void;
+  plan(changes: Partial<Plan>, network?: object): void;
   /** Where this test keeps its videos. */
   folder: string;
 }
 
 export const test = base.extend<Fixtures>({
   async plan({}, provide) {
-    const handIn = changes =>
-      handInPlan(currentStack(), {
-        longSide: 640,
-        segmentMs: 4000,
-        ...changes,
-      });
+    const handIn = (changes, network?) =>
+      handInPlan(currentStack(), { ...SMALL, ...changes }, network);
     const undo = handIn({});
     await provide(handIn);
     undo();
