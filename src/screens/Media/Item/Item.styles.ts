@@ -19,8 +19,8 @@ export const styles = StyleSheet.create({
   previous: { ...STEP, left: 8 },
   next: { ...STEP, right: 8 },
   below: { flexGrow: 0, maxHeight: '40%' },
-  beside: { flexGrow: 0, width: 340 },
+  beside: { flexGrow: 0, width: 360 },
   details: { gap: 8, paddingHorizontal: SPACE.gutter, paddingVertical: 12 },
   actions: { ...ROW, gap: 8 },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: 10 },
 });
