@@ -16,6 +16,14 @@ const LISTENERS = ['s3', 'master', 'volume', 'filer'].flatMap(part => [
   `${part}.port.grpc`,
 ]);
 
+/** The rule that docs/gallery.md asks of the operator, for any origin. */
+const CORS_RULE = {
+  AllowedOrigins: ['*'],
+  AllowedMethods: ['GET', 'PUT'],
+  AllowedHeaders: ['*'],
+  ExposeHeaders: ['Accept-Ranges', 'Content-Range'],
+};
+
 /** Starts a real SeaweedFS on loopback, and gives the production adapter pointed at it. */
 export async function startSeaweed() {
   const program = findProgram('weed');
@@ -82,6 +90,11 @@ export async function startSeaweed() {
   await until(() =>
     store.write('ready', Buffer.from('yes'), 'text/plain').then(() => true),
   );
+
+  await operator.putBucketCors({
+    Bucket: settings.S3_BUCKET,
+    CORSConfiguration: { CORSRules: [CORS_RULE] },
+  });
 
   return {
     settings,

@@ -6,14 +6,15 @@ const TICK = 4;
 
 export const reviewStyles = (palette: Palette) =>
   StyleSheet.create({
+    review: { flex: 1, backgroundColor: palette.background },
     grow: { flex: 1 },
     across: { flexDirection: 'row' },
     controls: {
       paddingHorizontal: 10,
       paddingVertical: 4,
-      backgroundColor: palette.background,
     },
-    line: { ...ROW, gap: 8 },
+    line: { ...ROW, gap: 6 },
+    draw: { paddingHorizontal: 12 },
     time: { fontVariant: ['tabular-nums'] },
 
     scrubber: {

@@ -88,26 +88,30 @@ export function VideoReview({ item }: { item: Item }) {
     setDrawing(true);
   }
 
-  const scrubber = <Scrubber playback={playback} points={points} />;
   const roomy = wide || short;
   return (
-    <View style={styles.grow}>
+    <View style={styles.review}>
       <View style={[styles.grow, short && styles.across]}>
-        <MarkCanvas
-          zoomable
-          picture={pictureSize(item)}
-          marks={marks}
-          editor={drawing ? editor : undefined}
-        >
-          <VideoSurface {...playback.surface} />
-        </MarkCanvas>
+        <VideoSurface {...playback.surface}>
+          {(video, status) => (
+            <MarkCanvas
+              overlay={status}
+              zoomable
+              picture={pictureSize(item)}
+              marks={marks}
+              editor={drawing ? editor : undefined}
+            >
+              {video}
+            </MarkCanvas>
+          )}
+        </VideoSurface>
         {drawing && (
           <Toolbar controls={tools} slots={tools.length} upright={short} />
         )}
       </View>
       <View style={styles.controls}>
         <View style={styles.line}>
-          {scrubber}
+          <Scrubber playback={playback} points={points} />
           {drawing && (
             <Button
               icon={Check}
@@ -131,6 +135,7 @@ export function VideoReview({ item }: { item: Item }) {
                 icon={PenLine}
                 label="Draw"
                 onPress={startDrawing}
+                style={styles.draw}
               />
             )}
           </View>

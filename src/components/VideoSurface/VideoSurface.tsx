@@ -4,6 +4,7 @@ import {
   useMemo,
   useRef,
   useState,
+  type ReactNode,
   type Ref,
 } from 'react';
 import { View } from 'react-native';
@@ -25,6 +26,8 @@ interface Props {
   muted?: boolean;
   onPosition?(positionMs: number): void;
   onEnd?(): void;
+  /** Lays out the picture, and over it the spinner or the failure, which must take touches. */
+  children(video: ReactNode, status: ReactNode): ReactNode;
 }
 
 /** A video's picture and sound, without controls. It renews its grant, and resumes where a failure stopped it. */
@@ -35,6 +38,7 @@ export function VideoSurface({
   muted = false,
   onPosition,
   onEnd,
+  children,
 }: Props) {
   const { PlayerView } = device().viewers;
   const file = useSameFile(item);
@@ -62,7 +66,7 @@ export function VideoSurface({
     }
   }, [failure]);
 
-  return (
+  return children(
     <View testID="video" style={FILL}>
       {!failure && (
         <PlayerView
@@ -85,7 +89,7 @@ export function VideoSurface({
           }}
         />
       )}
-      {waiting && <ViewerStatus error={failure?.words} retry={retry} />}
-    </View>
+    </View>,
+    waiting && <ViewerStatus error={failure?.words} retry={retry} />,
   );
 }

@@ -16,9 +16,10 @@ const offlineChanges = createSerialQueue();
 let recentBytes = 0;
 let signOuts = 0;
 
-const nameOf = ({ id, mime }: Item, part: MediaPart = 'original') =>
+const nameOf = ({ ownerId, id, mime }: Item, part: MediaPart = 'original') =>
+  `${ownerId}.${id}.` +
   fileNameFor({
-    name: `${id}-${part}`,
+    name: part,
     mime: part === 'original' ? mime : SERVED_TYPES.jpg,
   });
 
@@ -110,6 +111,16 @@ export function keepOffline(items: Item[]) {
       }
     }
   });
+}
+
+export async function clearDownloadsOf(ownerId: string) {
+  const shelf = device().files.recent;
+  for (const name of await shelf.names()) {
+    if (name.startsWith(`${ownerId}.`)) {
+      forget(name);
+      await shelf.remove(name);
+    }
+  }
 }
 
 export function clearDownloads() {

@@ -6,7 +6,7 @@ import type { Item, MediaItem } from '../../../core/media/model';
 import { errorCode } from '../../utils/errors';
 import { watchDocument, type OnError } from '../documents';
 import { device, environment } from '../environment';
-import { addressOf } from './downloads';
+import { addressOf, clearDownloadsOf } from './downloads';
 import { askMedia } from './requests';
 
 /** Items seen since the sign-in, so that they open at once, and offline. */
@@ -35,6 +35,12 @@ export function neighboursOf(id: string): { previous?: string; next?: string } {
 export function forgetItems() {
   seen.clear();
   browsed = [];
+}
+
+/** Takes a deleted person's files off this device. */
+export function forgetFilesOf(uid: string) {
+  seen.forEach(({ id, ownerId }) => ownerId === uid && seen.delete(id));
+  return clearDownloadsOf(uid);
 }
 
 /** Gives null for an item that is gone or closed. One that only a share opens is told once. */

@@ -9,6 +9,7 @@ import { AppText } from '../../../../components/AppText/AppText';
 import { ListRow } from '../../../../components/ListRow/ListRow';
 import { RecordingPill } from '../../../../components/PendingRecordings/PendingRecordings';
 import { Pill } from '../../../../components/Pill/Pill';
+import { useMember } from '../../../../hooks/useAccount';
 import { usePalette } from '../../../../hooks/usePalette';
 import type { MemberNavigation } from '../../../../types/navigation';
 import {
@@ -42,7 +43,9 @@ function Count({
 
 export function HistoryRow({ session }: { session: WithId<Session> }) {
   const navigation = useNavigation<MemberNavigation>();
-  const { startedAt, endedAt } = session;
+  const { startedAt, endedAt, attendeeIds } = session;
+  // A ring lists a call even for someone who did not answer.
+  const attended = attendeeIds.includes(useMember().id);
 
   if (endedAt === null) {
     return (
@@ -50,7 +53,7 @@ export function HistoryRow({ session }: { session: WithId<Session> }) {
         stripe="success"
         title={sessionTitle(session)}
         detail={`Started ${clockTime(startedAt)} · ${peopleCount(session.presentIds.length)}`}
-        trailing={<Pill tone="green" label="Rejoin" />}
+        trailing={<Pill tone="green" label={attended ? 'Rejoin' : 'Join'} />}
         onPress={() => navigation.navigate('Room', { sessionId: session.id })}
       />
     );
@@ -59,12 +62,20 @@ export function HistoryRow({ session }: { session: WithId<Session> }) {
     <ListRow
       stripe={session.recordings.length > 0 ? 'warning' : 'primary'}
       title={sessionTitle(session)}
-      detail={`${dayAndTime(startedAt)} · ${lengthOfTime(endedAt - startedAt)} · ${peopleCount(session.attendeeIds.length)}`}
+      detail={
+        attendeeIds.length === 0
+          ? dayAndTime(startedAt)
+          : `${dayAndTime(startedAt)} · ${lengthOfTime(endedAt - startedAt)} · ${peopleCount(attendeeIds.length)}`
+      }
       trailing={
         <View style={styles.counts}>
           <Count icon={Camera} count={session.snapshotCount} noun="snapshot" />
           <Count icon={Film} count={session.recordingCount} noun="recording" />
-          <RecordingPill session={session} />
+          {attended ? (
+            <RecordingPill session={session} />
+          ) : (
+            <Pill tone="red" label="Missed" />
+          )}
         </View>
       }
       onPress={() => navigation.navigate('Session', { sessionId: session.id })}
