@@ -20,6 +20,21 @@ async function asHost(
   });
 }
 
+/** Takes someone's seat. They know the code and the link, and could come back as a new guest, so both change. */
+export async function expel(change: SessionChange, uid: string) {
+  const { id, session, transaction } = change;
+  const known = await readInvite(transaction, id);
+  if (known) {
+    issueInvite(transaction, id, await drawInvite(transaction));
+    retireInvite(transaction, known);
+    session.inviteVersion += 1;
+  }
+  const seat = peopleOf(session.roster).find(person => person.uid === uid);
+  if (seat) {
+    change.unseat(seat.joinId, 'removed');
+  }
+}
+
 /** What only the host may do. */
 export const hostHandlers = {
   end: ({ sessionId }, caller) =>
@@ -32,26 +47,13 @@ export const hostHandlers = {
 
   remove: ({ sessionId, uid }, caller) =>
     asHost(caller, sessionId, async change => {
-      const { session, transaction } = change;
-      const known = await readInvite(transaction, sessionId);
-      if (
-        !known ||
-        uid === session.hostId ||
-        !session.attendeeIds.includes(uid)
-      ) {
+      const { session } = change;
+      if (uid === session.hostId || !session.attendeeIds.includes(uid)) {
         throw invalid('That person cannot be removed.');
       }
-      if (session.barredIds.includes(uid)) {
-        return;
-      }
-      // They know the code and the link, and could come back as a new guest.
-      issueInvite(transaction, sessionId, await drawInvite(transaction));
-      retireInvite(transaction, known);
-      session.inviteVersion += 1;
-      session.barredIds.push(uid);
-      const seat = peopleOf(session.roster).find(person => person.uid === uid);
-      if (seat) {
-        change.unseat(seat.joinId, 'removed');
+      if (!session.barredIds.includes(uid)) {
+        session.barredIds.push(uid);
+        await expel(change, uid);
       }
     }),
 } satisfies Partial<Handlers<CallsApi>>;
