@@ -119,12 +119,11 @@ export function parcelBitrate(
   if (kind === 'keyframe' && !strained) {
     return MOST_FOR_PARCELS;
   }
-  const { estimate, capacity } = health;
-  // Without video the estimate sinks. The capacity, its low edge from before, is safe to fill.
-  const known = Number.isFinite(capacity) ? capacity / USABLE_SHARE : 0;
+  const { estimate, carried } = health;
+  // The estimate counts only media, so it sinks while a still takes the place of video.
   const share =
     strained && frozen
-      ? afterVoice(Math.max(estimate, known), health) - HIDDEN.maxBitrate
+      ? afterVoice(Math.max(estimate, carried), health) - HIDDEN.maxBitrate
       : afterVoice(estimate, health) / 2;
   return Math.min(
     MOST_FOR_PARCELS,

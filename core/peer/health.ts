@@ -16,6 +16,8 @@ export interface LinkHealth {
   estimate: number;
   /** The same, held steady, and infinite unless the link has really been filled. */
   capacity: number;
+  /** The most that a narrow link has lately carried without queueing, parcels included. */
+  carried: number;
   theySpeak: boolean;
   iSpeak: boolean;
 }
@@ -24,6 +26,7 @@ export const UNMEASURED: LinkHealth = {
   quality: 'good',
   estimate: Infinity,
   capacity: Infinity,
+  carried: 0,
   theySpeak: false,
   iSpeak: false,
 };
@@ -51,6 +54,11 @@ const MEMORY_MS = 8000;
 /** The estimate stops growing while less than about this share of it is used. */
 const FILLED_SHARE = 0.6;
 
+/** A round trip this much over the shortest of late means that packets are queueing. */
+const QUEUEING_MS = 250;
+/** What was once carried counts for a little less with each sample. */
+const CARRIED_FADE = 0.997;
+
 const SPEAKING_LEVEL = 0.03;
 /** Bridges the pauses between words. */
 const SPEAKING_HOLD_MS = 1200;
@@ -72,6 +80,7 @@ export class HealthMeter {
   private grades: { at: number; quality: Quality }[] = [];
   private quality: Quality = 'good';
   private capacity = Infinity;
+  private carried = 0;
   private startedAt?: number;
   private filledAt = 0;
   private now = 0;
@@ -84,8 +93,9 @@ export class HealthMeter {
     if (load === 'parcel') {
       this.filledAt = this.now;
     } else if (warm) {
-      this.followEstimate(sample);
+      this.followEstimate();
     }
+    this.followTraffic(sample);
     this.followGrade(warm ? this.grade(load) : 'good');
 
     const lately = this.within(SPEAKING_HOLD_MS, this.samples);
@@ -93,6 +103,8 @@ export class HealthMeter {
       quality: this.quality,
       estimate: sample.estimate,
       capacity: this.capacity,
+      // A collapse shows in the estimate before it shows in the round trip.
+      carried: Math.min(this.carried, 2 * sample.estimate),
       theySpeak: lately.some(each => each.theirLevel > SPEAKING_LEVEL),
       iSpeak: lately.some(each => each.myLevel > SPEAKING_LEVEL),
     };
@@ -106,11 +118,32 @@ export class HealthMeter {
     return this.within(spanMs, this.samples).map(sample => sample[measure]);
   }
 
-  private followEstimate(latest: Sample) {
-    const [earlier] = this.within(FALL_AFTER_MS, this.samples);
-    const sending =
+  /** In bits a second. */
+  private sendingOver(spanMs: number) {
+    const [earlier] = this.within(spanMs, this.samples);
+    const latest = this.samples[this.samples.length - 1];
+    return (
       (8000 * (latest.bytesSent - earlier.bytesSent)) /
-      Math.max(1, latest.at - earlier.at);
+      Math.max(1, latest.at - earlier.at)
+    );
+  }
+
+  private followTraffic({ roundTripMs }: Sample) {
+    const shortest = Math.min(
+      GRADES[0].roundTripMs,
+      ...this.lately(MEMORY_MS, 'roundTripMs'),
+    );
+    this.carried =
+      roundTripMs > shortest + QUEUEING_MS
+        ? 0
+        : Math.max(
+            CARRIED_FADE * this.carried,
+            this.sendingOver(ROUND_TRIP_MS),
+          );
+  }
+
+  private followEstimate() {
+    const sending = this.sendingOver(FALL_AFTER_MS);
     const highest = Math.max(...this.lately(FALL_AFTER_MS, 'estimate'));
     const lowest = Math.min(...this.lately(RISE_AFTER_MS, 'estimate'));
     if (sending >= FILLED_SHARE * highest) {

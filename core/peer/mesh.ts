@@ -17,7 +17,10 @@ export interface MeshHost {
   onError(error: unknown): void;
 }
 
-export interface Peer extends Omit<LinkHealth, 'estimate' | 'capacity'> {
+export interface Peer extends Pick<
+  LinkHealth,
+  'quality' | 'theySpeak' | 'iSpeak'
+> {
   uid: string;
   state: LinkState;
   channelsOpen: boolean;

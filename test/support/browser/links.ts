@@ -26,6 +26,7 @@ export const linkStats = (page: Page) =>
           const path = report.get(find('transport').selectedCandidatePairId);
           return {
             at: Date.now(),
+            transport: find('transport'),
             path: path ?? {},
             local: report.get(path?.localCandidateId) ?? {},
             voiceIn: find('inbound-rtp', 'audio'),

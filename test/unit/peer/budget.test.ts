@@ -10,6 +10,7 @@ const weak = (capacity: number) => ({
   quality: 'weak',
   capacity,
   estimate: capacity,
+  carried: capacity,
 });
 
 function picture(share: object, health = UNMEASURED) {

@@ -89,7 +89,15 @@ test('an estimate that wanders around a limit does not make the verdict flap', (
   );
 });
 
-test('a still on its way does not lower the capacity that paces it', () => {
+test('what a link has carried outlasts a dip in the estimate, but not a queue', () => {
+  const run = newLink();
+  const dipped = { estimate: 70_000, sending: 60_000 };
+  run(10, NARROW);
+  expect(run(5, dipped).pop().carried).toBeGreaterThan(115_000);
+  expect(run(0.5, { ...dipped, roundTripMs: 400 }).pop().carried).toBe(0);
+});
+
+test('a still on its way does not lower the capacity', () => {
   const run = newLink();
   run(10, NARROW);
   expect(
