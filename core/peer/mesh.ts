@@ -40,6 +40,8 @@ const samePeer = (a: Peer, b?: Peer) =>
 export class Mesh {
   /** The other people. Recorders are sent media, and nothing more. */
   readonly peers = createWatchable<Peer[]>([]);
+  /** The link to the recorder has dropped. This device knows that long before the server does. */
+  readonly recorderLost = createWatchable(false);
   readonly messages = createEmitter<[uid: string, message: PeerMessage]>();
   readonly parcels = createEmitter<[uid: string, parcel: Parcel]>();
 
@@ -122,6 +124,12 @@ export class Mesh {
   }
 
   private publish() {
+    const recorders = [...this.links.values()]
+      .filter(({ seat }) => seat.standing === 'recorder')
+      .map(({ link }) => link.state);
+    this.recorderLost.set(
+      recorders.includes('interrupted') && !recorders.includes('connected'),
+    );
     const before = this.peers.get();
     const now = this.people().map(({ seat, link }): Peer => {
       const { quality, theySpeak, iSpeak } = link.health;
