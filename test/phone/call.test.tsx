@@ -42,7 +42,7 @@ function pixelsFromTipToLamp() {
 
 const expectMarks = (count: number) =>
   waitFor(() =>
-    expect(screen.queryAllByTestId(/^mark-(stroke|arrow)/)).toHaveLength(count),
+    expect(screen.queryAllByTestId(/^mark-(stroke|arrow)/).length).toBe(count),
   );
 
 test('a worker draws, the mark stays on its part, and a freeze comes and goes', async () => {

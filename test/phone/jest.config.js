@@ -11,7 +11,11 @@ const asPlatform = platform => ({
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   globals: { PLATFORM: platform },
   resolver: '<rootDir>/test/phone/harness/resolver.js',
-  transform: { '\\.(m?js|tsx?)$': '<rootDir>/test/phone/harness/transform.js' },
+  transform: {
+    // Painting the scene takes seconds after Babel.
+    'dev.scene.\\w+\\.ts$': '<rootDir>/test/support/esbuildTransform.js',
+    '\\.(m?js|tsx?)$': '<rootDir>/test/phone/harness/transform.js',
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(@[^/]+/)?[^/]*react-native|@react-navigation|@noble|uuid|nanoid|standard-navigation)',
   ],

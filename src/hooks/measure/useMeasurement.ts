@@ -39,6 +39,7 @@ export function useMeasurement(measurer: Measurer, shutter: Shutter) {
     await shutter.take({ measurementMm });
     // Offline, the write waits for the connection, as the snapshot does.
     logMeasurement(seat, measurementMm).catch(report);
+    measurer.redo();
   });
 
   return {

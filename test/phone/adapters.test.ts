@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+import { NativeModules } from 'react-native';
+import { applyPose, distance, picturePoint } from '../../core/marks/space';
+import { LAMP } from '../../dev/scene/machine';
+import { readGrey } from '../../src/platform/phone/frames/grey';
+import { spotOf } from '../support/scene';
+import { until } from '../support/until';
+import { environment, tidyUp } from './harness/app';
+import { PICTURE } from './native/frames';
+import { phone } from './native/system';
+
+const { cameras, createConnection, frames } = environment.device;
+
+test('grey text of any length reads back at the full range', () =>
+  fc.assert(
+    fc.property(fc.array(fc.integer({ min: 1, max: 127 })), halves => {
+      const text = String.fromCharCode(...halves);
+      const { pixels } = readGrey({ width: text.length, height: 1, text });
+      expect([...pixels]).toEqual(halves.map(half => 2 * half));
+    }),
+    { seed: 3 },
+  ));
+
+test('two stills of a moving camera are aligned, and painted one over the other', async () => {
+  const camera = await cameras.open();
+  let steps = 0;
+  const tap = frames.tap({ onSize: jest.fn(), onPlacements: () => steps++ });
+  tidyUp.push(tap.close, camera.close);
+  await expect(tap.hold()).rejects.toThrow('There is no picture yet.');
+  tap.watch(camera.track, true);
+
+  async function takeFrom(x: number) {
+    phone.aim = { ...phone.aim, x };
+    steps = 0;
+    await until(() => steps > 1);
+    return {
+      still: await (await tap.hold()).still(),
+      lamp: picturePoint(...spotOf(LAMP, phone.aim, PICTURE)),
+    };
+  }
+  const first = await takeFrom(800);
+  const second = await takeFrom(830);
+  const pose = await frames.align(second.still, first.still);
+  expect(distance(applyPose(second.lamp, pose), first.lamp)).toBeLessThan(
+    0.005,
+  );
+
+  const layers = [first, { ...second, pose }];
+  await frames.paint({ ...PICTURE, layers, quality: 0.8 });
+  const [below, above] = NativeModules.Frames.compose.mock.calls[0][2];
+  expect(below.matrix).toEqual([360, 0, 0, 640, 0, 0]);
+  const shift = (first.lamp.x - second.lamp.x) * PICTURE.width;
+  expect(Math.abs(above.matrix[4] - shift)).toBeLessThan(2);
+});
+
+test('a closed connection refuses the steps that would crash Android, and its servers are left alone', async () => {
+  const server = Object.freeze({ urls: ['stun:127.0.0.1:3478'] });
+  const connection = createConnection([server]);
+  connection.close();
+  connection.close();
+  await expect(connection.createOffer({ iceRestart: true })).rejects.toThrow(
+    'closed',
+  );
+  await expect(
+    connection.setRemoteDescription({ type: 'offer', sdp: '' }),
+  ).rejects.toThrow('closed');
+});
