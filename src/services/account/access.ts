@@ -1,7 +1,7 @@
 import { runTransaction } from 'firebase/firestore';
 import type { AccountsApi } from '../../../core/accounts/api';
 import { findableBy } from '../../../core/accounts/search';
-import { openAfterSignIn } from '../destination';
+import { openAfterSignIn, wantedPath } from '../destination';
 import { db, docAt } from '../documents';
 import { serverDomain } from '../server';
 import { currentUid, endSignIn, signInWithToken } from './session';
@@ -14,7 +14,7 @@ export async function signInByLink(customToken: string) {
     await endSignIn();
   }
   // A browser's address is still that of the link, which is now used.
-  openAfterSignIn('/');
+  openAfterSignIn(wantedPath() ?? '/');
   await signInWithToken(customToken);
 }
 

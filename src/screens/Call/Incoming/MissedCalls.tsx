@@ -16,12 +16,15 @@ import { useLayout } from '../../../hooks/useLayout';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useTask } from '../../../hooks/useTask';
 import { createSession } from '../../../services/call/entry';
+import { serverNow } from '../../../services/ringing/presence';
 import { answerRing, ringMember } from '../../../services/ringing/rings';
 import type { MemberNavigation } from '../../../types/navigation';
 import { dayAndTime } from '../../../utils/format';
 
 /** Dismissing one shows the next. */
 const SHOWN = 3;
+/** After this, a caller who rang from the Lobby and never joined has given up. */
+const LOBBY_PATIENCE_MS = 5 * 60_000;
 
 function MissedCall({ ring }: { ring: Ring }) {
   const navigation = useNavigation<MemberNavigation>();
@@ -39,19 +42,22 @@ function MissedCall({ ring }: { ring: Ring }) {
   }
 
   const { caller, session } = call;
-  const action =
-    session.state !== 'ended' ? (
-      <Button label="Join now" onPress={call.accept} />
-    ) : (
-      caller.active && (
-        <Button
-          kind="soft"
-          label="Call back"
-          busy={callBack.busy}
-          onPress={callBack.run}
-        />
-      )
-    );
+  const awaited =
+    session.state === 'live' ||
+    (session.state === 'waiting' &&
+      serverNow() - ring.rungAt < LOBBY_PATIENCE_MS);
+  const action = awaited ? (
+    <Button label="Join now" onPress={call.accept} />
+  ) : (
+    caller.active && (
+      <Button
+        kind="soft"
+        label="Call back"
+        busy={callBack.busy}
+        onPress={callBack.run}
+      />
+    )
+  );
   const inOneLine = wide || short;
   return (
     <Card>
