@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { presencePath } from '../../core/ringing/model';
-import { button, field } from '../support/browser/app';
+import { button, field, openTab } from '../support/browser/app';
 import {
   expectFramesToAdvance,
   expectPicture,
@@ -141,6 +141,7 @@ test('field: ringing that nobody answers is mailed, listed as missed and called 
   await button(expert, 'Call back').click();
   await expect(button(worker, 'Accept')).toBeVisible();
   await button(expert, 'Invite').click();
+  await expect(expert.getByText('Ringing…')).toBeVisible();
   const sessionId = new URL(expert.url()).pathname.split('/').pop();
   const mail = await nextMessage(team.worker.email, () =>
     ageRing(team.worker, sessionId),
@@ -165,7 +166,7 @@ test('field: a guest is sent the link by mail and by text', async ({
 }) => {
   const worker = await open({ as: team.worker });
   await inviteFromLobby(worker);
-  await worker.getByRole('tab', { name: 'Send to a guest' }).click();
+  await openTab(worker, 'Send to a guest');
 
   const email = newEmail('vendor');
   await field(worker, 'Guest’s email').fill(` ${email.toUpperCase()}`);
@@ -186,7 +187,22 @@ test('field: a guest is sent the link by mail and by text', async ({
   );
   expect(text.path).toBe(mail.path);
 
+  // As the server answers where the operator has no gateway.
+  await worker.route('**/ringing', async route =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { result: { sms: false } },
+    }),
+  );
+  await openTab(worker, 'Ring a colleague');
+  await Promise.all([
+    worker.waitForResponse('**/ringing'),
+    openTab(worker, 'Send to a guest'),
+  ]);
+
   const guest = await open({ path: text.path });
   await giveGuestName(guest);
   await expect(guest.getByTestId('preview')).toBeVisible();
+  await expect(field(worker, 'Guest’s email')).toBeVisible();
+  await expect(field(worker, 'Guest’s mobile number')).toBeHidden();
 });

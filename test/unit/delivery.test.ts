@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { composeMail } from '../../backend/delivery/mail';
 import { smsSender } from '../../backend/delivery/sms';
 import { smtpSender } from '../../backend/delivery/smtp';
+import { guestHandlers } from '../../backend/ringing/guests';
 import { guestLetter } from '../../backend/ringing/letters';
 import { phoneField } from '../../core/ringing/model';
 
@@ -41,8 +42,15 @@ test('missing and unsafe settings are named', () => {
   );
 });
 
-test('without a gateway’s address there is no SMS', () => {
-  expect(smsSender({ SMS_URL: '', SMS_TOKEN: 'unused' })).toBeNull();
+test('without a gateway’s address, texts are neither offered nor sent', async () => {
+  const ports = { sms: () => smsSender({ SMS_URL: '', SMS_TOKEN: 'unused' }) };
+  const caller = { member: async () => ({}) };
+  expect(await guestHandlers.channels({}, caller, ports)).toEqual({
+    sms: false,
+  });
+  await expect(guestHandlers.textGuest({}, caller, ports)).rejects.toThrow(
+    'not set up',
+  );
 });
 
 test.each([
