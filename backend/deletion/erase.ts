@@ -10,6 +10,8 @@ import { sessionPart } from '../calls/sessions';
 import { eraseFromChat } from '../chat/erase';
 import { removeMediaOf } from '../media/owner';
 import type { Ports } from '../ports';
+import { forgetInRecordings } from '../recording/forget';
+import { queuedCrew } from '../recording/jobs';
 import { db, deleteAll, pagesOf } from '../shared/firestore';
 
 const now = () => FieldValue.serverTimestamp();
@@ -50,6 +52,7 @@ export async function eraseUser(ports: Ports, uid: string) {
   await Promise.all([forgetAccount(uid), dropFromCalls(uid)]);
   const steps = [
     removeMediaOf(ports.blobs(), uid),
+    forgetInRecordings(queuedCrew(ports), uid),
     eraseFromChat(uid),
     eraseFromCalls(uid),
     deleteAll(manualQueries.progressOf(uid)),

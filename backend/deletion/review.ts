@@ -4,6 +4,7 @@ import { queries } from '../../core/deletion/queries';
 import { queries as manualQueries } from '../../core/manuals/queries';
 import { queries as mediaQueries } from '../../core/media/queries';
 import type { QuerySpec } from '../../core/query';
+import { queries as recordingQueries } from '../../core/recording/queries';
 import { sessionIn } from '../calls/sessions';
 import type { Member } from '../shared/caller';
 import { buildQuery, pagesOf } from '../shared/firestore';
@@ -38,17 +39,18 @@ async function manualTitlesOf(uid: string) {
 }
 
 export async function reviewDeletion(user: Member): Promise<DeletionReview> {
-  const [files, messages, marks, manuals, manualTitles, taken] =
+  const [files, messages, inCalls, onVideos, manuals, manualTitles, taken] =
     await Promise.all([
       countOf(mediaQueries.ownedBy(user.id)),
       countOf(chatQueries.messagesBy(user.id)),
       countOf(queries.textMarksBy(user.id)),
+      countOf(recordingQueries.videoMarksBy(user.id)),
       countOf(manualQueries.progressOf(user.id)),
       manualTitlesOf(user.id),
       takenByOthers(user),
     ]);
   return {
-    goes: { files, messages, marks, manuals },
+    goes: { files, messages, marks: inCalls + onVideos, manuals },
     stays: { manualTitles, ...taken },
   };
 }

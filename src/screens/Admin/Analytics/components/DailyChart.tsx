@@ -35,6 +35,7 @@ export default function DailyChart({ name, days, figureOf }: Props) {
         {name} by day
       </AppText>
       <View
+        testID="plot"
         style={styles.plot}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
