@@ -1,7 +1,9 @@
 import { LOGINS, SAMPLE_ORGANISATION } from '../logins';
 import { seedChat } from './chat';
 import { seedGallery } from './gallery';
+import { seedManuals } from './manuals';
 import { addMember, addOrganisation, type SampleMember } from './people';
+import { seedUsage } from './usage';
 
 /** Fills an empty stack with the sample organisation. */
 export async function seedSample() {
@@ -22,4 +24,6 @@ export async function seedContent(
 ) {
   await seedGallery(team);
   await seedChat(team);
+  await seedManuals(team);
+  await seedUsage(team);
 }

@@ -1,6 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { useDeletions } from '../hooks/deletion/useDeletions';
 import { useOfflineManuals } from '../hooks/manuals/useOfflineManuals';
 import MailedLinkScreen from '../screens/Account/MailedLink/MailedLinkScreen';
 import DashboardScreen from '../screens/Admin/Dashboard/DashboardScreen';
@@ -63,6 +64,7 @@ function wantedState() {
 
 export default function MemberStack() {
   useOfflineManuals();
+  useDeletions();
   const [initialState] = useState(wantedState);
   useEffect(() => openAfterSignIn(null), []);
 

@@ -26,6 +26,20 @@ export function saveCopy(name: string, value: unknown) {
   }
 }
 
+/** Passes each of this user's copies through a JSON reviver. */
+export async function reviseCopies(
+  revive: (key: string, value: unknown) => unknown,
+) {
+  const keys = await AsyncStorage.getAllKeys();
+  for (const key of keys.filter(each => each.startsWith(keyFor('')))) {
+    const text = (await AsyncStorage.getItem(key)) ?? 'null';
+    const revised = JSON.stringify(JSON.parse(text, revive));
+    if (revised !== text) {
+      await AsyncStorage.setItem(key, revised);
+    }
+  }
+}
+
 export const clearCopies = () =>
   AsyncStorage.getAllKeys()
     .then(keys =>
