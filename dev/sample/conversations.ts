@@ -13,6 +13,8 @@ import { messagesPath } from '../../core/chat/queries';
 import { LOCAL_CHAT_SECRET } from '../functions/chatSecret';
 import { admin } from '../stack/admin';
 
+const BATCH = 500;
+
 type Person = { id: string };
 
 interface Line extends Content {
@@ -68,14 +70,14 @@ export async function addConversation(
         },
   );
 
-  const writer = db.bulkWriter({ throttling: false });
-  await Promise.all([
-    writer.set(keyRef(conversationId), stored),
-    ...messages.map(({ id, ...message }) =>
-      writer.set(db.doc(`${messagesPath(conversationId)}/${id}`), message),
-    ),
-    writer.close(),
-  ]);
+  await keyRef(conversationId).set(stored);
+  while (messages.length > 0) {
+    const batch = db.batch();
+    for (const { id, ...message } of messages.splice(0, BATCH)) {
+      batch.set(db.doc(`${messagesPath(conversationId)}/${id}`), message);
+    }
+    await batch.commit();
+  }
   await conversationRef(conversationId).set(conversation);
   return conversationId;
 }

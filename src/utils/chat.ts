@@ -1,15 +1,9 @@
-import dayjs from 'dayjs';
 import { DELETED_USER } from '../../core/accounts/model';
 import type { Participant } from '../../core/calls/model';
 import type { Content } from '../../core/chat/model';
 import type { Entry, Names } from '../types/chat';
 import { clockTime, dayName } from './format';
-
-export const FILE_NAMES = {
-  photo: 'Photo',
-  video: 'Video',
-  document: 'Document',
-};
+import { KIND_NAMES } from './media';
 
 /** Messages of one sender that are closer than this share a name and a time. */
 const RUN_GAP_MS = 5 * 60_000;
@@ -42,13 +36,14 @@ export function summarise({
       : 'This message cannot be read';
   }
   const subject = content.file
-    ? FILE_NAMES[content.file.kind]
+    ? KIND_NAMES[content.file.kind]
     : content.call && 'Video call';
   const line = content.text.replace(/\s+/g, ' ').replace(/^(.{120}).+/u, '$1…');
   return line || (subject ?? '');
 }
 
-export const sameDay = (a: number, b: number) => dayjs(a).isSame(b, 'day');
+export const sameDay = (a: number, b: number) =>
+  new Date(a).toDateString() === new Date(b).toDateString();
 
 export const timeOrDay = (time: number) =>
   sameDay(time, Date.now()) ? clockTime(time) : dayName(time);
@@ -56,6 +51,7 @@ export const timeOrDay = (time: number) =>
 export const inOneRun = (older?: Entry, newer?: Entry) =>
   !!older &&
   !!newer &&
+  newer.status !== 'failed' &&
   older.senderId === newer.senderId &&
   newer.sentAt - older.sentAt < RUN_GAP_MS &&
   sameDay(older.sentAt, newer.sentAt);

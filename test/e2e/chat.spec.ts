@@ -140,6 +140,7 @@ test('chat: a group is started, read, called, added to and left', async ({
   await button(expert, 'Close').click();
 
   await button(expert, 'Start a call').click();
+  await button(worker, 'Decline').click();
   await button(worker, /Video call.*Join/).click();
   await expect(worker.getByTestId('preview')).toBeVisible();
   await expect(expert).toHaveURL(worker.url().split('?')[0]);

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { messagesPath } from '../../core/chat/queries';
 import { addConversation } from '../../dev/sample/conversations';
 import { button } from '../support/browser/app';
+import { pressControl } from '../support/browser/call';
 import { attachFile, messages } from '../support/browser/chat';
 import { expect, test } from '../support/browser/fixtures';
 import { storedIn } from '../support/calls';
@@ -90,4 +91,40 @@ test('chat: attachments open for the conversation alone, until their owner share
 
   await owner.ask('media', 'share', { id });
   expect(await access(outsider)).not.toContain(null);
+});
+
+test('acceptance 9: a self-assistance recording is shared to chat, and plays for the recipient', async ({
+  open,
+  team,
+}) => {
+  const id = await addConversation(team.orgId, [team.worker, team.expert], {
+    title: 'Training',
+  });
+  const [worker, expert] = await Promise.all([
+    open({ as: team.worker }),
+    open({ as: team.expert, on: 'pc', path: `/chat/${id}` }),
+  ]);
+  await button(worker, /^Self-assistance/).click();
+  await expect(worker.getByTestId('preview')).toBeVisible();
+  await button(worker, 'Start').click();
+  await pressControl(worker, 'Record');
+  await expect(worker.getByText(/REC 00:(?!0[01])/)).toBeVisible({
+    timeout: 60_000,
+  });
+  await button(worker, 'Finish').click();
+  await button(worker, 'Finish now').click();
+  await button(worker, 'Share to chat').click();
+  await button(worker, /^Training/).click();
+  await expect(messages(expert)).toHaveCount(1);
+
+  await button(expert, /^Recording: /).click({ timeout: 60_000 });
+  const video = expert.locator('video').filter({ visible: true });
+  await expect
+    .poll(() => video.evaluate(({ currentTime }) => currentTime))
+    .toBeGreaterThan(1);
+  expect(
+    await video.evaluate(
+      player => player.getVideoPlaybackQuality().totalVideoFrames,
+    ),
+  ).toBeGreaterThan(3);
 });

@@ -53,4 +53,10 @@ test('chat: in a call a guest has the words but not the files, and the video car
 
   await leaveCall(expert, 'End for all');
   await expect(button(guest, 'Done')).toBeVisible();
+  await button(expert, /Line 2 gearbox Today/).click();
+  await expect(messages(expert)).toHaveText([
+    /Which spare/,
+    /prices\.txt/,
+    /Vera Gomez.*Part 2000-0025/,
+  ]);
 });

@@ -4,20 +4,21 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Film from 'lucide-react-native/icons/film';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Play from 'lucide-react-native/icons/play';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { View } from 'react-native';
 import {
   FILE_GONE,
   type Item,
   type MediaKind,
 } from '../../../core/media/model';
+import { CallContext } from '../../hooks/call/useCall';
 import { useLinkedSession } from '../../hooks/chat/useLinkedSession';
 import { useItem } from '../../hooks/media/useItem';
+import { useOpenItem } from '../../hooks/media/useOpenItem';
 import { usePalette, useStyles } from '../../hooks/usePalette';
 import { useOnline } from '../../hooks/useStore';
-import { FILE_NAMES } from '../../utils/chat';
 import { stopwatch } from '../../utils/format';
-import { fileSize, kindName, pictureSize } from '../../utils/media';
+import { fileSize, KIND_NAMES, kindName, pictureSize } from '../../utils/media';
 import { IconTile } from '../IconTile/IconTile';
 import { ListRow } from '../ListRow/ListRow';
 import { documentLook, Thumbnail } from '../MediaTile/Thumbnail';
@@ -50,7 +51,7 @@ function Awaited({
       <ListRow
         bare
         leading={<IconTile icon={icon} tone={detail ? 'amber' : 'grey'} />}
-        title={FILE_NAMES[kind]}
+        title={KIND_NAMES[kind]}
         detail={detail ?? waiting}
         onPress={onPress}
       />
@@ -91,7 +92,8 @@ export function Attachment(props: Props) {
   const styles = useStyles(memberThreadStyles);
   const { item, error, reload } = useItem(props.mediaId);
   const [viewing, setViewing] = useState(false);
-  const open = () => setViewing(true);
+  const inCall = !!useContext(CallContext);
+  const openScreen = useOpenItem(item ? [item] : []);
 
   if (item === null) {
     return <NoteBubble icon={FileX} text={FILE_GONE} style={props.ground} />;
@@ -104,6 +106,7 @@ export function Attachment(props: Props) {
       />
     );
   }
+  const open = () => (inCall ? setViewing(true) : openScreen(item));
   return (
     <>
       {item.kind === 'document' ? (

@@ -1,10 +1,14 @@
 import { getDocFromServer } from 'firebase/firestore';
 import type { Invite } from '../../../core/calls/invite';
-import type { SharedFile } from '../../types/chat';
+import { MAX_PEOPLE } from '../../../core/calls/limits';
+import type { Chat, SharedFile } from '../../types/chat';
 import { Problem } from '../../utils/errors';
+import { currentUid } from '../account/session';
 import { createSession } from '../call/entry';
 import { saveCopy } from '../copies';
 import { dataOf, docAt } from '../documents';
+import { notifyError } from '../notices';
+import { ringMember } from '../ringing/rings';
 import { askChat } from './api';
 import { forgetKey } from './keys';
 import { forgetOutbox, outboxOf } from './outbox';
@@ -42,18 +46,27 @@ export async function shareFiles(conversationId: string, files: SharedFile[]) {
   }
 }
 
-/** Creates a call and posts its invitation. */
-export async function inviteToNewCall(conversationId: string) {
+async function ringOthers(sessionId: string, memberIds: string[]) {
+  for (const uid of memberIds.filter(each => each !== currentUid())) {
+    await ringMember(sessionId, uid).catch(notifyError);
+  }
+}
+
+/** Creates a call, posts its invitation, and rings the others if all of them fit into it. */
+export async function inviteToNewCall({ id, memberIds }: Chat) {
   const { sessionId } = await createSession('call');
   const { token } = dataOf<Invite>(
     await getDocFromServer(docAt(`sessions/${sessionId}/private/invite`)),
   );
-  const sent = await outboxOf(conversationId).send({
+  const sent = await outboxOf(id).send({
     text: '',
     call: { sessionId, token },
   });
   if (!sent) {
     throw new Problem('The invitation to the call was not sent.');
+  }
+  if (memberIds.length <= MAX_PEOPLE) {
+    void ringOthers(sessionId, memberIds);
   }
   return { sessionId };
 }

@@ -11,11 +11,13 @@ import {
 } from '../../../core/chat/model';
 import type { WithId } from '../../../core/fields';
 import { messagesPath } from '../../../core/chat/queries';
-import { createSerialQueue } from '../../../core/serial';
+import { createSerialQueue, pause } from '../../../core/serial';
 import { db, docAt } from '../documents';
 import { perUser } from '../perUser';
 import { askChat } from './api';
 import { keyFor } from './keys';
+
+const ANNOUNCE_AFTER_MS = 200;
 
 type Parcel = WithId<Omit<Message, 'body' | 'sentAt'>> & { content: Content };
 
@@ -29,7 +31,8 @@ function announce(conversationId: string) {
   const { waiting, inTurn } = myAnnouncements();
   if (!waiting.has(conversationId)) {
     waiting.add(conversationId);
-    inTurn(() => {
+    inTurn(async () => {
+      await pause(ANNOUNCE_AFTER_MS);
       waiting.delete(conversationId);
       return askChat('announce', { conversationId });
     }).catch(error =>

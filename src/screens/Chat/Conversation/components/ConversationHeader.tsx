@@ -35,7 +35,7 @@ export function ConversationHeader({
   const isGroup = chat.kind === 'group';
   const [showingGroup, setShowingGroup] = useState(false);
   const call = useTask(() =>
-    inviteToNewCall(chat.id).then(
+    inviteToNewCall(chat).then(
       room => navigation.navigate('Room', room),
       notifyError,
     ),
