@@ -23,11 +23,12 @@ export function useAnalytics(period: Period) {
     // Local days touch one more day of UTC, and a page that is not full is the last.
     { pageSize: period + 2 },
   );
-  const { items, loading } = rollUps;
+  const { items } = rollUps;
   const members = useLoaded(
     useCallback(
-      async () => (loading ? undefined : countActiveMembers(orgId, start)),
-      [orgId, start, loading],
+      async () =>
+        items.length > 0 ? countActiveMembers(orgId, start) : undefined,
+      [orgId, start, items],
     ),
   );
 

@@ -18,15 +18,19 @@ export function useManualList(typed: string): PagedList<Manual> {
   const { id, orgId, role } = useMember();
   const online = useOnline();
   const recent = useWatched(recentManuals);
-  // Offline, the search covers what the device has.
-  const word = online ? longestWord(typed) : undefined;
-  const list = usePagedList<Manual>(
-    useMemo(
-      () => queries.list(orgId, role === 'admin', word),
-      [orgId, role, word],
-    ),
-    { copyName: word ? undefined : 'manuals/list' },
+  const withDrafts = role === 'admin';
+  const word = longestWord(typed);
+  const all = usePagedList<Manual>(
+    useMemo(() => queries.list(orgId, withDrafts), [orgId, withDrafts]),
+    { copyName: 'manuals/list' },
   );
+  const found = usePagedList<Manual>(
+    useMemo(
+      () => queries.list(orgId, withDrafts, word),
+      [orgId, withDrafts, word],
+    ),
+  );
+  const list = word ? found : all;
 
   const progress = usePagedList<Progress>(
     useMemo(() => queries.progressOf(id), [id]),
@@ -36,7 +40,9 @@ export function useManualList(typed: string): PagedList<Manual> {
     void noteSaved(progress);
   }, [progress]);
 
-  const known = online ? list.items : [...recent, ...list.items];
+  // Until the server answers, and offline, what the device has is searched.
+  const known =
+    online && !found.loading ? list.items : [...all.items, ...recent];
   const items = [
     ...new Map(known.map(manual => [manual.id, manual])).values(),
   ].filter(manual => titleMatches(manual.title, typed));

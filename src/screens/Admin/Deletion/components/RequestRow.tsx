@@ -39,7 +39,7 @@ export function RequestRow({ request }: { request: DeletionRequest }) {
         stripe="warning"
         leading={<Avatar name={title} />}
         title={title}
-        detail={`${user?.email ?? ''}\n${opened}`}
+        detail={opened}
         trailing={<Pill tone="blue" label="Review" />}
         onPress={() => setReviewing(true)}
       />

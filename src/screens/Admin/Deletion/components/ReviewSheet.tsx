@@ -31,7 +31,9 @@ export function ReviewSheet({ user, onClose }: Props) {
 
   return (
     <Sheet title={`Delete ${user.displayName}?`} onClose={onClose}>
-      <AppText color="secondary">{user.email}. This cannot be undone.</AppText>
+      <AppText color="secondary">
+        Deleting the account of {user.email} cannot be undone.
+      </AppText>
       {review.value ? (
         <Outcomes {...review.value} />
       ) : (
