@@ -26,7 +26,7 @@ function Permission({ alerts, untilAnswered }: Props & { alerts: CallAlerts }) {
       detail={
         permission === 'denied'
           ? 'Allow notifications in this browser’s site settings.'
-          : 'See who is calling while this tab is in the background.'
+          : 'For when this tab is in the background.'
       }
       trailing={
         {

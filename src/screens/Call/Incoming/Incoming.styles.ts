@@ -15,14 +15,15 @@ export const incomingStyles = (palette: Palette) =>
     screen: {
       ...CENTER,
       flexGrow: 1,
-      gap: 72,
+      gap: 48,
       padding: SPACE.section,
     },
-    across: { flexDirection: 'row', gap: 48 },
+    across: { flexDirection: 'row', gap: SPACE.gutter, paddingVertical: 8 },
     who: {
       alignItems: 'center',
       flexShrink: 1,
       gap: 8,
+      width: '100%',
       maxWidth: 420,
       outlineStyle: 'solid',
       outlineWidth: 0,
