@@ -2,14 +2,8 @@ import { getAuth } from 'firebase-admin/auth';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { User } from '../../core/accounts/model';
 import { queries } from '../../core/accounts/queries';
-import { seatOf } from '../../core/calls/roster';
 import { changeSession } from '../calls/change';
-import {
-  drawInvite,
-  issueInvite,
-  readInvite,
-  retireInvite,
-} from '../calls/invites';
+import { expel } from '../calls/host';
 import type { Member } from '../shared/caller';
 import { missing, notNow } from '../shared/errors';
 import { buildQuery, db, pagesOf } from '../shared/firestore';
@@ -37,19 +31,7 @@ export async function keepAnAdmin(transaction: Transaction, member: Member) {
 export async function dropFromCalls(uid: string) {
   for await (const calls of pagesOf(queries.liveCallsOf(uid))) {
     for (const { id } of calls) {
-      await changeSession(id, async change => {
-        const { session, transaction } = change;
-        const known = await readInvite(transaction, id);
-        if (known) {
-          issueInvite(transaction, id, await drawInvite(transaction));
-          retireInvite(transaction, known);
-          session.inviteVersion += 1;
-        }
-        const seat = seatOf(session.roster, uid);
-        if (seat) {
-          change.unseat(seat.joinId, 'removed');
-        }
-      });
+      await changeSession(id, change => expel(change, uid));
     }
   }
 }

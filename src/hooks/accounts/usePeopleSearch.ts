@@ -1,21 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { Invitation, User } from '../../../core/accounts/model';
 import { queries } from '../../../core/accounts/queries';
 import { searchKey } from '../../../core/accounts/search';
 import { useMember } from '../useAccount';
 import { usePagedList } from '../usePagedList';
-
-const TYPING_PAUSE_MS = 200;
-
-/** The key for what is being typed, once the typing pauses. */
-function useSearchKey(text: string) {
-  const [key, setKey] = useState(() => searchKey(text));
-  useEffect(() => {
-    const timer = setTimeout(() => setKey(searchKey(text)), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return key;
-}
+import { useSettled } from '../useSettled';
 
 export type Standing = 'active' | 'deactivated' | 'invited';
 
@@ -25,7 +14,7 @@ export function useDirectory<Person = User | Invitation>(
   standing: Standing,
 ) {
   const { orgId } = useMember();
-  const key = useSearchKey(text);
+  const key = useSettled(searchKey(text));
   return usePagedList<Person>(
     useMemo(
       () =>
