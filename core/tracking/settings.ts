@@ -13,15 +13,15 @@ export interface TrackingSettings {
 export const BROWSER_TRACKING: TrackingSettings = {
   longSide: 320,
   framesPerSecond: 30,
-  followWork: 110_000,
-  searchWork: 130_000,
+  followWork: 100_000,
+  searchWork: 105_000,
 };
 
 /** Hermes has no JIT and shares its thread with the UI, so a step does less. */
 export const PHONE_TRACKING: TrackingSettings = {
   longSide: 320,
   framesPerSecond: 30,
-  followWork: 40_000,
+  followWork: 55_000,
   searchWork: 40_000,
 };
 

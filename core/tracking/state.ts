@@ -11,7 +11,8 @@ import type { FeatureSet } from './search/features';
 import type { Matching } from './search/match';
 import type { GreyFrame } from './types';
 
-export const STATE_VERSION = 2;
+/** Raise it whenever the shape of the state changes. */
+export const STATE_VERSION = 1;
 
 export interface Keyframe {
   readonly id: string;
@@ -27,7 +28,9 @@ export interface Keyframe {
   trace: { serial: number; warp: Warp } | null;
   /** From the keyframe to the current frame, by the scene's motion since it was last found. */
   warp: Warp | null;
+  /** When that was, and how firmly. */
   foundMs: number;
+  grip: number;
   searchedMs: number;
   scannedMs: number;
 }
@@ -74,6 +77,7 @@ export const createKeyframe = (id: string, frame: GreyFrame): Keyframe => ({
   trace: null,
   warp: null,
   foundMs: NEVER,
+  grip: 0,
   searchedMs: NEVER,
   scannedMs: NEVER,
 });

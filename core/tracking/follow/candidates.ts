@@ -19,6 +19,8 @@ import { twinGapOf, type Track } from './mark';
 import { isFresh, isHeld, isMoving, nudged } from './update';
 
 const PEAKS_TRIED = 2;
+/** With less grip, a fit that ends away from a resting mark has only slid along an edge. */
+const SLIDING_GRIP = 0.06;
 /** A resting mark this near the edge, in tracker pixels, is merely leaving the picture. */
 const EDGE_MARGIN = 6;
 
@@ -73,7 +75,12 @@ export function* candidates(
       : isBacked(sighting) &&
         meets(sighting, RETURNING) &&
         !mayBeTwin(sighting, track, keyframe, view);
-    if (isCredible) {
+    const hasSlid =
+      !moving &&
+      sighting.grip < SLIDING_GRIP &&
+      !sighting.context &&
+      gap(sighting.warp, expected) > SAME_PLACE;
+    if (isCredible && !hasSlid) {
       yield sighting;
     }
   }

@@ -6,38 +6,27 @@ import type { View } from '../scene/camera';
 import type { Track } from './mark';
 import { isMoving } from './update';
 
-const HALF_LIFE_MS = 100;
+const HALF_LIFE_MS = { loose: 120, steadilyTethered: 50 };
 /** In tracker pixels: the most that a shown mark may trail its best known place. */
-const MAX_LAG = 2.5;
-/** The scene's motion is good to about this share of itself; so much of a correction is real. */
-const SCENE_ERROR = 0.03;
+const MAX_LAG = 3;
 
 export function ease(track: Track, view: View) {
   const { lag, warp, expected } = track;
   const isShown = track.confidence > 0;
   const isSure = track.confidence === 1 && track.clear;
-  if (
-    isShown &&
-    track.shown !== 'not' &&
-    !(isSure && track.shown === 'surely') &&
-    view.link === 'measured' &&
-    !isMoving(track, view)
-  ) {
-    const correction =
-      Math.hypot(warp.e - expected.e, warp.f - expected.f) + 1e-9;
-    const share =
-      Math.max(
-        0,
-        1 -
-          (SCENE_ERROR * Math.hypot(view.motion.e, view.motion.f)) / correction,
-      ) *
-      view.agreement ** 4;
+  const isDoubtful =
+    track.shown === 'loosely' || (track.shown === 'surely' && !isSure);
+  if (isDoubtful && !isMoving(track, view)) {
+    // The less of the scene agreed on its motion, the more of the correction is real.
+    const share = view.agreement ** 4;
     lag.x += share * (expected.e - warp.e);
     lag.y += share * (expected.f - warp.f);
   }
+  const halfLifeMs =
+    HALF_LIFE_MS[track.tether?.steady ? 'steadilyTethered' : 'loose'];
   const kept = isShown
     ? Math.min(
-        0.5 ** (view.elapsedMs / HALF_LIFE_MS),
+        0.5 ** (view.elapsedMs / halfLifeMs),
         MAX_LAG / Math.hypot(lag.x, lag.y),
       )
     : 0;

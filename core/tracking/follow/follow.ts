@@ -10,6 +10,7 @@ import { NEVER, type Track } from './mark';
 import { isCertain } from './evidence';
 import { recover } from './recover';
 import {
+  isFresh,
   isHeld,
   isMoving,
   predict,
@@ -26,7 +27,7 @@ interface Turn {
 
 /** Marks this near the picture, in tracker pixels, still have part of their patch in it. */
 const EDGE_MARGIN = 6;
-/** The share of the work that goes to glances; the rest is kept for marks in trouble. */
+/** The share of the work that goes to glances; marks in trouble come first for the rest. */
 const GLANCE_SHARE = 0.5;
 /** A part that moves by itself cannot wait as long for its turn. */
 const MOVING_URGENCY = 4;
@@ -99,6 +100,11 @@ export function followMarks(
       recover(track, keyframe, view, glance);
     } else {
       recordMiss(track, view);
+    }
+  }
+  for (const { track } of turns) {
+    if (left() > 0 && track.confidence === 1 && !isFresh(track, view)) {
+      takeGlance(track, view);
     }
   }
 }

@@ -14,6 +14,8 @@ const URGENT_SCORE = 0.75;
 /** Below these a lesson only changes which cells are trusted, not how they look. */
 const RECUT_SCORE = { moving: 0.55, resting: 0.72 };
 const MIN_SCORE = 0.45;
+/** A resting patch that matches its keyframe this well has nothing to learn. */
+const PERFECT_SCORE = 0.97;
 const RECOGNISED_SCORE = 0.75;
 
 export function takeLesson(
@@ -40,6 +42,9 @@ export function takeLesson(
   }
   if (original && isClear(original) && !track.tether) {
     track.warp = original.warp;
+  }
+  if (!original && !isMoving && score >= PERFECT_SCORE) {
+    return;
   }
   const mayRecut = isMoving
     ? score >= RECUT_SCORE.moving

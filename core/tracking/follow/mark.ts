@@ -45,7 +45,11 @@ export interface Track {
   lessons: number;
   cutMs: number;
   /** While in doubt: the whole keyframe's warp, and the mark's place on the keyframe. */
-  tether: { readonly scene: Warp; readonly place: Warp } | null;
+  tether: {
+    readonly scene: Warp;
+    readonly place: Warp;
+    readonly steady: boolean;
+  } | null;
   untetheredMs: number;
   outline: Outline | null;
   twinGap: number | null;

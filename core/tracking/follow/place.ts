@@ -25,6 +25,8 @@ import { recordSighting } from './update';
 
 /** A growing stroke gets a new patch at most this often. */
 const RECUT_INTERVAL_MS = 250;
+/** So many cells do not match by chance. */
+const PROVING_EVIDENCE = 7;
 
 export const pointOf = ({ anchor, track }: Mark, keyframe: Keyframe) =>
   track?.patch.point ?? toTracker(anchor.point, keyframe.extent);
@@ -56,7 +58,7 @@ export function orient(
   return track;
 }
 
-/** Shows the mark where `warp` puts it, if the keyframe's patch matches there. */
+/** Shows the mark where `warp` puts it, if the keyframe's patch matches there. An unlikely warp needs proof. */
 export function recognise(
   mark: Mark,
   keyframe: Keyframe,
@@ -70,14 +72,13 @@ export function recognise(
   }
   const patch = mark.track?.patch ?? patchFor(mark, keyframe);
   const sighting = locate(patch, 'original', view.pyramid, guess, 2);
-  const isClear = meets(sighting, RETURNING);
-  if (
-    !(isLikely
-      ? isClear ||
-        isBacked(sighting) ||
-        (meets(sighting, EXPECTED) && gap(sighting.warp, guess) < SAME_PLACE)
-      : isClear && (isBacked(sighting) || sighting.evidence > 7))
-  ) {
+  const isStrong = meets(sighting, RETURNING);
+  const confirms =
+    isBacked(sighting) ||
+    (meets(sighting, EXPECTED) && gap(sighting.warp, guess) < SAME_PLACE);
+  const proves =
+    isStrong && (isBacked(sighting) || sighting.evidence > PROVING_EVIDENCE);
+  if (!(isLikely ? isStrong || confirms : proves)) {
     return false;
   }
   const track = (mark.track ??= createTrack(patch, guess, view.timeMs));

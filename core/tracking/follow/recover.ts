@@ -1,5 +1,5 @@
 /** The thorough look for a mark that was not clearly where it was expected. */
-import { around, gap } from '../geometry/warp';
+import { around, gap, STILL } from '../geometry/warp';
 import type { Fit } from '../patch/align';
 import { locate, type Sighting } from '../patch/locate';
 import type { View } from '../scene/camera';
@@ -12,6 +12,7 @@ import { isHeld, isMoving, recordMiss, recordSighting, rest } from './update';
 
 /** The score that a sighting loses for each tracker pixel from the expected place. */
 const SURPRISE = 0.004;
+const SWING_PER_MS = 0.3;
 const BACKING_BONUS = 0.1;
 /** A sighting ends the look if it scores this, and nearly what the last one did. */
 const GOOD_SCORE = 0.8;
@@ -101,11 +102,15 @@ export function recover(
       return;
     }
   }
-  const holder =
-    atRest ??
-    (context && meets(context, HOLDING) && !isMoving(track, view)
+  const surroundings =
+    context && meets(context, HOLDING) && !isMoving(track, view)
       ? context
-      : null);
+      : null;
+  // A fast swing bends the picture, so that the close surroundings know better than the whole.
+  const isSwinging = gap(view.motion, STILL) > SWING_PER_MS * view.elapsedMs;
+  const holder = isSwinging
+    ? (surroundings ?? atRest)
+    : (atRest ?? surroundings);
   if (holder) {
     rest(track, holder.warp, view);
   }

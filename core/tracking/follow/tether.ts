@@ -20,12 +20,21 @@ import type { Keyframe } from '../state';
 import type { Track } from './mark';
 
 /** To tie a mark, and to keep it tied while a hand covers most of the view. */
-const FIRST_AGREEMENT = 0.45;
+const FIRST_AGREEMENT = 0.35;
 const LATER_AGREEMENT = 0.2;
+/** A view of little but straight edges would let the tether slide. */
+const MIN_GRIP = 0.3;
+/** With this grip the tether is steadier than the scene's motion, which a hand can spoil. */
+const STEADY_GRIP = 2.5;
 const RETRY_MS = 300;
 /** In tracker pixels: a scene found further from its expected place is another surface. */
 const MAX_PULL = 7;
+const ON_PLANE = 0.3;
+/** The share of its distance from the plane that a mark keeps in each step. */
 const EASING = 0.7;
+/** Differences of score that mean something, and nothing. */
+const TELLING_SCORE = 0.3;
+const SCORE_NOISE = 0.02;
 /** In tracker pixels: places this close are on one surface. */
 export const SAME_SURFACE = 2.5;
 
@@ -40,18 +49,18 @@ function findKeyframe(
   if (known && gap(around(known, point), around(guess, point)) < SAME_SURFACE) {
     return known;
   }
-  const { warp, agreement } = (track.tether ? registerClose : registerDistant)(
-    keyframe.pyramid,
-    view.pyramid,
-    guess,
-  );
+  const { warp, agreement, grip } = (
+    track.tether ? registerClose : registerDistant
+  )(keyframe.pyramid, view.pyramid, guess);
   if (
     agreement < (track.tether ? LATER_AGREEMENT : FIRST_AGREEMENT) ||
+    grip < MIN_GRIP ||
     !isPlausible(warp)
   ) {
     return null;
   }
   keyframe.warp = warp;
+  keyframe.grip = grip;
   keyframe.foundMs = view.timeMs;
   return warp;
 }
@@ -80,12 +89,20 @@ export function checkTethered(track: Track, keyframe: Keyframe, view: View) {
   const drawn = shift(point.x, point.y);
   const place = track.tether?.place ?? chain(track.warp, invert(scene));
   const fit = checkAt(place);
+  const steady = keyframe.grip >= STEADY_GRIP;
+  const offPlane = gap(place, drawn);
+  const onPlane = offPlane < ON_PLANE ? fit : checkAt(drawn);
+  if (onPlane.score > fit.score + TELLING_SCORE) {
+    track.tether = { scene, steady, place: drawn };
+    return onPlane;
+  }
   // Unless the patch shows that its part lies off the scene's plane, it eases back onto it.
   const belongs =
-    gap(place, drawn) < 0.3 ||
-    (fit.score > 0.3 && checkAt(drawn).score >= fit.score - 0.02);
+    onPlane.score >= fit.score - SCORE_NOISE &&
+    (fit.score > TELLING_SCORE || offPlane < SAME_SURFACE);
   track.tether = {
     scene,
+    steady,
     place: belongs
       ? chain(partOf(chain(place, invert(drawn)), EASING), drawn)
       : place,

@@ -22,6 +22,13 @@ const SPEED_GAIN = 0.7;
 const OWN_SPEED = 0.02;
 /** With less grip a sighting may have slid, so neither speed nor looks are learnt from it. */
 const FIRM_GRIP = 0.06;
+/** The share of its own speed that a mark keeps in a step: unseen, and seen with little grip. */
+const UNSEEN_SPEED = 0.6;
+const SLIPPING_SPEED = 0.5;
+/** The scene's motion is good to about this share of itself. */
+const SCENE_ERROR = 0.1;
+/** A moving part shows at least this share of its own speed in the picture. */
+const VISIBLE_SPEED = 0.7;
 const MOMENT_MS = 300;
 /** A poorer sighting cannot show that a resting part has begun to move. */
 const STARTING_SCORE = 0.7;
@@ -58,18 +65,15 @@ export function predict(track: Track, view: View) {
     track.confidence = 0;
     track.oriented &&= view.link !== 'cut';
   }
-  if (track.confidence === 0) {
-    halt(track.ownVelocity, view.elapsedMs > PAUSE_MS ? 0 : 0.6);
+  if (track.confidence === 0 || !isFresh(track, view)) {
+    halt(track.ownVelocity, view.elapsedMs > PAUSE_MS ? 0 : UNSEEN_SPEED);
   }
   if (isBlind(view)) {
     track.placedMs = NEVER;
   }
   track.tether =
     track.tether && isHeld(track, view)
-      ? {
-          scene: chain(track.tether.scene, view.motion),
-          place: track.tether.place,
-        }
+      ? { ...track.tether, scene: chain(track.tether.scene, view.motion) }
       : null;
   track.before = track.warp;
   track.warp = track.expected = nudged(
@@ -89,18 +93,21 @@ export function recordSighting(track: Track, fit: Fit, view: View) {
     ownVelocity.y += (SPEED_GAIN * (warp.f - track.warp.f)) / unseenMs;
     velocity.x = (warp.e - track.before.e) / unseenMs;
     velocity.y = (warp.f - track.before.f) / unseenMs;
+  } else {
+    halt(ownVelocity);
+    halt(velocity);
   }
   track.firm = grip >= FIRM_GRIP;
   if (!track.firm) {
-    halt(ownVelocity, isMoving(track, view) ? 0.5 : 0);
+    halt(ownVelocity, isMoving(track, view) ? SLIPPING_SPEED : 0);
   }
   // A mark that stays put in the picture while the scene moves is being passed by something large.
   const speed = Math.hypot(velocity.x, velocity.y);
   const ownSpeed = Math.hypot(ownVelocity.x, ownVelocity.y);
   const sceneSpeed = gap(view.motion, STILL) / elapsedMs;
   const movesItself =
-    ownSpeed > OWN_SPEED + 0.1 * sceneSpeed &&
-    speed > Math.max(OWN_SPEED, 0.7 * ownSpeed);
+    ownSpeed > OWN_SPEED + SCENE_ERROR * sceneSpeed &&
+    speed > Math.max(OWN_SPEED, VISIBLE_SPEED * ownSpeed);
   if (movesItself && (score >= STARTING_SCORE || isMoving(track, view))) {
     track.movedMs = timeMs;
   }

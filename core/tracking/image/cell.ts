@@ -36,9 +36,9 @@ export interface Cell extends Movement {
 }
 
 /** Keeps a step along a straight edge finite. */
-const DAMPING = 0.01;
+const DAMPING = 0.007;
 /** This share of an even ramp is ignored: glare makes ramps, and all ramps look alike. */
-const RAMP = 0.7 / ((CELL_AREA * (CELL_AREA - 1)) / 12);
+const RAMP = 0.78 / ((CELL_AREA * (CELL_AREA - 1)) / 12);
 /** Sureness that is false: from a straight edge's jagged pixels, and from noise. */
 const JAGGED_SHARE = 0.1;
 const SLOPE_NOISE = 0.3;

@@ -36,10 +36,16 @@ const MAX_STEPS = 5;
 const SETTLED = 0.15;
 /** The squared distance from the common movement, in samples, that halves a cell's say. */
 const STRAY = 0.3;
+const HARMLESS_STRAY = 0.3;
+/** A tier with hardly more texture in view than this cannot score well. */
+const MIN_SAY = 0.05;
+const CORE_LEAN = 0.3;
+/** A fit that is going to succeed gains at least this much score with each step. */
+const GAIN_PER_STEP = 0.12;
 const STIFFNESS: Stiffness = {
   shift: 0.015,
   turn: 6,
-  shear: 15,
+  shear: 30,
   perspective: Infinity,
 };
 /** Holds back a tier with too little grip, which noise would push along its edge. */
@@ -93,7 +99,7 @@ function compareTier(
   voters: Cell[],
 ) {
   const grid = gridOf(warp, tier.spacing);
-  let all = 0.05;
+  let all = MIN_SAY;
   let matching = 0;
   let coreAll = 0;
   let coreMatching = 0;
@@ -124,7 +130,7 @@ function compareTier(
   const score = matching / all;
   return {
     score,
-    core: (coreMatching + 0.3 * score) / (coreAll + 0.3),
+    core: (coreMatching + CORE_LEAN * score) / (coreAll + CORE_LEAN),
     evidence,
   };
 }
@@ -138,7 +144,7 @@ function correctionFor(voters: Cell[], stiffness: Stiffness) {
     worst = stray > worst ? stray : worst;
   }
   spend(200);
-  return worst < 0.3 ? rough : fitWarp(voters, stiffness);
+  return worst < HARMLESS_STRAY ? rough : fitWarp(voters, stiffness);
 }
 
 export const levelOf = (tier: Tier, pyramid: Pyramid, warp: Warp) =>
@@ -198,8 +204,7 @@ export function alignTier(
     const moved =
       Math.hypot(change.e, change.f) +
       (CELL / 2) * Math.hypot(change.a - 1, change.b, change.c, change.d - 1);
-    // A fit that is going to succeed gains at least this much with each step.
-    const hopeless = score < 0.12 * (step - 1);
+    const hopeless = score < GAIN_PER_STEP * (step - 1);
     if (moved < SETTLED || hopeless || step === MAX_STEPS) {
       return { warp, spacing: tier.spacing, score, core, evidence, grip };
     }

@@ -33,12 +33,13 @@ export function learnTier(
     if (!readCell(slot.original, level, grid)) {
       continue;
     }
-    if (
-      slot.original.match >= ORIGINAL_SERVES ||
-      (slot.recent &&
-        (!readCell(slot.recent, level, grid) ||
-          slot.recent.match < slot.original.match))
-    ) {
+    const { original, recent } = slot;
+    const keepsRecent =
+      recent &&
+      original.match < ORIGINAL_SERVES &&
+      readCell(recent, level, grid) &&
+      recent.match >= original.match;
+    if (!keepsRecent) {
       slot.recent = null;
     }
     const cell = slot.recent ?? slot.original;

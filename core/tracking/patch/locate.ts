@@ -12,6 +12,7 @@ export interface Sighting extends Fit {
 
 /** A tier whose samples lie closer than this many pixels finds no detail of its own. */
 const MIN_PIXELS_PER_SAMPLE = 0.55;
+const MIN_FINER_TEXTURE = 1.5;
 const MIN_CONTEXT_SCORE = 0.5;
 const MIN_CONTEXT_EVIDENCE = 2.5;
 
@@ -67,7 +68,7 @@ export function locate(
   // A finer tier that is only an edge cannot lead, but it can still correct or object.
   const finer = patch.tiers[leading - 1];
   if (
-    finer?.texture > 1.5 &&
+    finer?.texture > MIN_FINER_TEXTURE &&
     score > MIN_CONTEXT_SCORE &&
     isResolved(finer, pyramid, guess)
   ) {

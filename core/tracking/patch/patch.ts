@@ -49,7 +49,7 @@ const CELLS_ACROSS = 4;
 /** In samples. */
 export const TIER_RADIUS = (CELLS_ACROSS * CELL) / 2;
 const SPACINGS = [1, 2, 4, 8];
-/** In samples: the four middle cells get about half of the say. */
+/** In samples: the four middle cells get about half of the say, and less in wide tiers. */
 const FOCUS_RADIUS = 6;
 /** With a border for the slopes. */
 const SIDE = 2 * TIER_RADIUS + 2;
@@ -89,7 +89,7 @@ function createSlot(index: number, spacing: number): Slot {
   const x = ((index % CELLS_ACROSS) + 0.5) * CELL - TIER_RADIUS;
   const y = (Math.floor(index / CELLS_ACROSS) + 0.5) * CELL - TIER_RADIUS;
   const focus = Math.exp(
-    -(x * x + y * y) / (2 * (FOCUS_RADIUS + 0.5 * spacing) ** 2),
+    -(x * x + y * y) / (2 * (FOCUS_RADIUS + spacing / 2) ** 2),
   );
   return { original: createCell(x, y), recent: null, focus, trust: 1 };
 }

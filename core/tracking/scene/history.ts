@@ -11,7 +11,7 @@ export interface PastFrame extends GreyFrame {
   readonly clockMs: number;
   readonly timeMs: number;
   thumbnail: Float32Array | null;
-  /** The motion to a later frame, once measured; its warp is null if that failed. */
+  /** The motion to a later frame, once measured; its warp is null across a cut. */
   link: { readonly serial: number; readonly warp: Warp | null } | null;
 }
 

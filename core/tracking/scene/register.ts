@@ -35,7 +35,7 @@ const WARM_UP: readonly Stage[] = [
   { spacing: 4, cells: 40, stiffness: FREE },
 ];
 /** In samples. */
-const TOLERANCE = 0.45;
+const TOLERANCE = 0.38;
 /** Fewer cells, or a smaller share of them, can agree by chance. */
 const MIN_AGREEING = 4;
 const MIN_SHARE = 0.25;

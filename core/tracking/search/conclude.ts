@@ -17,7 +17,7 @@ import { isAdrift, isMissing } from './wanted';
 
 const MIN_MEMBERS = 5;
 
-const MIN_GRIP = 0.5;
+const MIN_GRIP = 1.2;
 const MIN_AGREEMENT = 0.4;
 /** Matches within this many tracker pixels of a mark may lie on its part. */
 const PART_RADIUS = 36;
@@ -47,6 +47,7 @@ export function tryScene(
     shareBearings(groups, keyframe.warp, warp, view);
   }
   keyframe.warp = warp;
+  keyframe.grip = grip;
   keyframe.foundMs = view.timeMs;
   sought(marks, view).forEach((mark, index) => {
     if (

@@ -33,7 +33,7 @@ export const KEYFRAME_SIZES = [1, Math.SQRT2];
 const GRID = 7;
 const DIRECTION_RADIUS = 5;
 
-/** Pairs of samples two to four apart within the grid's circle, spread evenly. */
+/** Pairs of samples up to four apart within the grid's circle, spread evenly. */
 const PAIRS = (() => {
   const places = Array.from({ length: GRID * GRID }, (_, at) => ({
     at,
