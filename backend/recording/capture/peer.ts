@@ -33,10 +33,13 @@ export function createPeer(settings: PeerSettings) {
   return new RTCPeerConnection({
     ...settings,
     bundlePolicy: 'max-bundle',
+    // werift spells two of these names in another case than WebRTC's own code does.
     codecs: {
-      audio: [opus({ payloadType: PAYLOAD_TYPES.opus })],
+      audio: [
+        opus({ mimeType: 'audio/opus', payloadType: PAYLOAD_TYPES.opus }),
+      ],
       video: [
-        h264({ payloadType: PAYLOAD_TYPES.h264 }),
+        h264({ mimeType: 'video/H264', payloadType: PAYLOAD_TYPES.h264 }),
         vp8({ payloadType: PAYLOAD_TYPES.vp8 }),
       ],
     },
