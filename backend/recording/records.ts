@@ -34,9 +34,15 @@ export async function findRecording(
 /** Holds a recording's segments and parts. No grant is ever given for it. */
 export const workFolder = (id: string) => `${RECORDINGS}/${id}/`;
 
+/** Each piece has a folder of its own, since the store removes only folders. */
+const PIECE = 'piece';
+
+export const removePiece = (blobs: BlobStore, key: string) =>
+  blobs.removeFolder(key.slice(0, -PIECE.length));
+
 /** Gives the key, which is new each time, so that a repeated task overwrites nothing. */
 export async function storeBytes(blobs: BlobStore, id: string, bytes: Buffer) {
-  const key = workFolder(id) + randomUUID();
+  const key = `${workFolder(id)}${randomUUID()}/${PIECE}`;
   await blobs.write(key, bytes, 'application/octet-stream');
   return key;
 }

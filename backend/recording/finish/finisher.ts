@@ -7,6 +7,7 @@ import {
   findRecording,
   readValue,
   recordingRef,
+  removePiece,
   storeBytes,
   storeValue,
   workFolder,
@@ -44,7 +45,7 @@ async function addPart(
     storeBytes(blobs, recordingId, part.bytes),
     storeValue(blobs, recordingId, part.carry),
   ]);
-  return changeRecording(crew, job, (recording, transaction) => {
+  const after = await changeRecording(crew, job, (recording, transaction) => {
     // A task can be delivered twice.
     if (recording.partCount !== before.partCount) {
       return;
@@ -63,6 +64,9 @@ async function addPart(
       finisher: handOn ? null : recording.finisher,
     } satisfies Partial<Recording>);
   });
+  const spent = after?.carryKey === carryKey ? [key, before.carryKey] : [];
+  await Promise.all(spent.map(used => used && removePiece(blobs, used)));
+  return after;
 }
 
 async function work(job: Job, crew: Crew, earlierTries: number) {

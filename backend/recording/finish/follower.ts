@@ -7,13 +7,13 @@ import {
   createTracker,
   decodeKeyframe,
   restoreTracker,
-  type GreyFrame,
+  trackingSize,
   type Tracker,
 } from '../../../core/tracking';
-import { shrink } from '../../../core/tracking/image/resize';
 import { logFailure } from '../../shared/errors';
 import type { TimedPicture } from './decoder';
 import type { Replay, TimedMark } from './replay';
+import { greyOf } from './yuv';
 
 /** A mark is stored at pen-up. Looking for it from about pen-down, the tracker has it by then. */
 const HEAD_START_MS = 2000;
@@ -26,22 +26,6 @@ export interface Followed {
   anchored: Set<string>;
   sightings: Sightings;
   steppedAt: number;
-}
-
-/** Keyframes use the whole range of brightness, and video does not. */
-const FULL_RANGE = Uint8ClampedArray.from(
-  { length: 256 },
-  (_, luma) => ((luma - 16) * 255) / 219,
-);
-
-function greyOf({ width, height, planes }: TimedPicture): GreyFrame {
-  const pixels = new Uint8Array(
-    planes.buffer,
-    planes.byteOffset,
-    width * height,
-  );
-  const small = shrink({ width, height, pixels }, TRACKING.longSide);
-  return { ...small, pixels: small.pixels.map(luma => FULL_RANGE[luma]) };
 }
 
 /** Follows the call's anchored marks through the recorded pictures. It rests while there are none. */
@@ -80,7 +64,8 @@ export class Follower {
     if (wanted.length > 0) {
       this.tracker ??= createTracker(TRACKING);
       await this.anchor(this.tracker, wanted);
-      const placements = this.tracker.step(greyOf(picture), at);
+      const grey = greyOf(picture, trackingSize(picture, TRACKING.longSide));
+      const placements = this.tracker.step(grey, at);
       this.sightings = nextSightings(
         this.sightings,
         placements,

@@ -5,6 +5,7 @@ import {
   type Size,
   type Viewport,
 } from '../../../core/marks/space';
+import type { GreyFrame } from '../../../core/tracking';
 
 export interface Picture extends Size {
   readonly planes: Buffer;
@@ -62,6 +63,35 @@ export function framed(picture: Picture, size: Size): Picture {
     plane += stride * (size.height >> shift);
   }
   return frame;
+}
+
+/** The tracker's frame, in full range. Four samples a pixel are enough, and far cheaper than a true average. */
+export function greyOf(picture: Picture, { width, height }: Size): GreyFrame {
+  const { planes } = picture;
+  const taps = (count: number, side: number, stride: number) =>
+    Int32Array.from(
+      { length: 2 * count },
+      (_, tap) => Math.floor(((tap + 0.5) * side) / (2 * count)) * stride,
+    );
+  const columns = taps(width, picture.width, 1);
+  const rows = taps(height, picture.height, picture.width);
+  const pixels = new Uint8ClampedArray(width * height);
+  let at = 0;
+  for (let row = 0; row < rows.length; row += 2) {
+    const upper = rows[row];
+    const lower = rows[row + 1];
+    for (let column = 0; column < columns.length; column += 2) {
+      const left = columns[column];
+      const right = columns[column + 1];
+      const sum =
+        planes[upper + left] +
+        planes[upper + right] +
+        planes[lower + left] +
+        planes[lower + right];
+      pixels[at++] = ((sum - 4 * BLACK) * 298 + 512) >> 10;
+    }
+  }
+  return { width, height, pixels: new Uint8Array(pixels.buffer) };
 }
 
 /** RGBA pixels, not premultiplied, and their place in a frame. */

@@ -61,65 +61,69 @@ test('ffmpeg may end with input unread', async () => {
   expect(await runFfmpeg([input], '-frames:v 1 -f rawvideo')).toHaveLength(4);
 });
 
-test('a VP8 picture is turned upright, and one that cannot be decoded costs only its own segment', async () => {
-  const redThenBlue = 'color=red:s=128x72,drawbox=x=64:c=blue:t=fill';
-  const ivf = await runFfmpeg(
-    [],
-    `-f lavfi -i ${redThenBlue} -frames:v 1 -c:v libvpx -f ivf`,
-  );
-  const segmentOf = (from: number, data: Buffer) => ({
-    from,
-    to: from + 300,
-    scenes: [
-      {
-        at: 0,
-        presenterId: 'u',
-        view: 'u:back',
-        picture: 'live',
-        freezeId: null,
-      },
-    ],
-    clips: [
-      { uid: 'u', codec: 'vp8', frames: [{ at: from - 50, turns: 1, data }] },
-    ],
-    voices: [],
-  });
-  const options = { replay: { marks: [] }, longSide: 128, lenient: false };
+test.each([
+  ['vp8', 'libvpx'],
+  ['h264', 'libx264 -profile:v baseline'],
+])(
+  'a picture in %s is turned upright, and one that cannot be decoded costs only its own segment',
+  async (codec, encoder) => {
+    const redThenBlue = 'color=red:s=128x72,drawbox=x=64:c=blue:t=fill';
+    const keyframe = await runFfmpeg(
+      [],
+      `-f lavfi -i ${redThenBlue} -frames:v 1 -c:v ${encoder} -f rawvideo`,
+    );
+    const segmentOf = (from: number, data: Buffer) => ({
+      from,
+      to: from + 300,
+      scenes: [
+        {
+          at: 0,
+          presenterId: 'u',
+          view: 'u:back',
+          picture: 'live',
+          freezeId: null,
+        },
+      ],
+      clips: [{ uid: 'u', codec, frames: [{ at: from - 50, turns: 1, data }] }],
+      voices: [],
+    });
+    const options = { replay: { marks: [] }, longSide: 128, lenient: false };
 
-  const first = await renderPart(
-    segmentOf(1000, ivf.subarray(44)),
-    undefined,
-    options,
-  );
-  const broken = segmentOf(1300, Buffer.from('not a picture'));
-  await expect(renderPart(broken, first.carry, options)).rejects.toThrow(
-    'ffmpeg failed',
-  );
-  const second = await renderPart(broken, first.carry, {
-    ...options,
-    lenient: true,
-  });
+    const first = await renderPart(
+      segmentOf(1000, keyframe),
+      undefined,
+      options,
+    );
+    const broken = segmentOf(1300, Buffer.from('not a picture'));
+    await expect(renderPart(broken, first.carry, options)).rejects.toThrow(
+      'ffmpeg failed',
+    );
+    const second = await renderPart(broken, first.carry, {
+      ...options,
+      lenient: true,
+    });
 
-  const { head, tail } = await wrapParts(
-    [...first.chunks, ...second.chunks],
-    second.carry,
-  );
-  const frames = await readFrames(
-    saved(head, first.bytes, second.bytes, tail),
-    frame => ({
-      size: [frame.width, frame.height],
-      upright:
-        isNear(colorAt(frame, 0.5, 0.2), '#FF0000') &&
-        isNear(colorAt(frame, 0.5, 0.8), '#0000FF'),
-      notice: isNear(colorAt(frame, 0.5, 0.2), HALO_COLOR),
-    }),
-  );
-  expect(frames).toEqual(
-    [0, 100, 200, 300, 400, 500].map(atMs => ({
-      atMs,
-      size: [72, 128],
-      upright: atMs < 300,
-      notice: atMs >= 300,
-    })),
-  );
-});
+    const { head, tail } = await wrapParts(
+      [...first.chunks, ...second.chunks],
+      second.carry,
+    );
+    const frames = await readFrames(
+      saved(head, first.bytes, second.bytes, tail),
+      frame => ({
+        size: [frame.width, frame.height],
+        upright:
+          isNear(colorAt(frame, 0.5, 0.2), '#FF0000') &&
+          isNear(colorAt(frame, 0.5, 0.8), '#0000FF'),
+        notice: isNear(colorAt(frame, 0.5, 0.2), HALO_COLOR),
+      }),
+    );
+    expect(frames).toEqual(
+      [0, 100, 200, 300, 400, 500].map(atMs => ({
+        atMs,
+        size: [72, 128],
+        upright: atMs < 300,
+        notice: atMs >= 300,
+      })),
+    );
+  },
+);
