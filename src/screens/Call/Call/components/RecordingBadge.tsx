@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { LIMIT_WARNING_MS } from '../../../../../core/recording/limits';
 import { runningRecording } from '../../../../../core/recording/model';
 import { Pill } from '../../../../components/Pill/Pill';
-import { useSession } from '../../../../hooks/call/useCall';
+import { useCall, useSession } from '../../../../hooks/call/useCall';
 import { useNow } from '../../../../hooks/useNow';
 import { useSelect } from '../../../../hooks/useStore';
+import { useWatched } from '../../../../hooks/useWatched';
 import { stopwatch } from '../../../../utils/format';
 
 function Clock({ startedAt, endsAt }: { startedAt: number; endsAt: number }) {
@@ -38,6 +39,7 @@ function Clock({ startedAt, endsAt }: { startedAt: number; endsAt: number }) {
 export function RecordingBadge() {
   const recording = runningRecording(useSession());
   const participants = useSelect(state => state.call.participants);
+  const lost = useWatched(useCall().mesh.recorderLost);
   if (!recording) {
     return null;
   }
@@ -45,7 +47,7 @@ export function RecordingBadge() {
   if (startedAt === null || endsAt === null) {
     return <Pill tone="red" icon={CircleDot} label="Starting…" />;
   }
-  if (state === 'interrupted' && missingIds.length === 0) {
+  if ((lost || state === 'interrupted') && missingIds.length === 0) {
     return (
       <Pill tone="amber" icon={TriangleAlert} label="Recording interrupted" />
     );
