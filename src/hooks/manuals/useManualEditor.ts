@@ -30,6 +30,12 @@ export interface Edit {
 
 const copyName = (id: string) => `manuals/edit/${id}`;
 
+const UNSAVED_ID = 'manuals/unsaved';
+
+/** The id for a new manual, or that of the one left unsaved on this device. */
+export const newManualId = async () =>
+  (await readCopy<string>(UNSAVED_ID)) ?? uuid();
+
 const newStep = (): Step => ({
   id: uuid(),
   text: '',
@@ -83,10 +89,12 @@ export function useManualEditor(id: string, opened: Edit) {
   const changed = !ending && !sameDraft(edit.base, edit.draft);
 
   // A reload or a closed app loses nothing that was typed.
-  useEffect(
-    () => saveCopy(copyName(id), changed ? edit : null),
-    [id, edit, changed],
-  );
+  useEffect(() => {
+    saveCopy(copyName(id), changed ? edit : null);
+    if (opened.base.revision === 0) {
+      saveCopy(UNSAVED_ID, changed ? id : null);
+    }
+  }, [id, opened, edit, changed]);
 
   const saving = useTask(async (published: boolean) => {
     const waiting = edit.draft.steps.findIndex(step =>

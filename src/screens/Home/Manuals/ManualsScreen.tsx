@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { v4 as uuid } from 'uuid';
 import { NoNetworkBanner } from '../../../components/Banner/Banner';
 import { IconButton } from '../../../components/Button/IconButton';
 import { HeroHeader } from '../../../components/HeroHeader/HeroHeader';
@@ -11,6 +10,7 @@ import {
   noManuals,
 } from '../../../components/ManualList/ManualSearch';
 import { ListPage } from '../../../components/Page/ListPage';
+import { newManualId } from '../../../hooks/manuals/useManualEditor';
 import { useManualList } from '../../../hooks/manuals/useManualList';
 import { useMember } from '../../../hooks/useAccount';
 import type { MemberNavigation } from '../../../types/navigation';
@@ -20,7 +20,8 @@ export default function ManualsScreen() {
   const { orgName, role } = useMember();
   const [typed, setTyped] = useState('');
   const list = useManualList(typed);
-  const create = () => navigation.navigate('EditManual', { id: uuid() });
+  const create = async () =>
+    navigation.navigate('EditManual', { id: await newManualId() });
 
   return (
     <ListPage
