@@ -24,7 +24,6 @@ export const viewerStyles = (palette: Palette) =>
     instruction: { fontSize: 18, lineHeight: 27 },
     media: {
       borderRadius: RADIUS.row,
-      backgroundColor: palette.matte,
       overflow: 'hidden',
     },
     enlarge: { position: 'absolute', top: 8, right: 8 },

@@ -12,6 +12,8 @@ import { viewerStyles } from './ManualViewer.styles';
 
 /** At most this much of the window, so that there is always room to scroll by. */
 const HEIGHT_SHARE = 0.5;
+/** A video's seek bar and buttons, which lie below its picture. */
+const PLAYER_CONTROLS = 104;
 
 export function StepMedia({ item }: { item: Item }) {
   const styles = useStyles(viewerStyles);
@@ -20,15 +22,15 @@ export function StepMedia({ item }: { item: Item }) {
   const [enlarged, setEnlarged] = useState(false);
   const natural =
     item.width && item.height ? (width * item.height) / item.width : Infinity;
+  const height =
+    Math.min(natural, window.height * HEIGHT_SHARE) +
+    (item.kind === 'video' ? PLAYER_CONTROLS : 0);
 
   return (
     <View
       testID="step-media"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[
-        styles.media,
-        { height: Math.min(natural, window.height * HEIGHT_SHARE) },
-      ]}
+      style={[styles.media, { height }]}
     >
       {enlarged ? (
         <MediaModal item={item} onClose={() => setEnlarged(false)} />
