@@ -9,7 +9,11 @@ import type {
   Inputs,
 } from '../../types/capture';
 import { CaptureError } from '../../utils/captureError';
-import { askForBluetoothHeadsets, requirePermission } from './permissions';
+import {
+  askForBluetoothHeadsets,
+  askForCallNotification,
+  requirePermission,
+} from './permissions';
 import { watchBackground } from './system';
 import { LOCAL, publishVideo } from './videoSources';
 
@@ -34,7 +38,9 @@ export const microphones: Inputs<Capture> = {
   async open(_, replacing) {
     replacing?.close();
     const stream = await openStream('audio', {});
+    // Asked before the camera opens, since a prompt pauses it.
     await askForBluetoothHeadsets();
+    await askForCallNotification();
     return {
       track: stream.getAudioTracks()[0],
       inputId: 'default',
