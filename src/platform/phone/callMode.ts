@@ -1,8 +1,11 @@
 import { AppRegistry } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import { createWatchable } from '../../../core/emitter';
 import type { Unsubscribe } from '../../../core/fields';
 import CallService from './specs/NativeCallServiceAndroid';
 import { inBackground, watchBackground } from './system';
+
+export const inCall = createWatchable(false);
 
 let callOver = Promise.resolve();
 
@@ -36,9 +39,11 @@ function keepRunning(service: NonNullable<typeof CallService>): Unsubscribe {
  */
 export function enterCall(): Unsubscribe {
   InCallManager.start({ media: 'video' });
+  inCall.set(true);
   const stopService = CallService && keepRunning(CallService);
   return () => {
     stopService?.();
     InCallManager.stop();
+    inCall.set(false);
   };
 }
