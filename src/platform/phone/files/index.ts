@@ -8,8 +8,9 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { saveDocuments } from '@react-native-documents/picker';
 import { fromByteArray, toByteArray } from 'base64-js';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { modals } from '../../../services/modals';
 import type { Files } from '../../../types/files';
 import { Problem } from '../../../utils/errors';
 import { addressOf, pathOf, removeIfThere } from './paths';
@@ -46,6 +47,12 @@ async function namedCopy(address: string, name: string) {
   return `${folder}/${name}`;
 }
 
+/** The library presents its preview from the root, which iOS refuses under a modal. The share sheet offers other apps. */
+const openOnIos = (path: string) =>
+  modals.open > 0
+    ? Share.share({ url: addressOf(path) })
+    : BlobUtil.ios.openDocument(path);
+
 export const files: Files = {
   pick: pickFiles,
   async keep(id, bytes) {
@@ -77,7 +84,7 @@ export const files: Files = {
     const path = await namedCopy(address, name);
     try {
       await (Platform.OS === 'ios'
-        ? BlobUtil.ios.openDocument(path)
+        ? openOnIos(path)
         : BlobUtil.android.actionViewIntent(path, mime));
     } catch (cause) {
       throw new Problem(

@@ -8,6 +8,8 @@ import {
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { pause } from '../../../../core/serial';
+import { DISMISSAL_MS, modals } from '../../../services/modals';
 import type { Files, LocalFile } from '../../../types/files';
 import { Problem } from '../../../utils/errors';
 import { addressOf, pathOf } from './paths';
@@ -87,5 +89,10 @@ async function adopt({ uri = '', name, type }: Choice): Promise<LocalFile> {
 
 export const pickFiles: Files['pick'] = async (source, multiple) => {
   const choose = source === 'library' ? fromLibrary : fromDocuments;
-  return Promise.all((await choose(multiple)).map(adopt));
+  const choices = await choose(multiple);
+  // iOS answers while the picker is still leaving, when the sheet under it cannot close yet.
+  if (modals.open > 0) {
+    await pause(DISMISSAL_MS);
+  }
+  return Promise.all(choices.map(adopt));
 };

@@ -1,0 +1,80 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Modal, Platform, View, type ModalProps } from 'react-native';
+import { FILL } from '../../constants/theme';
+import { DISMISSAL_MS, modals } from '../../services/modals';
+
+type Lift = (content: ReactNode) => void;
+
+const LiftContext = createContext<Lift | null>(null);
+
+/** A modal's content, under that of any layer that it opens. */
+function Pile({ children }: { children: ReactNode }) {
+  const [above, setAbove] = useState<ReactNode>(null);
+  return (
+    <>
+      <LiftContext value={setAbove}>{children}</LiftContext>
+      {!!above && (
+        <View aria-modal style={FILL}>
+          <Pile>{above}</Pile>
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Its content sees the contexts around the outer layer, and none inside that. */
+function Lifted({ lift, children }: { lift: Lift; children: ReactNode }) {
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  useLayoutEffect(() => {
+    lift(children);
+    return () => lift(null);
+  }, [lift, children]);
+  return null;
+}
+
+function ModalInTurn({ children, ...props }: ModalProps) {
+  const [visible, setVisible] = useState(false);
+  useEffect(() => {
+    const waitMs = modals.closedAt + DISMISSAL_MS - Date.now();
+    const timer = setTimeout(() => setVisible(true), Math.max(0, waitMs));
+    setVisible(waitMs <= 0);
+    modals.open++;
+    return () => {
+      clearTimeout(timer);
+      modals.open--;
+      modals.closedAt = Date.now();
+    };
+  }, []);
+  return (
+    <Modal {...props} visible={visible}>
+      <Pile>{children}</Pile>
+    </Modal>
+  );
+}
+
+/**
+ * iOS can drop a modal that opens as another closes, and leaves the outer one frozen
+ * on the screen when two close together. So they take turns, and nested ones share one.
+ */
+function IosLayer(props: ModalProps) {
+  const lift = useContext(LiftContext);
+  return lift ? (
+    <Lifted lift={lift}>{props.children}</Lifted>
+  ) : (
+    <ModalInTurn {...props} />
+  );
+}
+
+/** A modal that may replace another or lie on it. It is open while it is mounted. */
+export const Layer: ComponentType<ModalProps> =
+  Platform.OS === 'ios' ? IosLayer : Modal;

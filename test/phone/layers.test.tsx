@@ -1,0 +1,27 @@
+import { render } from '@testing-library/react-native/pure';
+import { Modal, Platform, Text, View } from 'react-native';
+import { Layer } from '../../src/components/Layer/Layer';
+import { screen, waitFor } from './harness/app';
+
+const onIos = Platform.OS === 'ios';
+
+const layer = (name: string, inner?) => (
+  <Layer key={name}>
+    <Text>{name}</Text>
+    {inner}
+  </Layer>
+);
+
+test('on iOS, nested layers share one modal, and a new one waits for the last to leave', async () => {
+  render(layer('Member', layer('Confirm')), { wrapper: View });
+  await screen.findByText('Confirm');
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(onIos ? 1 : 2);
+
+  screen.rerender(layer('Member'));
+  await waitFor(() => expect(screen.queryByText('Confirm')).toBeNull());
+  await screen.findByText('Member');
+
+  screen.rerender(layer('Chat'));
+  expect(screen.UNSAFE_getByType(Modal).props.visible === false).toBe(onIos);
+  await screen.findByText('Chat');
+});
