@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { useStyles } from '../../hooks/usePalette';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
+import { Layer } from '../Layer/Layer';
 import { Notices } from '../Notices/Notices';
 import { sheetStyles } from './Sheet.styles';
 
@@ -23,7 +24,7 @@ export function Sheet({ title, onClose, children, tall }: Props) {
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
+    <Layer
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -82,6 +83,6 @@ export function Sheet({ title, onClose, children, tall }: Props) {
         </View>
       </KeyboardAvoidingView>
       <Notices />
-    </Modal>
+    </Layer>
   );
 }

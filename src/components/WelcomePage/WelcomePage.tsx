@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useStyles } from '../../hooks/usePalette';
 import { AppText } from '../AppText/AppText';
@@ -49,7 +49,7 @@ export function WelcomePage({ title, children, below }: Props) {
     );
   }
   return (
-    <View style={styles.split}>
+    <KeyboardAvoidingView behavior="padding" style={styles.split}>
       <View style={styles.brand}>
         <View style={styles.name}>
           <Logo size={56} />
@@ -71,13 +71,12 @@ export function WelcomePage({ title, children, below }: Props) {
         style={styles.side}
         contentContainerStyle={styles.centred}
         keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
       >
         <View style={styles.forms}>
           <Card style={styles.form}>{form}</Card>
           {below}
         </View>
       </ScrollView>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
