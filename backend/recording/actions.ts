@@ -129,7 +129,9 @@ export const recordingHandlers = {
     for await (const items of pagesOf(
       queries.ofSession(session.orgId, sessionId),
     )) {
-      for (const { id } of items) {
+      // A colleague's annotated copy of a snapshot names the same session.
+      const own = items.filter(item => item.get('ownerId') === member.id);
+      for (const { id } of own) {
         await removeItem(ports.blobs(), id);
       }
     }

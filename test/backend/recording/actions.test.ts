@@ -78,6 +78,25 @@ test('even its host cannot discard a call that had other people in it', async ()
   );
 });
 
+test("discarding a self-assistance keeps a colleague's copy of its snapshot", async () => {
+  const { sessionId } = await host.ask('calls', 'create', { kind: 'self' });
+  const [own, copy] = await Promise.all(
+    [host, colleague].map(({ uid }) =>
+      admin()
+        .db.collection('media')
+        .add({
+          ownerId: uid,
+          sessionId,
+          audience: `org:${team.orgId}`,
+          createdAt: new Date(),
+        }),
+    ),
+  );
+  await host.ask('recording', 'discard', { sessionId });
+  expect(await stored(own.path)).toBeUndefined();
+  expect(await stored(copy.path)).toBeDefined();
+});
+
 test("only a video's audience can erase another's mark on it", async () => {
   const mediaId = randomUUID();
   const mark = `media/${mediaId}/marks/mark`;
