@@ -8,7 +8,7 @@ import { db } from '../shared/firestore';
 import { download, streamOfFile, type BlobStore } from './blobs';
 import { checkFile } from './checks';
 import { Unusable } from './checks/checked';
-import { publishItem } from './items';
+import { findItem, publishItem, removeItem } from './items';
 import {
   advance,
   findUpload,
@@ -60,6 +60,10 @@ async function checkUpload(
     } else if (lastTry) {
       logFailure('An upload could not be checked', { id: attempt.id })(error);
       problem = 'The server could not check this file. Try again.';
+      // The served copy may have been stored without its document.
+      if (!(await findItem(attempt.id))) {
+        await removeItem(blobs, attempt.id);
+      }
     } else {
       throw error;
     }

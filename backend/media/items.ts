@@ -6,7 +6,6 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import type { WithId } from '../../core/fields';
-import { SERVED_TYPES } from '../../core/media/formats';
 import {
   orgAudience,
   type MediaItem,
@@ -122,7 +121,7 @@ export async function publishItem(
     blobs.write(keyOf(id, 'original'), original, mime),
     poster &&
       thumbnailOf(poster).then(thumbnail =>
-        blobs.write(keyOf(id, 'thumbnail'), thumbnail, SERVED_TYPES.jpg),
+        blobs.write(keyOf(id, 'thumbnail'), thumbnail, 'image/webp'),
       ),
   ]);
   const item = await db().runTransaction(async transaction => {

@@ -5,7 +5,7 @@ const MAX_ASPECT = 2;
 
 export const loadSharp = async () => (await import('sharp')).default;
 
-/** A small JPEG of an upright picture, in its proportions. */
+/** A small WebP of an upright picture, in its proportions. */
 export async function thumbnailOf(picture: Uint8Array | string) {
   const image = (await loadSharp())(picture);
   const { width, height } = await image.metadata();
@@ -16,6 +16,6 @@ export async function thumbnailOf(picture: Uint8Array | string) {
   return image
     .resize(scaled(width), scaled(height))
     .flatten({ background: 'white' })
-    .jpeg({ quality: 72 })
+    .webp({ quality: 72 })
     .toBuffer();
 }

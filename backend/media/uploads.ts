@@ -1,5 +1,9 @@
 // An upload's record and its quarantine, from the grant until the check or the sweep.
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import {
+  Timestamp,
+  type DocumentReference,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import type { UploadStatus } from '../../core/media/model';
 import { queries } from '../../core/media/queries';
 import type { QuerySpec } from '../../core/query';
@@ -54,17 +58,29 @@ export async function advance(
   return current;
 }
 
-export async function dropUploads(blobs: BlobStore, spec: QuerySpec) {
+async function emptyQuarantines(
+  blobs: BlobStore,
+  spec: QuerySpec,
+  settle: (record: DocumentReference) => Promise<unknown>,
+) {
   for await (const page of pagesOf(spec)) {
     await Promise.all(
       page.map(async ({ id, ref }) => {
         await blobs.removeFolder(quarantineOf(id));
-        await ref.delete();
+        await settle(ref);
       }),
     );
   }
 }
 
+/** Leaves of each record only what the sweep needs. */
+export const cancelUploadsOf = (blobs: BlobStore, uid: string) =>
+  emptyQuarantines(blobs, queries.uploadsBy(uid), record =>
+    record.set({ state: 'cancelled', expiresAt: newExpiry() }),
+  );
+
 /** A record outlasts its grant, so this also finds bytes that were sent after a cancellation. */
 export const sweepUploads = (blobs: BlobStore) =>
-  dropUploads(blobs, queries.lapsedUploads(new Date()));
+  emptyQuarantines(blobs, queries.lapsedUploads(new Date()), record =>
+    record.delete(),
+  );

@@ -1,8 +1,8 @@
-import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Item } from '../../../core/media/model';
 import { kindAndTime } from '../../utils/media';
 import { DarkArea } from '../DarkArea/DarkArea';
+import { Layer } from '../Layer/Layer';
 import { Notices } from '../Notices/Notices';
 import { MediaViewer } from './MediaViewer';
 import { SaveButton, ViewerHeader } from './ViewerHeader';
@@ -10,7 +10,7 @@ import { SaveButton, ViewerHeader } from './ViewerHeader';
 /** An item on the whole screen, over whatever is going on. It is open while it is mounted. */
 export function MediaModal({ item, onClose }: { item: Item; onClose(): void }) {
   return (
-    <Modal
+    <Layer
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={item.name}
@@ -32,6 +32,6 @@ export function MediaModal({ item, onClose }: { item: Item; onClose(): void }) {
         </DarkArea>
         <Notices />
       </SafeAreaProvider>
-    </Modal>
+    </Layer>
   );
 }

@@ -1,12 +1,12 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { MediaItem, MediaKind } from '../../../core/media/model';
 import { queries } from '../../../core/media/queries';
 import { searchKey, suggestTags, tidyTag } from '../../../core/media/tags';
 import { useMember } from '../useAccount';
 import { usePagedList } from '../usePagedList';
+import { useSettled } from '../useSettled';
 
 const PAGE_SIZE = 36;
-const TYPING_PAUSE_MS = 200;
 const MAX_SUGGESTIONS = 8;
 
 /** The files that this member may see, newest first, narrowed by kind and by the start of a tag. */
@@ -14,13 +14,8 @@ export function useGallery() {
   const { id, orgId } = useMember();
   const [kind, setKind] = useState<MediaKind>();
   const [search, setSearch] = useState('');
-  const [asked, setAsked] = useState('');
   const prefix = searchKey(search);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setAsked(prefix), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [prefix]);
+  const asked = useSettled(prefix);
 
   const all = usePagedList<MediaItem>(
     useMemo(() => queries.gallery(orgId, id), [orgId, id]),

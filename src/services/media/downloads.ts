@@ -1,5 +1,5 @@
 // Brings items' bytes to this device, once each, and takes them away again.
-import { fileNameFor, SERVED_TYPES } from '../../../core/media/formats';
+import { fileNameFor } from '../../../core/media/formats';
 import { GRANT_MARGIN_MS } from '../../../core/media/limits';
 import type { Grant, Item, MediaPart } from '../../../core/media/model';
 import { createSerialQueue } from '../../../core/serial';
@@ -18,10 +18,7 @@ let signOuts = 0;
 
 const nameOf = ({ ownerId, id, mime }: Item, part: MediaPart = 'original') =>
   `${ownerId}.${id}.` +
-  fileNameFor({
-    name: part,
-    mime: part === 'original' ? mime : SERVED_TYPES.jpg,
-  });
+  (part === 'original' ? fileNameFor({ name: part, mime }) : 'thumbnail.webp');
 
 const warn = (error: unknown) =>
   console.warn('A downloaded file could not be removed.', error);

@@ -131,6 +131,7 @@ test("a deleted person's files go, and one that finishes later is not kept", asy
 
   await admin().db.doc(`users/${leaver.id}`).update({ deleted: true });
   expect(await removeMediaOf(blobs(), leaver.id)).toBe(1);
+  expect((await stored(`uploads/${begun.id}`)).state).toBe('cancelled');
   const late = { id: randomUUID(), name: 'c.txt' };
   expect(await addFile(leaver, NOTE, late)).toBeNull();
   for (const { id } of [kept, begun, late]) {
