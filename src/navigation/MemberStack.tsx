@@ -1,8 +1,9 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDeletions } from '../hooks/deletion/useDeletions';
 import { useOfflineManuals } from '../hooks/manuals/useOfflineManuals';
+import { useAppStore } from '../hooks/useStore';
 import MailedLinkScreen from '../screens/Account/MailedLink/MailedLinkScreen';
 import DashboardScreen from '../screens/Admin/Dashboard/DashboardScreen';
 import { IncomingCalls } from '../screens/Call/Incoming/IncomingCalls';
@@ -16,6 +17,7 @@ import ItemScreen from '../screens/Media/Item/ItemScreen';
 import SessionScreen from '../screens/Media/Session/SessionScreen';
 import FinishScreen from '../screens/Self/Finish/FinishScreen';
 import { openAfterSignIn, wantedPath } from '../services/destination';
+import { notify } from '../services/notices';
 import type { MemberParams } from '../types/navigation';
 import { HomeTabs } from './HomeTabs';
 import {
@@ -62,14 +64,35 @@ function wantedState() {
     : undefined;
 }
 
+/** A mailed link to another call would replace the room, and so end the running one. */
+function useLinks() {
+  const store = useAppStore();
+  return useMemo(
+    () => ({
+      ...LINKS,
+      filter(url: string) {
+        const { sessionId } = store.getState().call;
+        const busy =
+          !!sessionId && url.includes('/call/') && !url.includes(sessionId);
+        if (busy) {
+          notify('Leave this call before opening another.');
+        }
+        return !busy;
+      },
+    }),
+    [store],
+  );
+}
+
 export default function MemberStack() {
+  const links = useLinks();
   useOfflineManuals();
   useDeletions();
   const [initialState] = useState(wantedState);
   useEffect(() => openAfterSignIn(null), []);
 
   return (
-    <StackContainer links={LINKS} initialState={initialState}>
+    <StackContainer links={links} initialState={initialState}>
       <Stack.Navigator {...STACK_DEFAULTS}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen

@@ -6,10 +6,10 @@ const TIMEOUT_MS = 30_000;
 
 /** A typed way to ask one domain's Cloud Function for an action. */
 export const serverDomain =
-  <A extends Api>(name: string) =>
+  <A extends Api>(name: string, timeout = TIMEOUT_MS) =>
   async <Name extends keyof A>(action: Name, input: Sent<A[Name]>) => {
     const ask = httpsCallable(environment().firebase.functions, name, {
-      timeout: TIMEOUT_MS,
+      timeout,
     });
     // The library would send a missing field as null, so JSON drops those first.
     const reply = await ask(JSON.parse(JSON.stringify({ action, input })));

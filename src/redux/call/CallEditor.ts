@@ -7,6 +7,7 @@ import { assessView } from '../../../core/tracking/quality';
 import { notify } from '../../services/notices';
 import type { Moment } from '../../types/call';
 import type { MarkEditor } from '../../types/markEditor';
+import { Problem } from '../../utils/errors';
 import { sketchDropped, sketched } from '../slices/board';
 import type { Dispatch } from '../store';
 import type { LiveCall } from './joinCall';
@@ -132,6 +133,9 @@ export class CallEditor implements MarkEditor {
     const frozen = freezer.shown.get();
     if (frozen && !this.held.get()) {
       return { view: frozen.view, freezeId: frozen.id, keyframeId: null };
+    }
+    if (freezer.loading) {
+      throw new Problem('The frozen view is still loading.');
     }
     const moment = this.held.get() ?? (await anchoring.capture());
     this.held.set(moment);

@@ -34,7 +34,11 @@ export const storeMark =
     if (Object.keys(getState().board.marks).length > MAX_MARKS) {
       withdraw(`A call holds up to ${MAX_MARKS} marks. Erase some first.`);
     } else if (mark.freezeId && !(await call.freezer.stands(mark.freezeId))) {
-      withdraw();
+      withdraw(
+        mark.text
+          ? `The view was unfrozen before “${mark.text}” was added.`
+          : undefined,
+      );
     } else {
       await saveMark(sessionId, mark).catch(async () => {
         // A write that is sent again after a cut is refused because the first one arrived.

@@ -117,6 +117,11 @@ export function watchAccount(
 
   const stopAuth = onAuthStateChanged(auth(), user => {
     stopMember?.();
+    // Another tab can change the user with no sign-out between.
+    if (user && stopMember) {
+      onChange({ status: 'signedOut' });
+    }
+    stopMember = undefined;
     if (user) {
       identify(user).catch(error => refuse(describeError(error)));
     } else {

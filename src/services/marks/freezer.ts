@@ -22,6 +22,9 @@ export class Freezer {
   /** The best still that the latest freeze will get. */
   sharpest?: Promise<FrozenView['still']>;
 
+  /** Someone has frozen the view, and their still is on its way. */
+  loading = false;
+
   private readonly requests = createSerialQueue();
   private stopLoading?: Unsubscribe;
   private catchUp?: ReturnType<typeof setTimeout>;
@@ -115,6 +118,7 @@ export class Freezer {
   }
 
   private stopFollowing() {
+    this.loading = false;
     this.stopLoading?.();
     clearTimeout(this.catchUp);
   }
@@ -127,8 +131,9 @@ export class Freezer {
     }
     this.shown.set(null);
     if (freezeId) {
+      this.loading = true;
       const onFound = (frozen: FrozenView) => {
-        this.stopLoading?.();
+        this.stopFollowing();
         this.show(frozen);
       };
       this.stopLoading = watchFrozenView(

@@ -1,4 +1,4 @@
-import { useCallback, type ComponentType } from 'react';
+import { useCallback, useState, type ComponentType } from 'react';
 import type { CallPreview } from '../../../../core/calls/api';
 import { CallUnavailable } from '../../../components/CallUnavailable/CallUnavailable';
 import { DarkArea } from '../../../components/DarkArea/DarkArea';
@@ -64,15 +64,20 @@ function OpenRoom({
 /** The Lobby and then the call. They share a route, so the camera runs on and a reload returns to the Lobby. */
 export function Room(props: Props) {
   const { sessionId, token, onBack } = props;
-  const preview = useLoaded(
+  const lookUp = useLoaded(
     useCallback(() => previewCall(sessionId, token), [sessionId, token]),
   );
+  // Opening the same call's link again must not close the room.
+  const [preview, setPreview] = useState<CallPreview>();
+  if (lookUp.value && !preview) {
+    setPreview(lookUp.value);
+  }
   return (
     <DarkArea>
-      {preview.value ? (
-        <OpenRoom {...props} preview={preview.value} />
+      {preview ? (
+        <OpenRoom {...props} preview={preview} />
       ) : (
-        <CallUnavailable lookUp={preview} onBack={onBack} />
+        <CallUnavailable lookUp={lookUp} onBack={onBack} />
       )}
     </DarkArea>
   );
