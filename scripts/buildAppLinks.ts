@@ -1,13 +1,12 @@
 // Adds the app link files to the built PC client.
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { appLinkFiles } from './appLinks';
+import { operatorSettings } from './operatorSettings';
 
-if (existsSync('.env')) {
-  process.loadEnvFile();
-}
-
-for (const [name, content] of Object.entries(appLinkFiles(process.env))) {
+for (const [name, content] of Object.entries(
+  appLinkFiles(operatorSettings()),
+)) {
   const file = path.join('dist/web', name);
   mkdirSync(path.dirname(file), { recursive: true });
   writeFileSync(file, JSON.stringify(content, null, 2));

@@ -21,7 +21,7 @@ export interface Letter {
   footnote: string;
 }
 
-export const escapeHtml = (text: string) =>
+const escapeHtml = (text: string) =>
   text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
 
 /** A template whose values are escaped. */

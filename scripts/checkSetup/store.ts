@@ -71,11 +71,12 @@ export async function checkStore(store: BlobStore, appUrl: string) {
     const { url, headers } = await store.grantRead(key, GRANT_MS);
     const part = { url, headers: { ...headers, range: 'bytes=0-3' } };
     const { origin } = new URL(appUrl);
+    const piece = await ask(url, { headers: { ...part.headers, origin } });
     const problems = [
       oversized.ok && 'It takes a larger file than was granted.',
       (await put(CONTENT)).ok &&
         'It lets a grant overwrite a file: it must honour If-None-Match.',
-      (await ask(url, part)).text !== CONTENT.slice(0, 4) &&
+      piece.text !== CONTENT.slice(0, 4) &&
         'It does not serve part of a file, so videos cannot seek.',
       (await ask(url)).ok &&
         'It serves a copied URL without its secret header.',
@@ -85,6 +86,9 @@ export async function checkStore(store: BlobStore, appUrl: string) {
         (await browsersMay(origin, 'GET', part))
       ) &&
         `Its CORS rules must allow GET and PUT from ${origin}, with any header.`,
+      !/\*|content-range/i.test(
+        piece.headers.get('access-control-expose-headers') ?? '',
+      ) && 'Its CORS rules must expose Accept-Ranges and Content-Range.',
     ].filter(Boolean);
     if (problems.length > 0) {
       throw new Error(problems.join(' '));
