@@ -3,7 +3,7 @@ import type { MarkShape } from './shapes';
 import { clamp, distance, viewPoint, type ViewPoint } from './space';
 
 /** How far a point is from a shape's edge; 0 on it. */
-export function distanceToShape(point: ViewPoint, shape: MarkShape) {
+function distanceToShape(point: ViewPoint, shape: MarkShape) {
   if (shape.kind === 'label') {
     const { x, y, width, height } = shape.box;
     return distance(

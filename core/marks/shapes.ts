@@ -6,6 +6,7 @@ import {
   AT_REST,
   clamp,
   distance,
+  longSideOf,
   toView,
   viewPoint,
   type Pose,
@@ -113,7 +114,7 @@ export function shapeOf(
   const points = unpackPoints(mark.points).map(point =>
     toView(applyPose(point, pose), viewport),
   );
-  const longSide = Math.max(viewport.width, viewport.height) / zoom;
+  const longSide = longSideOf(viewport) / zoom;
   if (mark.type === 'text') {
     return labelShape(
       mark,

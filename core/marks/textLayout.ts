@@ -25,7 +25,7 @@ const OTHER_WIDTH = 0.66;
 
 const clusters = (text: string): string[] => text.match(CLUSTER) ?? [];
 
-export const emsOf = (text: string) =>
+const emsOf = (text: string) =>
   clusters(text).reduce(
     (sum, cluster) =>
       sum + (WIDTHS.find(([kind]) => kind.test(cluster))?.[1] ?? OTHER_WIDTH),

@@ -99,7 +99,10 @@ export function drawTape(
   ]);
 
   // The label stands clear of the line: above it, or further off beside an upright one.
-  const middle = picturePoint(mix(start.x, end.x, 0.5), mix(start.y, end.y, 0.5));
+  const middle = picturePoint(
+    mix(start.x, end.x, 0.5),
+    mix(start.y, end.y, 0.5),
+  );
   const above = Math.cos(heading) < 0 ? -1 : 1;
   const labelAt = beside(middle, above * (3 + 3 * Math.abs(Math.sin(heading))));
   return label ? [line, part('text', [labelAt], { text: label })] : [line];

@@ -29,7 +29,7 @@ export interface Peer extends Pick<
 }
 
 /** A recorder always offers, since it chooses the codecs. Between people, the newcomer does. */
-export const offersTo = (from: Seat, to: Seat) =>
+const offersTo = (from: Seat, to: Seat) =>
   to.standing !== 'recorder' &&
   (from.standing === 'recorder' || from.order > to.order);
 

@@ -4,6 +4,7 @@ import { idField } from '../fields';
 import { parseJson } from '../json';
 import { MAX_MARKS, MAX_STROKE_POINTS } from '../marks/limits';
 import { drawingSchema, surfaceSchema } from '../marks/model';
+import { QUALITIES } from './health';
 
 const MESSAGE_MAX = 32 * 1024;
 const unit = z.number().min(0).max(1);
@@ -34,7 +35,7 @@ const messageSchema = z.discriminatedUnion('kind', [
   /** How the link looks from the sender's side. */
   z.object({
     kind: z.literal('quality'),
-    quality: z.enum(['good', 'fair', 'weak']),
+    quality: z.enum(QUALITIES),
   }),
 ]);
 

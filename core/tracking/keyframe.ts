@@ -15,7 +15,7 @@ import type { GreyFrame } from './types';
 
 export const KEYFRAME_MAX_BYTES = 16_000;
 /** Larger frames are shrunk: the bytes could not hold their detail. */
-export const KEYFRAME_MAX_SIDE = 480;
+const KEYFRAME_MAX_SIDE = 480;
 
 const VERSION = 1;
 const HEADER_BYTES = 7;

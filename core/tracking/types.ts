@@ -17,7 +17,8 @@ export interface Anchor {
 
 export interface Placement {
   /**
-   * `tracked`: verified in this frame. `outside`: beyond the picture's edge, and the
+   * `tracked`: verified, or briefly covered and held by its surroundings.
+   * `outside`: beyond the picture's edge, and the
    * pose still tells which way. `lost`: covered, uncertain or not found yet.
    */
   readonly state: 'tracked' | 'outside' | 'lost';

@@ -22,25 +22,39 @@ const ofOrganisation = (db, name: string) =>
   getDocs(query(collection(db, name), where('orgId', '==', ORG)));
 
 test('only active members read their organisation and its people', async () => {
-  expect(await whoMay(db => getDoc(doc(db, 'organisations', ORG)))).toEqual(MEMBERS);
+  expect(await whoMay(db => getDoc(doc(db, 'organisations', ORG)))).toEqual(
+    MEMBERS,
+  );
   expect(await whoMay(db => getDoc(doc(db, 'users/owner')))).toEqual(MEMBERS);
   expect(await whoMay(db => ofOrganisation(db, 'users'))).toEqual(MEMBERS);
   expect(await whoMay(db => getDocs(collection(db, 'users')))).toEqual([]);
 });
 
 test('a deactivated member can read that they are', async () => {
-  expect(await whoMay(db => getDoc(doc(db, 'users/deactivated')))).toEqual([...MEMBERS, 'deactivated']);
+  expect(await whoMay(db => getDoc(doc(db, 'users/deactivated')))).toEqual([
+    ...MEMBERS,
+    'deactivated',
+  ]);
 });
 
 test('only its active owner changes a name', async () => {
-  const rename = (uid: string) => whoMay(db => updateDoc(doc(db, 'users', uid), named('Zoë Ng')));
+  const rename = (uid: string) =>
+    whoMay(db => updateDoc(doc(db, 'users', uid), named('Zoë Ng')));
   expect(await rename('owner')).toEqual(['owner']);
   expect(await rename('deactivated')).toEqual([]);
 });
 
 test.each([
-  ['the longest name', named('ab cd ef gh ij kl mnopqrstuvwxyz'.padEnd(60, 'é')), true],
-  ['a name of astral letters', named('𠀀 𠀁 𠀂 𠀃 𠀄 ' + '𠀅'.repeat(22)), true],
+  [
+    'the longest name',
+    named('ab cd ef gh ij kl mnopqrstuvwxyz'.padEnd(60, 'é')),
+    true,
+  ],
+  [
+    'a name of astral letters',
+    named('𠀀 𠀁 𠀂 𠀃 𠀄 ' + '𠀅'.repeat(22)),
+    true,
+  ],
   ['an empty name', named(''), false],
   ['a blank name', named('  '), false],
   ['a name of two lines', named('Farah\nBcc: x'), false],
@@ -49,7 +63,9 @@ test.each([
   ['a huge key', { searchKeys: ['a'.repeat(5000)] }, false],
   ['a sort name that is no text', { sortName: null }, false],
 ])('a user document with %s', async (_, changes, allowed) => {
-  expect(await isAllowed(updateDoc(doc(as('owner'), 'users/owner'), changes))).toBe(allowed);
+  expect(
+    await isAllowed(updateDoc(doc(as('owner'), 'users/owner'), changes)),
+  ).toBe(allowed);
 });
 
 test.each([
@@ -59,14 +75,20 @@ test.each([
   { email: 'new@plant.test' },
   { plan: 'paid' },
 ])('no client writes %j, not even an admin', async changes => {
-  expect(await whoMay(db => updateDoc(doc(db, 'users/owner'), changes))).toEqual([]);
+  expect(
+    await whoMay(db => updateDoc(doc(db, 'users/owner'), changes)),
+  ).toEqual([]);
 });
 
 test('no client makes or removes a user or an organisation', async () => {
   const admin = { orgId: ORG, role: 'admin', active: true, ...named('Eve') };
-  expect(await whoMay((db, uid) => setDoc(doc(db, 'users', uid), admin))).toEqual([]);
+  expect(
+    await whoMay((db, uid) => setDoc(doc(db, 'users', uid), admin)),
+  ).toEqual([]);
   expect(await whoMay(db => deleteDoc(doc(db, 'users/owner')))).toEqual([]);
-  expect(await whoMay(db => setDoc(doc(db, 'organisations', ORG), { name: 'Mine' }))).toEqual([]);
+  expect(
+    await whoMay(db => setDoc(doc(db, 'organisations', ORG), { name: 'Mine' })),
+  ).toEqual([]);
 });
 
 test('admins read their invitations, and nobody reads a link', async () => {
@@ -74,8 +96,16 @@ test('admins read their invitations, and nobody reads a link', async () => {
     'invitations/one': { orgId: ORG },
     'accountLinks/one': { orgId: ORG, subjectId: 'owner' },
   });
-  expect(await whoMay(db => ofOrganisation(db, 'invitations'))).toEqual(['admin']);
-  expect(await whoMay(db => setDoc(doc(db, 'invitations/two'), { orgId: ORG }))).toEqual([]);
+  expect(await whoMay(db => ofOrganisation(db, 'invitations'))).toEqual([
+    'admin',
+  ]);
+  expect(
+    await whoMay(db => setDoc(doc(db, 'invitations/two'), { orgId: ORG })),
+  ).toEqual([]);
   expect(await whoMay(db => getDoc(doc(db, 'accountLinks/one')))).toEqual([]);
-  expect(await whoMay(db => setDoc(doc(db, 'accountLinks/two'), { subjectId: 'admin' }))).toEqual([]);
+  expect(
+    await whoMay(db =>
+      setDoc(doc(db, 'accountLinks/two'), { subjectId: 'admin' }),
+    ),
+  ).toEqual([]);
 });
