@@ -50,9 +50,10 @@ async function eraseFromCalls(uid: string) {
  */
 export async function eraseUser(ports: Ports, uid: string) {
   await Promise.all([forgetAccount(uid), dropFromCalls(uid)]);
+  // Before their media goes, since this edits the timelines under their own recordings too.
+  await forgetInRecordings(queuedCrew(ports), uid);
   const steps = [
     removeMediaOf(ports.blobs(), uid),
-    forgetInRecordings(queuedCrew(ports), uid),
     eraseFromChat(uid),
     eraseFromCalls(uid),
     deleteAll(manualQueries.progressOf(uid)),

@@ -1,11 +1,13 @@
 import { manualsApi } from '../../core/manuals/api';
+import { SAVE_SECONDS } from '../../core/manuals/limits';
 import type { Ports } from '../ports';
 import { serve, type Domain } from '../shared/domain';
 import { manualHandlers } from './handlers';
 
 export const manualsDomain = (ports: Ports): Domain => ({
   functions: {
-    // A save may copy many videos.
-    manuals: serve(manualsApi, manualHandlers, ports, { timeoutSeconds: 300 }),
+    manuals: serve(manualsApi, manualHandlers, ports, {
+      timeoutSeconds: SAVE_SECONDS,
+    }),
   },
 });

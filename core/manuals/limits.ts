@@ -5,3 +5,6 @@ export const STEP_TEXT_MAX = 1000;
 
 /** How many of the manuals opened last stay on a device. */
 export const RECENT_MANUALS = 10;
+
+/** A save may copy many videos. */
+export const SAVE_SECONDS = 300;

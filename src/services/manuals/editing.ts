@@ -1,10 +1,11 @@
 import { getDocFromServer } from 'firebase/firestore';
 import type { ManualsApi } from '../../../core/manuals/api';
+import { SAVE_SECONDS } from '../../../core/manuals/limits';
 import type { Manual, ManualForm } from '../../../core/manuals/model';
 import { dataOf, docAt } from '../documents';
 import { serverDomain } from '../server';
 
-const ask = serverDomain<ManualsApi>('manuals');
+const ask = serverDomain<ManualsApi>('manuals', SAVE_SECONDS * 1000);
 
 /** Gives false if another admin got there first. */
 export const saveManual = async (form: ManualForm) =>

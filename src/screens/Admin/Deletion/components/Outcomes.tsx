@@ -60,6 +60,8 @@ export function Outcomes({ goes, stays }: DeletionReview) {
         color="secondary"
         lines={[
           'Calls and conversations, where they read “Deleted user”',
+          goes.files > 0 &&
+            'Any annotated copies that others made of their photos',
           titles.length > 0 &&
             `Copies of their files in ${counted(titles.length, 'manual')}: ${titles.join(', ')}`,
           stays.snapshots + stays.recordings > 0 &&
