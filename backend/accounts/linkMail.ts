@@ -1,11 +1,10 @@
 import { onTaskDispatched } from 'firebase-functions/tasks';
 import type { AccountsApi } from '../../core/accounts/api';
 import type { Received } from '../../core/api';
-import { hourly } from '../delivery/allowances';
 import { composeMail } from '../delivery/mail';
 import type { Ports } from '../ports';
 import type { Caller } from '../shared/caller';
-import { limitRate } from '../shared/rateLimit';
+import { hourly, limitRate } from '../shared/rateLimit';
 import { ACCESS_LETTERS } from './letters';
 import { drawLink, linkAddress, linkRef } from './links';
 import { organisationName, userAt } from './users';

@@ -5,7 +5,7 @@ import type { Member } from '../shared/caller';
 import type { Handlers } from '../shared/domain';
 import { invalid, notNow } from '../shared/errors';
 import { db } from '../shared/firestore';
-import { limitRate } from '../shared/rateLimit';
+import { hourly, limitRate } from '../shared/rateLimit';
 import {
   conversationIn,
   conversationRef,
@@ -78,13 +78,7 @@ export const membershipHandlers = {
   async startGroup({ requestId, title, uids }, caller) {
     const member = await caller.member();
     await limitRate(
-      [
-        {
-          key: `groups:${member.id}`,
-          limit: GROUPS_AN_HOUR,
-          windowMs: 60 * 60_000,
-        },
-      ],
+      [hourly(`groups:${member.id}`, GROUPS_AN_HOUR)],
       'You have started many groups. Try again in an hour.',
     );
     return start(derivedId('group', member.id, requestId), member, uids, {

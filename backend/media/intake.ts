@@ -11,7 +11,7 @@ import type { Member } from '../shared/caller';
 import type { Handlers } from '../shared/domain';
 import { forbidden, invalid, missing, notNow } from '../shared/errors';
 import { db, hashedId } from '../shared/firestore';
-import { limitRate } from '../shared/rateLimit';
+import { hourly, limitRate } from '../shared/rateLimit';
 import { attendedCall, openItems } from './access';
 import { CHECK_SECONDS } from './checkUpload';
 import { findItem, type ItemDraft } from './items';
@@ -93,13 +93,7 @@ export const intakeHandlers: Pick<Handlers<MediaApi>, 'begin' | 'finish'> = {
     const [draft] = await Promise.all([
       draftOf(member, file),
       limitRate(
-        [
-          {
-            key: `uploads:${member.id}`,
-            limit: UPLOADS_PER_HOUR,
-            windowMs: 60 * 60_000,
-          },
-        ],
+        [hourly(`uploads:${member.id}`, UPLOADS_PER_HOUR)],
         `You can upload at most ${UPLOADS_PER_HOUR} files an hour. Try again later.`,
       ),
     ]);

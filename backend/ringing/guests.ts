@@ -3,13 +3,12 @@ import type { RingingApi } from '../../core/ringing/api';
 import { organisationName } from '../accounts/users';
 import { inviteRef } from '../calls/invites';
 import { readSession } from '../calls/sessions';
-import { hourly } from '../delivery/allowances';
 import { composeMail } from '../delivery/mail';
 import type { Ports } from '../ports';
 import type { Member } from '../shared/caller';
 import type { Handlers } from '../shared/domain';
 import { logFailure, notNow } from '../shared/errors';
-import { limitRate } from '../shared/rateLimit';
+import { hourly, limitRate } from '../shared/rateLimit';
 import { checkInviter } from './inviter';
 import { guestLetter, guestText, type Summons } from './letters';
 

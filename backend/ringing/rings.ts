@@ -15,14 +15,13 @@ import { changeSession } from '../calls/change';
 import { inviteRef } from '../calls/invites';
 import { readSession, type StoredSession } from '../calls/sessions';
 import { checkEntry } from '../calls/visitor';
-import { hourly } from '../delivery/allowances';
 import { composeMail } from '../delivery/mail';
 import type { Ports } from '../ports';
 import type { Member } from '../shared/caller';
 import type { Handlers } from '../shared/domain';
 import { logFailure, missing, notNow } from '../shared/errors';
 import { db, pagesOf } from '../shared/firestore';
-import { limitRate } from '../shared/rateLimit';
+import { hourly, limitRate } from '../shared/rateLimit';
 import { checkInviter } from './inviter';
 import { memberLetter } from './letters';
 

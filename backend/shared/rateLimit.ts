@@ -9,6 +9,12 @@ export interface Allowance {
   windowMs: number;
 }
 
+export const hourly = (key: string, limit: number): Allowance => ({
+  key,
+  limit,
+  windowMs: 60 * 60_000,
+});
+
 /**
  * Runs `attempt` unless an allowance is used up, and counts it if it gives null.
  * One transaction holds the counters, so parallel attempts cannot slip past.

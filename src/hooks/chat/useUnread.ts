@@ -1,42 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { keyFor } from '../../services/chat/keys';
 import {
   markRead,
   myReadMarks,
   watchReadMarks,
 } from '../../services/chat/readMarks';
-import {
-  catchUp,
-  countUnread,
-  countUnreadIn,
-  dropStaleCopy,
-} from '../../services/chat/recent';
+import { countUnread, countUnreadIn } from '../../services/chat/recent';
 import type { Chat } from '../../types/chat';
 import { useOnline } from '../useStore';
 import { useWatched } from '../useWatched';
 import type { LiveThread } from './useThread';
 
-const COPIED_AHEAD = 10;
-
 const warn = (error: unknown) =>
-  console.warn('A conversation could not be brought up to date.', error);
-
-/** Keeps the newest conversations, and their keys, ready for being offline. */
-export function useCopiesAhead(chats: Chat[]) {
-  const online = useOnline();
-  useEffect(() => {
-    if (online) {
-      Promise.all([
-        ...chats.map(chat => dropStaleCopy(chat)),
-        ...chats
-          .slice(0, COPIED_AHEAD)
-          .flatMap(chat => [catchUp(chat), keyFor(chat.id)]),
-      ]).catch(warn);
-    }
-  }, [chats, online]);
-}
+  console.warn('Unread messages were not counted.', error);
 
 /** Gives the number of unread messages in any of these conversations. */
 export function useUnread(chats: Chat[]) {

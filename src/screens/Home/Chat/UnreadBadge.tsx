@@ -1,6 +1,7 @@
 import { CountBadge } from '../../../components/CountBadge/CountBadge';
 import { useInbox } from '../../../hooks/chat/useInbox';
-import { useCopiesAhead, useUnread } from '../../../hooks/chat/useUnread';
+import { useCopiesAhead } from '../../../hooks/chat/useCopiesAhead';
+import { useUnread } from '../../../hooks/chat/useUnread';
 
 /** The Chat tab's count. It is always mounted, so it also keeps the offline copies fresh. */
 export function UnreadBadge() {

@@ -12,10 +12,10 @@ import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
 import { ListRow } from '../../../../components/ListRow/ListRow';
 import { Sheet } from '../../../../components/Sheet/Sheet';
-import { useCall, usePowers, useSession } from '../../../../hooks/call/useCall';
+import { usePowers, useSession } from '../../../../hooks/call/useCall';
 import { usePeople, type Person } from '../../../../hooks/call/usePeople';
+import { useRosterActions } from '../../../../hooks/call/useRosterActions';
 import { useTask } from '../../../../hooks/useTask';
-import { askCalls } from '../../../../services/call/entry';
 
 const describe = (person: Person) =>
   [
@@ -32,15 +32,13 @@ const describe = (person: Person) =>
 
 /** Who is here. Anyone picks the large view; the host also locks the call and removes people. */
 export function PeopleSheet({ onClose }: { onClose(): void }) {
-  const { sessionId } = useCall().seat;
+  const roster = useRosterActions();
   const { locked, screenId } = useSession();
   const { isHost } = usePowers();
   const people = usePeople();
   const [removing, setRemoving] = useState<Person>();
-  const lock = useTask(() => askCalls('lock', { sessionId, locked: !locked }));
-  const present = useTask((uid: string) =>
-    askCalls('present', { sessionId, uid }).then(onClose),
-  );
+  const lock = useTask(() => roster.setLocked(!locked));
+  const present = useTask((uid: string) => roster.present(uid).then(onClose));
 
   if (removing) {
     return (
@@ -48,7 +46,7 @@ export function PeopleSheet({ onClose }: { onClose(): void }) {
         title={`Remove ${removing.name}?`}
         message="They cannot come back to this call, and its code and link will change."
         confirmLabel="Remove"
-        onConfirm={() => askCalls('remove', { sessionId, uid: removing.uid })}
+        onConfirm={() => roster.remove(removing.uid)}
         onClose={() => setRemoving(undefined)}
       />
     );
