@@ -153,17 +153,17 @@ test('text, the pointer and the eraser work, and marks outlast sheets, cameras a
 test('a mark in a corner is on the same picture pixel in portrait, landscape, letterboxed and mirrored views', async ({
   call: { worker, expert },
 }) => {
-  await aimCamera(worker, { x: 1010, y: 340 });
+  await aimCamera(worker, { x: 590, y: 340 });
   await button(worker, 'Switch camera').click();
   await expect
     .poll(
       async () => (await sightLamp(worker)).lamp,
       'the front camera is mirrored',
     )
-    .toEqual([expect.closeTo(0.873, 1), expect.closeTo(0.92, 1)]);
+    .toEqual([expect.closeTo(0.127, 1), expect.closeTo(0.92, 1)]);
   await expect
     .poll(async () => (await sightLamp(expert)).lamp)
-    .toEqual([expect.closeTo(0.127, 1), expect.closeTo(0.92, 1)]);
+    .toEqual([expect.closeTo(0.873, 1), expect.closeTo(0.92, 1)]);
 
   await pickColor(worker, 'Cyan');
   await button(worker, 'Pen').click();
