@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { MARK_COLORS } from '../../core/marks/model';
 import { originOf } from '../../dev/addresses';
+import { admin } from '../../dev/stack/admin';
 import { currentStack } from '../../dev/stack/stack';
 import { button, field } from '../support/browser/app';
 import { pressControl } from '../support/browser/call';
@@ -97,7 +98,11 @@ test('recording: both voices, a tracked mark, a freeze and typed text carry over
   const note = await firstIn('annotations', ({ text }) => text === TYPED);
   await letCameraRun(worker);
   await button(expert, 'Unfreeze').click();
-  const thawed = await firstIn('events', ({ type }) => type === 'unfreeze');
+  const thaw = await firstIn('events', ({ type }) => type === 'unfreeze');
+  // It takes effect on commit, which may wait for a hand-over's lock after the event is stamped.
+  const { createTime: thawedAt } = await admin()
+    .db.doc(`sessions/${sessionId}/events/${thaw.id}`)
+    .get();
   await letCameraRun(worker);
   await button(expert, 'Undo').click();
   const erased = await firstIn(
@@ -176,7 +181,7 @@ test('recording: both voices, a tracked mark, a freeze and typed text carry over
   await test.step('the mark appears, stays on its object without blinking, and goes', () => {
     const standing = [
       ...between(at(drawn.createdAt) + 300, at(froze.at)),
-      ...between(at(thawed.at) + 200, at(erased.deletedAt)),
+      ...between(at(thawedAt) + 200, at(erased.deletedAt)),
     ];
     const astray = standing.filter(({ code, ink }) => {
       const object = objectAt(code);
@@ -195,7 +200,7 @@ test('recording: both voices, a tracked mark, a freeze and typed text carry over
   });
 
   await test.step('the freeze shows its still and its text, and is on the timeline', async () => {
-    for (const frame of between(at(note.createdAt), at(thawed.at) - 100)) {
+    for (const frame of between(at(note.createdAt), at(thawedAt) - 100)) {
       expect(frame).toMatchObject({ frozen: true, code: stillCode });
       expect(frame.wrongText).toBeLessThan(0.05);
     }

@@ -20,7 +20,7 @@ import {
 import { buildQuery, dataOf, docAt, type OnError } from '../documents';
 
 /** Server stamps can be a little out of order, so each window reaches back this far. */
-const OVERLAP_MS = 2000;
+const OVERLAP_MS = 5000;
 /** The window moves on once it holds this many changes that it no longer needs. */
 const STALE_LIMIT = 8;
 
