@@ -132,6 +132,7 @@ test('recording: it follows the large tile, survives a killed recorder and its s
 
   const shownAt = Date.now();
   await whenStored(recording, state => capturedUntil(state) > shownAt);
+  await letCameraRun(expert);
   const killedMs = Date.now() - startedAt;
   workersOf(currentStack(), 'recordLeg').forEach(pid =>
     process.kill(pid, 'SIGKILL'),

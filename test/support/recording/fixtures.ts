@@ -2,12 +2,14 @@ import { mkdirSync } from 'node:fs';
 import type { Plan } from '../../../backend/recording/settings';
 import { handInPlan } from '../../../dev/stack/recorder';
 import { currentStack } from '../../../dev/stack/stack';
+import { runSweep } from '../../../dev/stack/sweep';
 import { joinByCode, startCall } from '../browser/call';
 import { test as base } from '../browser/fixtures';
 import { withSignals } from './signals';
 
 export const VOICES = { worker: 400, expert: 1000 };
 
+const SWEEP_EVERY_MS = 60_000;
 const SMALL = { longSide: 640, segmentMs: 4000 };
 
 interface Fixtures {
@@ -22,7 +24,13 @@ export const test = base.extend<Fixtures>({
     const handIn = (changes, network?) =>
       handInPlan(currentStack(), { ...SMALL, ...changes }, network);
     const undo = handIn({});
+    // As in production, the sweep replaces a task that a crash left unqueued.
+    const sweeping = setInterval(
+      () => runSweep().catch(console.error),
+      SWEEP_EVERY_MS,
+    );
     await provide(handIn);
+    clearInterval(sweeping);
     undo();
   },
 
