@@ -51,17 +51,21 @@ export const dataOf = <T>(snapshot: DocumentSnapshot) =>
     id: snapshot.id,
   }) as WithId<T>;
 
-/** Gives null only once the server has said that the document does not exist. */
+/**
+ * Gives null only once the server has said that the document does not exist.
+ * With `fresh`, it gives nothing that the library merely remembers.
+ */
 export function watchDocument<T>(
   path: string,
   onChange: (data: WithId<T> | null) => void,
   onError: OnError,
+  { fresh = false } = {},
 ) {
   return onSnapshot(
     docAt(path),
     { includeMetadataChanges: true },
     snapshot => {
-      if (snapshot.exists() || !snapshot.metadata.fromCache) {
+      if ((snapshot.exists() && !fresh) || !snapshot.metadata.fromCache) {
         onChange(snapshot.exists() ? dataOf<T>(snapshot) : null);
       }
     },

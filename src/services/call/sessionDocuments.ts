@@ -44,6 +44,7 @@ export const watchInvite = (
     `sessions/${sessionId}/private/invite`,
     onChange,
     onError,
+    { fresh: true },
   );
 
 export const sendHeartbeat = ({ sessionId, joinId }: CallSeat) =>
