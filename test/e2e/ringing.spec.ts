@@ -66,6 +66,8 @@ test('field: ringing is declined, then accepted, and a second call waits', async
       prepare: inBackground,
     }),
   ]);
+  // A page vibrates only once it has been touched.
+  await button(expert, /^Signed in as/).click();
   await inviteFromLobby(worker);
   await expect(worker.getByText('Remote expert · Online')).toBeVisible();
   await expect(worker.getByText('Admin · Offline')).toBeVisible();
