@@ -22,17 +22,17 @@ interface Props {
   onOver(ending: CallEnding & Pick<CallPreview, 'kind'>): void;
 }
 
-function OpenRoom({
+type OpenProps = Props & { preview: CallPreview };
+
+function LobbyOrCall({
   preview,
-  token,
   loadCall,
   SelfCheck,
   onBack,
-  onOver,
-}: Props & { preview: CallPreview }) {
-  const { media, call, join } = useRoom({ preview, token }, ending =>
-    onOver({ ...ending, kind: preview.kind }),
-  );
+  media,
+  call,
+  join,
+}: OpenProps & ReturnType<typeof useRoom> & { media: LocalMedia }) {
   const screen = useLoaded(loadCall);
   const Call = screen.value;
   if (screen.error || (call && !Call)) {
@@ -46,19 +46,25 @@ function OpenRoom({
     );
   }
   return (
-    media && (
-      <LobbyScreen
-        preview={preview}
-        media={media}
-        onJoin={title => join(media, title)}
-        onBack={onBack}
-      >
-        {SelfCheck && preview.kind === 'self' && (
-          <SelfCheck sessionId={preview.sessionId} media={media} />
-        )}
-      </LobbyScreen>
-    )
+    <LobbyScreen
+      preview={preview}
+      media={media}
+      onJoin={title => join(media, title)}
+      onBack={onBack}
+    >
+      {SelfCheck && preview.kind === 'self' && (
+        <SelfCheck sessionId={preview.sessionId} media={media} />
+      )}
+    </LobbyScreen>
   );
+}
+
+function OpenRoom(props: OpenProps) {
+  const { preview, token, onOver } = props;
+  const { media, ...room } = useRoom({ preview, token }, ending =>
+    onOver({ ...ending, kind: preview.kind }),
+  );
+  return media && <LobbyOrCall {...props} {...room} media={media} />;
 }
 
 /** The Lobby and then the call. They share a route, so the camera runs on and a reload returns to the Lobby. */
