@@ -29,6 +29,9 @@ export function sessionIn(snapshot: DocumentSnapshot) {
   return snapshot.data() as StoredSession;
 }
 
+export const findSession = async (sessionId: string) =>
+  (await sessionRef(sessionId).get()).data() as StoredSession | undefined;
+
 export const readSession = async (sessionId: string) =>
   sessionIn(await sessionRef(sessionId).get());
 

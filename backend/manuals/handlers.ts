@@ -4,7 +4,7 @@ import type { ManualsApi } from '../../core/manuals/api';
 import { MAX_STEPS } from '../../core/manuals/limits';
 import { queries } from '../../core/manuals/queries';
 import { queries as mediaQueries } from '../../core/media/queries';
-import { sessionRef, type StoredSession } from '../calls/sessions';
+import { findSession } from '../calls/sessions';
 import { removeItem } from '../media/items';
 import type { Handlers } from '../shared/domain';
 import { missing, notNow } from '../shared/errors';
@@ -38,8 +38,7 @@ export const manualHandlers: Handlers<ManualsApi> = {
 
   async fromCall({ id, sessionId }, caller, ports) {
     const admin = await caller.admin();
-    const session = (await sessionRef(sessionId).get()).data() as
-      StoredSession | undefined;
+    const session = await findSession(sessionId);
     if (session?.orgId !== admin.orgId) {
       throw missing('That call was not found.');
     }

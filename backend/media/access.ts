@@ -6,7 +6,7 @@ import {
   orgAudience,
   type Share,
 } from '../../core/media/model';
-import { sessionRef, type StoredSession } from '../calls/sessions';
+import { findSession } from '../calls/sessions';
 import type { Member } from '../shared/caller';
 import { forbidden, missing } from '../shared/errors';
 import { db } from '../shared/firestore';
@@ -53,8 +53,7 @@ export async function openItems(member: Member, ids: string[]) {
 
 /** A call of the member's own organisation that they were in, or null. */
 export async function attendedCall(member: Member, sessionId: string) {
-  const session = (await sessionRef(sessionId).get()).data() as
-    StoredSession | undefined;
+  const session = await findSession(sessionId);
   return session?.orgId === member.orgId &&
     session.attendeeIds.includes(member.id)
     ? session

@@ -2,21 +2,14 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rmSync, writeFileSync } from 'node:fs';
-import { connect, createServer, type AddressInfo } from 'node:net';
+import { connect } from 'node:net';
 import path from 'node:path';
 import { LOOPBACK } from '../../dev/addresses';
 import { findProgram, SetupProblem } from '../../dev/stack/prerequisites';
 import { relayFile } from '../../dev/stack/relay';
 import { currentStack } from '../../dev/stack/stack';
+import { freePorts } from './ports';
 import { until } from './until';
-
-async function freePort() {
-  const probe = createServer().listen(0, LOOPBACK);
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 async function accepts(port: number) {
   const socket = connect(port, LOOPBACK);
@@ -34,7 +27,7 @@ export async function startCoturn(transport: 'udp' | 'tcp') {
     throw new SetupProblem("This test needs coturn's turnserver on PATH.");
   }
   const stack = currentStack();
-  const port = await freePort();
+  const [port] = await freePorts(1);
   const secret = randomUUID();
   const file = (ending: string) => path.join(stack.folder, `coturn.${ending}`);
   const server = spawn(
