@@ -3,6 +3,7 @@ import { createApp } from '../App';
 import { name } from '../app.json';
 import type { Environment } from '../src/types/environment';
 import './page.css';
+import { showTooltipsIn } from './tooltips';
 
 /** Starts the app in the page, or says there why it cannot. */
 export function mountApp(createEnvironment: () => Environment) {
@@ -11,6 +12,7 @@ export function mountApp(createEnvironment: () => Environment) {
     const App = createApp(createEnvironment());
     AppRegistry.registerComponent(name, () => App);
     AppRegistry.runApplication(name, { rootTag });
+    showTooltipsIn(document.body);
   } catch (error) {
     rootTag.textContent = String(error);
     throw error;

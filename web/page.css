@@ -16,3 +16,12 @@ body,
   display: flex;
   overflow: hidden;
 }
+
+@media (hover: hover) {
+  /* A wash that shows on any fill, light or dark. */
+  :is(button, [role='tab'], [role='checkbox']):not(
+      [aria-disabled='true']
+    ):hover {
+    background-image: linear-gradient(#94a3b81f, #94a3b81f);
+  }
+}

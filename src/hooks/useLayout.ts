@@ -3,9 +3,10 @@ import { useWindowDimensions } from 'react-native';
 const WIDE = 900;
 const SHORT = 500;
 
-/** `wide` is a PC or a tablet on its side, and `short` a phone on its side. */
+/** `wide` is a PC or a tablet on its side, `short` a phone on its side, and `across` either. */
 export function useLayout() {
   const { width, height } = useWindowDimensions();
   const short = height < SHORT && width > height;
-  return { width, height, short, wide: width >= WIDE && !short };
+  const wide = width >= WIDE && !short;
+  return { width, height, short, wide, across: wide || short };
 }

@@ -35,7 +35,7 @@ export function Avatar({ name, size = 44, style }: Props) {
         allowFontScaling={false}
         style={{ fontSize: size * 0.34, lineHeight: size * 0.5 }}
       >
-        {initials(name)}
+        {name && initials(name)}
       </AppText>
     </View>
   );

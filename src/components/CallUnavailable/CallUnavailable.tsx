@@ -1,9 +1,7 @@
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { CODE_NOT_VALID } from '../../../core/calls/invite';
-import { Button } from '../Button/Button';
-import { EmptyState } from '../EmptyState/EmptyState';
-import { CentredPage } from '../Page/CentredPage';
 import { LoadingPage } from '../Page/LoadingPage';
+import { MessagePage } from '../Page/MessagePage';
 
 interface Props {
   lookUp: { error?: string; retry(): void };
@@ -27,9 +25,11 @@ export function CallUnavailable({ lookUp: { error, retry }, onBack }: Props) {
           action: { label: 'Try again', onPress: retry },
         };
   return (
-    <CentredPage>
-      <EmptyState icon={PhoneOff} tone="red" {...explanation} />
-      <Button kind="link" label="Go back" onPress={onBack} />
-    </CentredPage>
+    <MessagePage
+      icon={PhoneOff}
+      tone="red"
+      {...explanation}
+      exit={{ label: 'Go back', onPress: onBack }}
+    />
   );
 }

@@ -1,7 +1,6 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { EmptyState } from '../EmptyState/EmptyState';
-import { CentredPage } from '../Page/CentredPage';
+import { failure } from '../EmptyState/EmptyState';
+import { MessagePage } from '../Page/MessagePage';
 
 /** Shows a way on in place of a blank screen when rendering fails. */
 export class CrashGuard extends Component<{ children: ReactNode }> {
@@ -16,18 +15,13 @@ export class CrashGuard extends Component<{ children: ReactNode }> {
       return this.props.children;
     }
     return (
-      <CentredPage>
-        <EmptyState
-          icon={CircleAlert}
-          tone="red"
-          title="This screen did not open"
-          line="Check your connection. If it happens again, close the app and open it again."
-          action={{
-            label: 'Try again',
-            onPress: () => this.setState({ crashed: false }),
-          }}
-        />
-      </CentredPage>
+      <MessagePage
+        {...failure(
+          'This screen did not open',
+          'Check your connection. If it happens again, close the app and open it again.',
+          () => this.setState({ crashed: false }),
+        )}
+      />
     );
   }
 }

@@ -4,6 +4,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/useLayout';
 import { usePalette, useStyles } from '../../hooks/usePalette';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
@@ -36,11 +37,18 @@ export function HeroHeader({
   const styles = useStyles(heroStyles);
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
+  const { short } = useLayout();
   return (
     <View>
       {focused && <StatusBar barStyle="light-content" />}
       <View style={[styles.hero, { paddingTop: insets.top }]}>
-        <View style={[styles.content, !!card && styles.aboveCard]}>
+        <View
+          style={[
+            styles.content,
+            short && styles.low,
+            !!card && styles.aboveCard,
+          ]}
+        >
           <View style={styles.line}>
             {onBack && (
               <IconButton

@@ -4,11 +4,11 @@ import {
   useEffect,
   useLayoutEffect,
   useState,
-  type ComponentType,
   type ReactNode,
 } from 'react';
 import { Keyboard, Modal, Platform, View, type ModalProps } from 'react-native';
 import { FILL } from '../../constants/theme';
+import { useInFront } from '../../hooks/useInFront';
 import { DISMISSAL_MS, modals } from '../../services/modals';
 
 type Lift = (content: ReactNode) => void;
@@ -75,6 +75,12 @@ function IosLayer(props: ModalProps) {
   );
 }
 
-/** A modal that may replace another or lie on it. It is open while it is mounted. */
-export const Layer: ComponentType<ModalProps> =
-  Platform.OS === 'ios' ? IosLayer : Modal;
+const Shown = Platform.OS === 'ios' ? IosLayer : Modal;
+
+/**
+ * A modal that may replace another or lie on it. It is open while it is mounted and its
+ * screen is in front, so a browser's Back or an answered call never leaves it on another.
+ */
+export function Layer(props: ModalProps) {
+  return useInFront() && <Shown {...props} />;
+}

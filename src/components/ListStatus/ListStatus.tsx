@@ -1,8 +1,11 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PagedList } from '../../hooks/usePagedList';
 import { useOnline } from '../../hooks/useStore';
-import { EmptyState, type EmptyStateProps } from '../EmptyState/EmptyState';
+import {
+  EmptyState,
+  failure,
+  type EmptyStateProps,
+} from '../EmptyState/EmptyState';
 import { Loading } from '../Loading/Loading';
 
 interface Props {
@@ -13,14 +16,12 @@ interface Props {
 /** The foot of a paged list: its loading, offline, failed or empty state. */
 export function ListStatus({ list, empty }: Props) {
   const online = useOnline();
+  const { bare } = empty;
   if (list.error) {
     return (
       <EmptyState
-        icon={CircleAlert}
-        tone="red"
-        title="This did not load"
-        line={list.error}
-        action={{ label: 'Try again', onPress: list.retry }}
+        bare={bare}
+        {...failure('This did not load', list.error, list.retry)}
       />
     );
   }
@@ -29,6 +30,7 @@ export function ListStatus({ list, empty }: Props) {
       <Loading />
     ) : (
       <EmptyState
+        bare={bare}
         icon={WifiOff}
         tone="amber"
         title="No connection"

@@ -10,6 +10,7 @@ import {
 } from '../../constants/theme';
 
 const DISC = 36;
+export const OUTLINE_ROW = 60;
 
 export const viewerStyles = (palette: Palette) =>
   StyleSheet.create({
@@ -28,6 +29,23 @@ export const viewerStyles = (palette: Palette) =>
     },
     enlarge: { position: 'absolute', top: 8, right: 8 },
     strip: { flexGrow: 0, marginHorizontal: (DISC - TARGET) / 2 },
+    panes: { ...COLUMN, flexDirection: 'row', paddingHorizontal: 0 },
+    outline: {
+      flexGrow: 0,
+      flexShrink: 0,
+      width: 264,
+      marginLeft: SPACE.gutter,
+      marginVertical: SPACE.gutter,
+    },
+    besideOutline: { paddingTop: SPACE.section },
+    entry: {
+      ...ROW,
+      gap: 12,
+      minHeight: OUTLINE_ROW,
+      paddingHorizontal: 12,
+      borderRadius: RADIUS.control,
+    },
+    currentEntry: { backgroundColor: palette.tones.blue.fill },
     stop: {
       ...CENTER,
       width: TARGET,

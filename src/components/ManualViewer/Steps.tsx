@@ -9,6 +9,7 @@ import type { WithId } from '../../../core/fields';
 import type { Manual } from '../../../core/manuals/model';
 import { CONTROL_HEIGHT } from '../../constants/theme';
 import { useSteps } from '../../hooks/manuals/useSteps';
+import { useLayout } from '../../hooks/useLayout';
 import { useStyles } from '../../hooks/usePalette';
 import { ActionBar } from '../ActionBar/ActionBar';
 import { AppText } from '../AppText/AppText';
@@ -33,43 +34,64 @@ export function Steps({ manual, inSheet }: Props) {
   const [restarting, setRestarting] = useState(false);
   const step = index < 0 ? null : manual.steps[index];
 
+  const upright = useLayout().wide && !inSheet;
+  const strip = (
+    <StepStrip
+      steps={manual.steps}
+      done={done}
+      current={index}
+      upright={upright}
+      onChoose={goTo}
+    />
+  );
+
   return (
     <>
-      {/* Each step starts at its top. */}
-      <ScrollView key={step?.id} contentContainerStyle={styles.content}>
-        <NoNetworkBanner consequence="Your ticks are kept and sent later." />
-        <StepStrip done={done} current={index} onChoose={goTo} />
-        {step ? (
-          <>
-            <View style={styles.line}>
-              <AppText role="heading" variant="section">
-                Step {index + 1} of {done.length}
+      <View style={[styles.fill, upright && styles.panes]}>
+        {upright && strip}
+        {/* Each step starts at its top. */}
+        <ScrollView
+          key={step?.id}
+          style={styles.fill}
+          contentContainerStyle={[
+            styles.content,
+            upright && styles.besideOutline,
+          ]}
+        >
+          <NoNetworkBanner consequence="Your ticks are kept and sent later." />
+          {!upright && strip}
+          {step ? (
+            <>
+              <View style={styles.line}>
+                <AppText role="heading" variant="section">
+                  Step {index + 1} of {done.length}
+                </AppText>
+                {done[index] && <Pill tone="green" icon={Check} label="Done" />}
+              </View>
+              <AppText selectable style={styles.instruction}>
+                {step.text}
               </AppText>
-              {done[index] && <Pill tone="green" icon={Check} label="Done" />}
-            </View>
-            <AppText selectable style={styles.instruction}>
-              {step.text}
-            </AppText>
-            {step.media && <StepMedia item={step.media} />}
-            {doneCount > 0 && (
-              <Button
-                kind="link"
-                icon={RotateCcw}
-                label="Start again"
-                onPress={() => setRestarting(true)}
-              />
-            )}
-          </>
-        ) : (
-          <EmptyState
-            icon={CircleCheck}
-            tone="green"
-            title="All steps done"
-            line="Start again the next time you do this job."
-            action={{ label: 'Start again', onPress: restart }}
-          />
-        )}
-      </ScrollView>
+              {step.media && <StepMedia item={step.media} />}
+              {doneCount > 0 && (
+                <Button
+                  kind="link"
+                  icon={RotateCcw}
+                  label="Start again"
+                  onPress={() => setRestarting(true)}
+                />
+              )}
+            </>
+          ) : (
+            <EmptyState
+              icon={CircleCheck}
+              tone="green"
+              title="All steps done"
+              line="Start again the next time you do this job."
+              action={{ label: 'Start again', onPress: restart }}
+            />
+          )}
+        </ScrollView>
+      </View>
       {step && (
         <ActionBar inSheet={inSheet}>
           <IconButton

@@ -1,20 +1,17 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 import { TAG_MAX } from '../../../core/media/limits';
 import type { Gallery } from '../../hooks/media/useGallery';
-import { IconButton } from '../Button/IconButton';
-import { Chip } from '../Chip/Chip';
+import { Chips } from '../Chips/Chips';
 import { TagChip } from '../TagEditor/TagChip';
-import { TextField } from '../TextField/TextField';
+import { SearchField } from '../TextField/SearchField';
 import { styles } from './MediaGrid.styles';
 
 const KINDS = [
-  ['All', undefined],
-  ['Photos', 'photo'],
-  ['Videos', 'video'],
-  ['Documents', 'document'],
+  { id: undefined, label: 'All' },
+  { id: 'photo', label: 'Photos' },
+  { id: 'video', label: 'Videos' },
+  { id: 'document', label: 'Documents' },
 ] as const;
 
 export function TagSearch({
@@ -23,26 +20,11 @@ export function TagSearch({
   gallery: Gallery;
 }) {
   return (
-    <TextField
-      compact
+    <SearchField
       label="Search by tag"
-      icon={Search}
       value={search}
       onChangeText={setSearch}
       maxLength={4 * TAG_MAX}
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      accessory={
-        !!search && (
-          <IconButton
-            kind="link"
-            icon={X}
-            label="Clear search"
-            onPress={() => setSearch('')}
-          />
-        )
-      }
     />
   );
 }
@@ -65,15 +47,13 @@ export function GalleryFilters({ gallery }: { gallery: Gallery }) {
   const { search, suggestions } = gallery;
   return (
     <View>
-      <Strip role="radiogroup" aria-label="Kind of file">
-        {KINDS.map(([label, kind]) => (
-          <Chip
-            key={label}
-            label={label}
-            selected={gallery.kind === kind}
-            onPress={() => gallery.setKind(kind)}
-          />
-        ))}
+      <Strip>
+        <Chips
+          label="Kind of file"
+          choices={KINDS}
+          chosenId={gallery.kind}
+          onChoose={gallery.setKind}
+        />
       </Strip>
       {!!search && suggestions.length > 0 && (
         <Strip role="group" aria-label="Suggested tags">

@@ -34,7 +34,9 @@ function Picture({ item }: { item: Item }) {
       fadeDuration={100}
       style={styles.whole}
     />
-  ) : null;
+  ) : (
+    <View aria-busy style={styles.whole} />
+  );
 }
 
 interface Props {

@@ -1,15 +1,12 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { SERVED_TYPES } from '../../../core/media/formats';
 import type { Item } from '../../../core/media/model';
-import { useAddress, useSameFile } from '../../hooks/media/useAddress';
-import { useLoaded } from '../../hooks/useLoaded';
+import { useAddress } from '../../hooks/media/useAddress';
+import { useHandOver, useTextBlocks } from '../../hooks/media/useFile';
 import { useStyles } from '../../hooks/usePalette';
-import { useTask } from '../../hooks/useTask';
 import { device } from '../../services/environment';
-import { addressOf } from '../../services/media/downloads';
-import { openOutside, saveToDevice } from '../../services/media/items';
-import { fileSize, textBlocks } from '../../utils/media';
+import { fileSize } from '../../utils/media';
 import { AppText } from '../AppText/AppText';
 import { documentLook } from '../MediaTile/Thumbnail';
 import { viewerStyles } from './MediaViewer.styles';
@@ -17,8 +14,7 @@ import { ViewerCard, ViewerStatus } from './ViewerStatus';
 
 /** For a document that the app does not show itself. */
 function OutsideView({ item, reason }: { item: Item; reason?: string }) {
-  const opens = !!device().files.openOutside;
-  const task = useTask(() => (opens ? openOutside : saveToDevice)(item));
+  const task = useHandOver(item);
   return task.busy ? (
     <ViewerStatus retry={task.run} />
   ) : (
@@ -30,7 +26,7 @@ function OutsideView({ item, reason }: { item: Item; reason?: string }) {
         reason ??
         `${fileSize(item.sizeBytes)}. It opens in another app.`
       }
-      action={{ label: opens ? 'Open' : 'Download', onPress: task.run }}
+      action={{ label: task.opens ? 'Open' : 'Download', onPress: task.run }}
     />
   );
 }
@@ -64,14 +60,7 @@ function PagedView({ item }: { item: Item }) {
 
 function TextView({ item }: { item: Item }) {
   const styles = useStyles(viewerStyles);
-  const file = useSameFile(item);
-  const blocks = useLoaded(
-    useCallback(
-      async () =>
-        textBlocks(await device().files.readText(await addressOf(file))),
-      [file],
-    ),
-  );
+  const blocks = useTextBlocks(item);
   return blocks.value ? (
     <FlatList
       data={blocks.value}

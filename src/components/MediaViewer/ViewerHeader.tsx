@@ -3,11 +3,8 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Item } from '../../../core/media/model';
+import { useSaving } from '../../hooks/media/useFile';
 import { useStyles } from '../../hooks/usePalette';
-import { useTask } from '../../hooks/useTask';
-import { saveToDevice } from '../../services/media/items';
-import { notify, notifyError } from '../../services/notices';
-import { fileSize } from '../../utils/media';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
 import { viewerStyles } from './MediaViewer.styles';
@@ -41,13 +38,7 @@ export function ViewerHeader({ title, detail, onBack, children }: Props) {
 }
 
 export function SaveButton({ item }: { item: Item }) {
-  const save = useTask(() => {
-    // A video is streamed, so it is not on the device yet.
-    if (item.kind === 'video') {
-      notify(`Downloading ${fileSize(item.sizeBytes)}…`);
-    }
-    return saveToDevice(item).catch(notifyError);
-  });
+  const save = useSaving(item);
   return (
     <IconButton
       icon={Download}

@@ -1,7 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/usePalette';
-import { EmptyState, type EmptyStateProps } from '../EmptyState/EmptyState';
+import {
+  EmptyState,
+  failure,
+  type EmptyStateProps,
+} from '../EmptyState/EmptyState';
 import { Loading } from '../Loading/Loading';
 import { viewerStyles } from './MediaViewer.styles';
 
@@ -27,13 +30,7 @@ export function ViewerStatus({
 }) {
   const styles = useStyles(viewerStyles);
   return error ? (
-    <ViewerCard
-      icon={CircleAlert}
-      tone="red"
-      title="This file did not open"
-      line={error}
-      action={{ label: 'Try again', onPress: retry }}
-    />
+    <ViewerCard {...failure('This file did not open', error, retry)} />
   ) : (
     <View style={styles.spinner}>
       <Loading />

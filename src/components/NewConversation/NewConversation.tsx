@@ -1,10 +1,9 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { v4 as uuid } from 'uuid';
-import { groupForm } from '../../../core/chat/model';
-import { useForm } from '../../hooks/useForm';
-import { useTask } from '../../hooks/useTask';
-import { askChat } from '../../services/chat/api';
+import {
+  useNewConversation,
+  type OnStarted,
+} from '../../hooks/chat/useNewConversation';
 import { peopleCount } from '../../utils/format';
 import { Button } from '../Button/Button';
 import { ColleaguePicker, toggled } from '../ColleaguePicker/ColleaguePicker';
@@ -14,50 +13,35 @@ import { ListRow } from '../ListRow/ListRow';
 import { Loading } from '../Loading/Loading';
 import { TextField } from '../TextField/TextField';
 
-interface Props {
-  onStarted(conversationId: string): unknown;
-}
-
-function NewGroup({ onStarted }: Props) {
-  const [requestId] = useState(() => uuid());
-  const [uids, setUids] = useState<string[]>([]);
-  const form = useForm(groupForm, { title: '' }, async ({ title }) =>
-    onStarted(
-      (await askChat('startGroup', { requestId, title, uids })).conversationId,
-    ),
-  );
-  return (
-    <ColleaguePicker
-      chosenIds={uids}
-      onPick={uid => setUids(toggled(uids, uid))}
-      header={<TextField label="Group name" {...form.field('title')} />}
-      footer={
-        <>
-          <ErrorText message={form.error} />
-          <Button
-            label={
-              uids.length > 0
-                ? `Start group with ${peopleCount(uids.length)}`
-                : 'Choose people'
-            }
-            disabled={uids.length === 0}
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
-      }
-    />
-  );
-}
-
 /** Starts a direct conversation or a group. Put it in a tall sheet. */
-export function NewConversation({ onStarted }: Props) {
+export function NewConversation({ onStarted }: { onStarted: OnStarted }) {
   const [asGroup, setAsGroup] = useState(false);
-  const direct = useTask(async (uid: string) =>
-    onStarted((await askChat('startDirect', { uid })).conversationId),
-  );
+  const [uids, setUids] = useState<string[]>([]);
+  const { direct, group } = useNewConversation(uids, onStarted);
+
   if (asGroup) {
-    return <NewGroup onStarted={onStarted} />;
+    return (
+      <ColleaguePicker
+        chosenIds={uids}
+        onPick={uid => setUids(toggled(uids, uid))}
+        header={<TextField label="Group name" {...group.field('title')} />}
+        footer={
+          <>
+            <ErrorText message={group.error} />
+            <Button
+              label={
+                uids.length > 0
+                  ? `Start group with ${peopleCount(uids.length)}`
+                  : 'Choose people'
+              }
+              disabled={uids.length === 0}
+              busy={group.busy}
+              onPress={group.submit}
+            />
+          </>
+        }
+      />
+    );
   }
   return direct.busy ? (
     <Loading label="Opening the conversation" />

@@ -1,5 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { CENTER, COLUMN, SPACE, type Palette } from '../../constants/theme';
+import {
+  CENTER,
+  COLUMN,
+  ROW,
+  SPACE,
+  type Palette,
+} from '../../constants/theme';
 
 export const pageStyles = (palette: Palette) =>
   StyleSheet.create({
@@ -12,7 +18,7 @@ export const pageStyles = (palette: Palette) =>
       right: 0,
       backgroundColor: palette.primary,
     },
-    column: { ...COLUMN, gap: SPACE.row, paddingVertical: SPACE.section },
+    column: { ...COLUMN, gap: SPACE.row, paddingVertical: SPACE.gutter },
     lead: {
       ...COLUMN,
       gap: SPACE.row,
@@ -22,5 +28,6 @@ export const pageStyles = (palette: Palette) =>
     row: { ...COLUMN, paddingBottom: SPACE.row },
     foot: { ...COLUMN, paddingBottom: SPACE.section },
     centred: { ...CENTER, flexGrow: 1, padding: SPACE.gutter },
+    brand: { ...ROW, alignSelf: 'center', gap: 10, marginBottom: 8 },
     narrow: { width: '100%', maxWidth: 420, gap: 12 },
   });

@@ -1,11 +1,8 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
-import { useInbox } from '../../hooks/chat/useInbox';
 import { useChatTitle } from '../../hooks/chat/useNames';
-import { useTask } from '../../hooks/useTask';
-import { shareFiles } from '../../services/chat/conversations';
-import { notify } from '../../services/notices';
+import { useSharing } from '../../hooks/chat/useSharing';
 import type { Chat, SharedFile } from '../../types/chat';
 import { peopleCount } from '../../utils/format';
 import { NoNetworkBanner } from '../Banner/Banner';
@@ -21,7 +18,6 @@ import { SheetList } from '../SheetList/SheetList';
 
 interface Props {
   files: SharedFile[];
-  onShared?(conversationId: string): void;
   onClose(): void;
 }
 
@@ -42,25 +38,20 @@ function Recipient({ chat, onPress }: { chat: Chat; onPress(): void }) {
 }
 
 /** Picks a conversation and sends files to it. A recording may still be processing. */
-export function ShareToChat({ files, onShared, onClose }: Props) {
-  const inbox = useInbox();
+export function ShareToChat({ files, onClose }: Props) {
+  const { recipients, share } = useSharing(files, onClose);
   const [startingNew, setStartingNew] = useState(false);
-  const share = useTask(async (conversationId: string) => {
-    setStartingNew(false);
-    await shareFiles(conversationId, files);
-    notify('Shared to chat');
-    onClose();
-    onShared?.(conversationId);
-  });
 
   const picker = startingNew ? (
-    <NewConversation onStarted={share.run} />
+    <NewConversation
+      onStarted={conversationId => {
+        setStartingNew(false);
+        return share.run(conversationId);
+      }}
+    />
   ) : (
     <SheetList
-      list={{
-        ...inbox,
-        items: inbox.items.filter(({ memberIds }) => memberIds.length > 1),
-      }}
+      list={recipients}
       header={
         <>
           <NoNetworkBanner consequence="Sending needs a connection." />

@@ -19,6 +19,8 @@ export const sheetStyles = (palette: Palette) =>
       maxWidth: 480,
       maxHeight: '88%',
       paddingTop: 8,
+      borderWidth: 1,
+      borderColor: palette.divider,
       borderRadius: RADIUS.dialog,
       borderTopLeftRadius: RADIUS.dialog,
       borderTopRightRadius: RADIUS.dialog,

@@ -35,7 +35,9 @@ export function SheetList<T>({
         style={styles.list}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
-        ListFooterComponent={<ListStatus list={list} empty={empty} />}
+        ListFooterComponent={
+          <ListStatus list={list} empty={{ ...empty, bare: true }} />
+        }
       />
       {!!footer && <View style={styles.footer}>{footer}</View>}
     </>

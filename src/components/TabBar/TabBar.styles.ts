@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { CENTER, RADIUS, type Palette } from '../../constants/theme';
+import { CENTER, RADIUS, TARGET, type Palette } from '../../constants/theme';
 
 export const tabBarStyles = (palette: Palette) =>
   StyleSheet.create({
@@ -20,6 +20,12 @@ export const tabBarStyles = (palette: Palette) =>
     logo: { alignItems: 'center', paddingVertical: 28 },
     tab: { ...CENTER, gap: 4, height: 70, borderRadius: RADIUS.row },
     inBar: { flex: 1 },
-    activeInRail: { backgroundColor: palette.background },
+    low: { flexDirection: 'row', gap: 10, height: TARGET },
+    icon: {
+      paddingVertical: 4,
+      paddingHorizontal: 16,
+      borderRadius: RADIUS.round,
+    },
+    activeIcon: { backgroundColor: palette.tones.blue.fill },
     badge: { position: 'absolute', top: -8, left: 14 },
   });

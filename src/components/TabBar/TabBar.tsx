@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/useLayout';
 import { usePalette, useStyles } from '../../hooks/usePalette';
 import { AppText } from '../AppText/AppText';
 import { Logo } from '../Logo/Logo';
@@ -26,6 +27,7 @@ export function TabBar({ tabs, selected, rail, onSelect }: Props) {
   const palette = usePalette();
   const styles = useStyles(tabBarStyles);
   const insets = useSafeAreaInsets();
+  const { short } = useLayout();
   return (
     <View
       style={
@@ -56,14 +58,13 @@ export function TabBar({ tabs, selected, rail, onSelect }: Props) {
               role="tab"
               aria-selected={active}
               onPress={() => onSelect(name)}
-              style={[
-                styles.tab,
-                rail ? active && styles.activeInRail : styles.inBar,
-              ]}
+              style={[styles.tab, !rail && styles.inBar, short && styles.low]}
             >
-              <View>
-                <Icon size={24} color={palette[color]} />
-                <View style={styles.badge}>{Badge && <Badge />}</View>
+              <View style={rail && [styles.icon, active && styles.activeIcon]}>
+                <View>
+                  <Icon size={24} color={palette[color]} />
+                  <View style={styles.badge}>{Badge && <Badge />}</View>
+                </View>
               </View>
               <AppText
                 variant="tag"

@@ -21,6 +21,7 @@ export const toolbarStyles = (palette: Palette) =>
       paddingTop: 8,
     },
     inRow: { flex: 1, minWidth: 0, maxWidth: SLOT.roomy },
+    apart: { marginLeft: 20 },
     inColumn: { width: '50%' },
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16 },
     inGrid: { width: '25%' },

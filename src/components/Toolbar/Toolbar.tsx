@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/usePalette';
 import type { Control } from '../../types/control';
+import { pickControls } from '../../utils/controls';
 import { Sheet } from '../Sheet/Sheet';
 import { toolbarStyles } from './Toolbar.styles';
 import { ToolButton } from './ToolButton';
@@ -13,6 +14,8 @@ interface Props {
   slots: number;
   /** The ids that may be on the bar, most needed first. By default all, in their order. */
   priority?: string[];
+  /** The order on the bar, in groups with space between them. It may name `more`. */
+  groups?: string[][];
   /** Two columns at the side, for a phone in landscape. */
   upright?: boolean;
 }
@@ -22,6 +25,7 @@ export function Toolbar({
   controls,
   slots,
   priority = controls.map(({ id }) => id),
+  groups,
   upright,
 }: Props) {
   const styles = useStyles(toolbarStyles);
@@ -41,18 +45,26 @@ export function Toolbar({
     onPress: () => setMoreOpen(true),
   };
 
+  const shown = [
+    ...controls.filter(({ id }) => onBar.includes(id)),
+    ...(allFit ? [] : [more]),
+  ];
+  const runs = groups?.map(ids => pickControls(shown, ids)) ?? [shown];
+
   return (
     <View role="toolbar" style={[styles.bar, upright && styles.upright]}>
-      {[
-        ...controls.filter(({ id }) => onBar.includes(id)),
-        ...(allFit ? [] : [more]),
-      ].map(control => (
-        <ToolButton
-          key={control.id}
-          control={control}
-          style={upright ? styles.inColumn : styles.inRow}
-        />
-      ))}
+      {runs.flatMap((run, runIndex) =>
+        run.map((control, index) => (
+          <ToolButton
+            key={control.id}
+            control={control}
+            style={[
+              upright ? styles.inColumn : styles.inRow,
+              runIndex > 0 && index === 0 && styles.apart,
+            ]}
+          />
+        )),
+      )}
       {moreOpen && (
         <Sheet title="More" onClose={() => setMoreOpen(false)}>
           <View style={styles.grid}>

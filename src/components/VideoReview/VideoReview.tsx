@@ -67,7 +67,7 @@ function Transport({
 /** Plays a video with its timeline and marks, and lets a member pause it and draw. */
 export function VideoReview({ item }: { item: Item }) {
   const styles = useStyles(reviewStyles);
-  const { wide, short } = useLayout();
+  const { across, short } = useLayout();
   const playback = usePlayback(item);
   const { points, marks, editor, undo, canUndo } = useVideoMarks(
     item,
@@ -88,7 +88,6 @@ export function VideoReview({ item }: { item: Item }) {
     setDrawing(true);
   }
 
-  const roomy = wide || short;
   return (
     <View style={styles.review}>
       <View style={[styles.grow, short && styles.across]}>
@@ -120,11 +119,11 @@ export function VideoReview({ item }: { item: Item }) {
             />
           )}
         </View>
-        {!drawing && !roomy && <PointList points={points} onJump={holdAt} />}
+        {!drawing && !across && <PointList points={points} onJump={holdAt} />}
         {!drawing && (
           <View style={styles.line}>
             <Transport {...playback} />
-            {roomy ? (
+            {across ? (
               <PointList points={points} onJump={holdAt} style={styles.grow} />
             ) : (
               <View style={styles.grow} />

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   slotOf,
   type Period,
@@ -27,14 +27,21 @@ export function useAnalytics(period: Period) {
   const members = useLoaded(
     useCallback(
       async () =>
-        items.length > 0 ? countActiveMembers(orgId, start) : undefined,
+        items.length > 0
+          ? { start, count: await countActiveMembers(orgId, start) }
+          : undefined,
       [orgId, start, items],
     ),
   );
+  // Each new roll-up counts again, and the period's last count stands meanwhile.
+  const [last, setLast] = useState(members.value);
+  if (members.value && members.value !== last) {
+    setLast(members.value);
+  }
 
   return {
     ...useMemo(() => summarise(items, start, period), [items, start, period]),
-    activeMembers: members.value,
+    activeMembers: last?.start === start ? last.count : undefined,
     status: members.error
       ? { ...rollUps, error: members.error, retry: members.retry }
       : rollUps,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type * as z from 'zod';
 import type { Role } from '../../../core/accounts/model';
@@ -13,7 +13,11 @@ import {
   type Step,
 } from '../../../core/manuals/model';
 import { readCopy, saveCopy } from '../../services/copies';
-import { fetchManual, saveManual } from '../../services/manuals/editing';
+import {
+  deleteManual,
+  fetchManual,
+  saveManual,
+} from '../../services/manuals/editing';
 import { uploads } from '../../services/media/uploads';
 import { notify } from '../../services/notices';
 import { Problem } from '../../utils/errors';
@@ -81,6 +85,30 @@ function catchUp({ base, draft }: Edit, latest: Manual | null): Edit {
   };
 }
 
+type Change = (update: (draft: Draft) => Partial<Draft>) => void;
+
+const stepActionsOf = (change: Change) => ({
+  add: () => change(({ steps }) => ({ steps: [...steps, newStep()] })),
+  change: (stepId: string, fields: Partial<Step>) =>
+    change(({ steps }) => ({
+      steps: steps.map(step =>
+        step.id === stepId ? { ...step, ...fields } : step,
+      ),
+    })),
+  remove: (stepId: string) =>
+    change(({ steps }) => ({
+      steps: steps.filter(step => step.id !== stepId),
+    })),
+  move: (from: number, to: number) =>
+    change(draft => {
+      const steps = [...draft.steps];
+      steps.splice(to, 0, ...steps.splice(from, 1));
+      return { steps };
+    }),
+});
+
+export type StepActions = ReturnType<typeof stepActionsOf>;
+
 export function useManualEditor(id: string, opened: Edit) {
   const [edit, setEdit] = useState(opened);
   const [problems, setProblems] = useState<z.core.$ZodIssue[]>([]);
@@ -138,6 +166,15 @@ export function useManualEditor(id: string, opened: Edit) {
     saving.clearError();
   }
 
+  // These never change, so a keystroke draws only its own step again.
+  const latestChange = useRef(change);
+  useLayoutEffect(() => {
+    latestChange.current = change;
+  });
+  const [stepActions] = useState(() =>
+    stepActionsOf(update => latestChange.current(update)),
+  );
+
   const problemAt = (...path: (string | number)[]) =>
     problems.find(problem => problem.path.join() === path.join())?.message;
 
@@ -147,7 +184,8 @@ export function useManualEditor(id: string, opened: Edit) {
     ...edit,
     changed,
     ending,
-    end,
+    discard: () => end('discarded'),
+    remove: () => deleteManual(id).then(() => end('deleted')),
     save: saving.run,
     /** While a save runs, whether it publishes. */
     savingAs: saving.busy ? publishing : undefined,
@@ -159,23 +197,7 @@ export function useManualEditor(id: string, opened: Edit) {
     titleError: problemAt('title'),
     stepError: (index: number) => problemAt('steps', index, 'text'),
     setTitle: (title: string) => change(() => ({ title })),
-    addStep: () => change(({ steps }) => ({ steps: [...steps, newStep()] })),
-    changeStep: (stepId: string, fields: Partial<Step>) =>
-      change(({ steps }) => ({
-        steps: steps.map(step =>
-          step.id === stepId ? { ...step, ...fields } : step,
-        ),
-      })),
-    removeStep: (stepId: string) =>
-      change(({ steps }) => ({
-        steps: steps.filter(step => step.id !== stepId),
-      })),
-    moveStep: (from: number, to: number) =>
-      change(draft => {
-        const steps = [...draft.steps];
-        steps.splice(to, 0, ...steps.splice(from, 1));
-        return { steps };
-      }),
+    stepActions,
   };
 }
 export type ManualEditor = ReturnType<typeof useManualEditor>;

@@ -7,6 +7,7 @@ import { noteSaved } from '../../services/manuals/progress';
 import { recentManuals } from '../../services/manuals/recent';
 import { useMember } from '../useAccount';
 import { usePagedList, type PagedList } from '../usePagedList';
+import { useSettled } from '../useSettled';
 import { useOnline } from '../useStore';
 import { useWatched } from '../useWatched';
 
@@ -19,18 +20,22 @@ export function useManualList(typed: string): PagedList<Manual> {
   const online = useOnline();
   const recent = useWatched(recentManuals);
   const withDrafts = role === 'admin';
-  const word = longestWord(typed);
+  const longest = longestWord(typed) ?? '';
+  const word = useSettled(longest);
   const all = usePagedList<Manual>(
     useMemo(() => queries.list(orgId, withDrafts), [orgId, withDrafts]),
     { copyName: 'manuals/list' },
   );
   const found = usePagedList<Manual>(
     useMemo(
-      () => queries.list(orgId, withDrafts, word),
+      () => queries.list(orgId, withDrafts, word || undefined),
       [orgId, withDrafts, word],
     ),
   );
-  const list = word ? found : all;
+  const loading = found.loading || word !== longest;
+  const list = longest
+    ? { ...found, loading, hasMore: found.hasMore && !loading }
+    : all;
 
   const progress = usePagedList<Progress>(
     useMemo(() => queries.progressOf(id), [id]),
@@ -41,8 +46,7 @@ export function useManualList(typed: string): PagedList<Manual> {
   }, [progress]);
 
   // Until the server answers, and offline, what the device has is searched.
-  const known =
-    online && !found.loading ? list.items : [...all.items, ...recent];
+  const known = online && !loading ? list.items : [...all.items, ...recent];
   const items = [
     ...new Map(known.map(manual => [manual.id, manual])).values(),
   ].filter(manual => titleMatches(manual.title, typed));

@@ -7,7 +7,9 @@ import {
   type Ring,
 } from '../../../core/ringing/model';
 import { serverNow } from '../../services/ringing/presence';
+import { hangUp, ringMember } from '../../services/ringing/rings';
 import { useDocument } from '../useDocument';
+import { useTask } from '../useTask';
 
 const RECHECK_MS = 5000;
 
@@ -16,7 +18,7 @@ function everyFewSeconds(recheck: () => void) {
   return () => clearInterval(timer);
 }
 
-/** Whether a member's app can ring now, and how this call's ring to them stands. */
+/** Whether a member's app can ring now, how this call's ring to them stands, and the way to start or stop it. */
 export function useColleague(
   member: { orgId: string; id: string },
   sessionId: string,
@@ -30,5 +32,9 @@ export function useColleague(
       ? undefined
       : isOnline(presence?.seenAt, serverNow()),
   );
-  return { online, ring };
+  const ringing = ring?.state === 'ringing';
+  const toggle = useTask(() =>
+    ringing ? hangUp(ring) : ringMember(sessionId, member.id),
+  );
+  return { online, ring, ringing, toggle };
 }

@@ -1,9 +1,5 @@
-import { useCallback } from 'react';
 import { LoadingPage } from '../../../components/Page/LoadingPage';
-import { useAccount } from '../../../hooks/useAccount';
-import { useLoaded } from '../../../hooks/useLoaded';
-import { askAccounts, signInByLink } from '../../../services/account/access';
-import { notifyError } from '../../../services/notices';
+import { useMailedLink } from '../../../hooks/accounts/useMailedLink';
 import type { MailedLinkScreenProps } from '../../../types/navigation';
 import { JoinForm, ResetForm, SignInForm } from './components/LinkForms';
 import { LinkProblem } from './components/LinkProblem';
@@ -16,28 +12,24 @@ export default function MailedLinkScreen({
   route,
 }: MailedLinkScreenProps) {
   const { token } = route.params;
-  const { status } = useAccount();
-  const preview = useLoaded(
-    useCallback(() => askAccounts('previewLink', { token }), [token]),
+  const { link, error, retry, redeem } = useMailedLink(
+    token,
+    navigation.goBack,
   );
-  const link = preview.value;
 
-  async function enter({ customToken }: { customToken: string }) {
-    if (status === 'signedOut') {
-      await signInByLink(customToken);
-    } else {
-      // This screen goes with their sign-in, so it cannot show a failure.
-      navigation.goBack();
-      await signInByLink(customToken).catch(notifyError);
-    }
-  }
-
-  if (!link && !preview.error) {
+  if (!link && !error) {
     return <LoadingPage />;
   }
   if (link?.state !== 'open') {
-    return <LinkProblem {...preview} link={link} onBack={navigation.goBack} />;
+    return (
+      <LinkProblem
+        link={link}
+        error={error}
+        retry={retry}
+        onBack={navigation.goBack}
+      />
+    );
   }
   const Form = FORMS[link.purpose];
-  return <Form link={link} token={token} onRedeemed={enter} />;
+  return <Form link={link} token={token} redeem={redeem} />;
 }

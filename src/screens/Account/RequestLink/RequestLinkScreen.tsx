@@ -1,8 +1,5 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { useState } from 'react';
-import * as z from 'zod';
 import { LINK_LIFETIMES } from '../../../../core/accounts/limits';
-import { emailField } from '../../../../core/accounts/model';
 import { AppText } from '../../../components/AppText/AppText';
 import { Banner } from '../../../components/Banner/Banner';
 import { Button } from '../../../components/Button/Button';
@@ -10,11 +7,8 @@ import { ErrorText } from '../../../components/ErrorText/ErrorText';
 import { EMAIL_INPUT } from '../../../components/TextField/emailInput';
 import { TextField } from '../../../components/TextField/TextField';
 import { WelcomePage } from '../../../components/WelcomePage/WelcomePage';
-import { useForm } from '../../../hooks/useForm';
-import { askAccounts } from '../../../services/account/access';
+import { useLinkRequest } from '../../../hooks/accounts/useSignIn';
 import type { SignedOutScreenProps } from '../../../types/navigation';
-
-const requestForm = z.object({ email: emailField });
 
 const WORDS = {
   signIn: {
@@ -27,20 +21,14 @@ const WORDS = {
   },
 };
 
-/** Asks for a magic link, or for a link that resets the password. */
 export default function RequestLinkScreen({
   navigation,
   route,
 }: SignedOutScreenProps<'MagicLink' | 'ForgotPassword'>) {
   const purpose = route.name === 'MagicLink' ? 'signIn' : 'reset';
-  const [sentTo, setSentTo] = useState<string>();
-  const form = useForm(
-    requestForm,
-    { email: route.params?.email ?? '' },
-    async ({ email }) => {
-      await askAccounts('requestLink', { email, purpose });
-      setSentTo(email);
-    },
+  const { form, sentTo, askAgain } = useLinkRequest(
+    purpose,
+    route.params?.email,
   );
 
   return (
@@ -65,11 +53,7 @@ export default function RequestLinkScreen({
             It works once, for {LINK_LIFETIMES[purpose].words}. If nothing
             arrives, look in your junk folder or ask your admin.
           </AppText>
-          <Button
-            kind="soft"
-            label="Send another link"
-            onPress={() => setSentTo(undefined)}
-          />
+          <Button kind="soft" label="Send another link" onPress={askAgain} />
         </>
       ) : (
         <>

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { View, type TextInput } from 'react-native';
-import { signInForm } from '../../../../core/accounts/model';
 import { AppText } from '../../../components/AppText/AppText';
 import { Button } from '../../../components/Button/Button';
 import { Card } from '../../../components/Card/Card';
@@ -10,22 +9,15 @@ import { EMAIL_INPUT } from '../../../components/TextField/emailInput';
 import { PasswordField } from '../../../components/TextField/PasswordField';
 import { TextField } from '../../../components/TextField/TextField';
 import { WelcomePage } from '../../../components/WelcomePage/WelcomePage';
-import { useAccount } from '../../../hooks/useAccount';
-import { useForm } from '../../../hooks/useForm';
-import { signInWithPassword } from '../../../services/account/session';
+import { useSignInForm } from '../../../hooks/accounts/useSignIn';
 import type { SignedOutScreenProps } from '../../../types/navigation';
 import { styles } from './SignIn.styles';
 
 export default function SignInScreen({
   navigation,
 }: SignedOutScreenProps<'SignIn'>) {
-  const account = useAccount();
   const passwordInput = useRef<TextInput>(null);
-  const form = useForm(
-    signInForm,
-    { email: '', password: '' },
-    ({ email, password }) => signInWithPassword(email, password),
-  );
+  const form = useSignInForm();
 
   const typed = form.field('email').value;
   const carried = typed ? { email: typed } : undefined;
@@ -63,12 +55,7 @@ export default function SignInScreen({
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />
-      <ErrorText
-        message={
-          form.error ??
-          (account.status === 'signedOut' ? account.reason : undefined)
-        }
-      />
+      <ErrorText message={form.error} />
       <Button label="Sign in" busy={form.busy} onPress={form.submit} />
       <View style={styles.otherWays}>
         <Button

@@ -4,7 +4,6 @@ import { FONT, ROW, SPACE, type Palette } from '../../../constants/theme';
 export const CHART_HEIGHT = 200;
 
 export const styles = StyleSheet.create({
-  periods: { ...ROW, flexWrap: 'wrap', columnGap: 8 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.row },
   figure: { flexGrow: 1, flexBasis: '40%', gap: 6 },
   figureOfFour: { flexBasis: '22%' },

@@ -1,7 +1,6 @@
 import ShieldOff from 'lucide-react-native/icons/shield-off';
-import { EmptyState } from '../../../components/EmptyState/EmptyState';
 import { HeroHeader } from '../../../components/HeroHeader/HeroHeader';
-import { CentredPage } from '../../../components/Page/CentredPage';
+import { MessagePage } from '../../../components/Page/MessagePage';
 import { Segments } from '../../../components/Segments/Segments';
 import { useMember } from '../../../hooks/useAccount';
 import type { MemberScreenProps } from '../../../types/navigation';
@@ -22,15 +21,13 @@ export default function DashboardScreen({
   const { role, orgName } = useMember();
   if (role !== 'admin') {
     return (
-      <CentredPage>
-        <EmptyState
-          icon={ShieldOff}
-          tone="amber"
-          title="Only admins can open this"
-          line="Ask an admin of your organisation if you need something here."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      </CentredPage>
+      <MessagePage
+        icon={ShieldOff}
+        tone="amber"
+        title="Only admins can open this"
+        line="Ask an admin of your organisation if you need something here."
+        exit={{ label: 'Go back', onPress: navigation.goBack }}
+      />
     );
   }
   const { id, Section } =

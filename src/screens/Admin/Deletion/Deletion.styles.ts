@@ -8,7 +8,6 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
-  states: { ...ROW, gap: 8 },
   outcomes: { gap: 6 },
   outcome: { flexDirection: 'row', gap: 10 },
   bullet: { paddingTop: 2 },

@@ -1,14 +1,13 @@
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import UserX from 'lucide-react-native/icons/user-x';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Invitation, User } from '../../../../core/accounts/model';
 import type { WithId } from '../../../../core/fields';
 import { NoNetworkBanner } from '../../../components/Banner/Banner';
 import { Button } from '../../../components/Button/Button';
-import { Chip } from '../../../components/Chip/Chip';
+import { Chips } from '../../../components/Chips/Chips';
 import { ListPage } from '../../../components/Page/ListPage';
 import { SearchField } from '../../../components/TextField/SearchField';
 import { NOBODY_FOUND } from '../../../constants/people';
@@ -20,25 +19,24 @@ import { InvitationSheet } from './components/InvitationSheet';
 import { InviteMembersSheet } from './components/InviteMembersSheet';
 import { MemberSheet } from './components/MemberSheet';
 import { PersonRow } from './components/PersonRow';
-import { styles } from './Members.styles';
 
-const GROUPS = {
-  active: { label: 'Active', empty: { icon: Users, title: 'No members yet' } },
+const STANDINGS = [
+  { id: 'active', label: 'Active' },
+  { id: 'invited', label: 'Invited' },
+  { id: 'deactivated', label: 'Deactivated' },
+] as const;
+
+const NOBODY = {
+  active: { icon: Users, title: 'No members yet' },
   invited: {
-    label: 'Invited',
-    empty: {
-      icon: MailPlus,
-      title: 'No open invitations',
-      line: 'People you invite are listed here until they join.',
-    },
+    icon: MailPlus,
+    title: 'No open invitations',
+    line: 'People you invite are listed here until they join.',
   },
   deactivated: {
-    label: 'Deactivated',
-    empty: {
-      icon: UserX,
-      title: 'Nobody is deactivated',
-      line: 'Open an active member to take their access away.',
-    },
+    icon: UserX,
+    title: 'Nobody is deactivated',
+    line: 'Open an active member to take their access away.',
   },
 };
 
@@ -61,7 +59,7 @@ export function MembersSection({ header }: { header: ReactElement }) {
         renderRow={each => (
           <PersonRow person={each} onPress={() => setOpened(each)} />
         )}
-        empty={search ? NOBODY_FOUND : GROUPS[standing].empty}
+        empty={search ? NOBODY_FOUND : NOBODY[standing]}
       >
         <NoNetworkBanner consequence="Changes need a connection." />
         <SearchField
@@ -77,16 +75,12 @@ export function MembersSection({ header }: { header: ReactElement }) {
             />
           }
         />
-        <View role="radiogroup" aria-label="Show" style={styles.chips}>
-          {(Object.keys(GROUPS) as Standing[]).map(id => (
-            <Chip
-              key={id}
-              label={GROUPS[id].label}
-              selected={id === standing}
-              onPress={() => setStanding(id)}
-            />
-          ))}
-        </View>
+        <Chips
+          label="Show"
+          choices={STANDINGS}
+          chosenId={standing}
+          onChoose={setStanding}
+        />
       </ListPage>
       {person &&
         ('displayName' in person ? (

@@ -18,7 +18,7 @@ import { useStyles } from '../../../hooks/usePalette';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { device } from '../../../services/environment';
 import type { Control } from '../../../types/control';
-import { available } from '../../../utils/controls';
+import { available, pickControls } from '../../../utils/controls';
 import { CallChat } from '../CallChat/CallChat';
 import { DevicesSheet } from '../Devices/DevicesSheet';
 import { callStyles, SIDE_WIDTH } from './Call.styles';
@@ -67,6 +67,12 @@ const WIDE = {
     'camera',
     'screen',
     'chat',
+  ],
+  groups: [
+    ['point', 'stroke', 'arrow', 'text', 'eraser', 'undo'],
+    ['freeze', 'snapshot', 'record'],
+    ['mic', 'camera', 'screen', 'chat', 'more'],
+    ['leave'],
   ],
 };
 
@@ -133,9 +139,7 @@ export function CallScreen({
   useShortcuts(controls);
 
   const places = wide ? WIDE : NARROW;
-  const inHeader = places.header[kind].flatMap(
-    id => controls.find(control => control.id === id) ?? [],
-  );
+  const inHeader = pickControls(controls, places.header[kind]);
   const shutter = !wide && controls.find(({ id }) => id === 'snapshot');
   const invite = controls.find(({ id }) => id === 'invite');
   const prompt = invite && <InvitePrompt onInvite={invite.onPress} />;
@@ -145,6 +149,7 @@ export function CallScreen({
         control => control !== shutter && !inHeader.includes(control),
       )}
       priority={places.bar}
+      groups={wide ? WIDE.groups : undefined}
       slots={
         short
           ? 8

@@ -1,23 +1,11 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
-import { callChatId } from '../../../../core/chat/model';
 import { AppText } from '../../../components/AppText/AppText';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { Thread, type ThreadProps } from '../../../components/Thread/Thread';
-import { useCall } from '../../../hooks/call/useCall';
 import type { CallChatState } from '../../../hooks/chat/useCallChat';
-import { useThread } from '../../../hooks/chat/useThread';
+import { useCallThread } from '../../../hooks/chat/useCallThread';
 import { useStyles } from '../../../hooks/usePalette';
-import { useSelect } from '../../../hooks/useStore';
-import { countUnreadIn } from '../../../services/chat/recent';
-import { notify } from '../../../services/notices';
-import { namesOf, senderName, summarise } from '../../../utils/chat';
 import { callChatStyles } from './CallChat.styles';
 
 interface Props {
@@ -52,30 +40,7 @@ function Frame({
 }
 
 function StartedChat({ chat, ThreadView = Thread }: Props) {
-  const { open, readUpTo, setReadUpTo, setUnread } = chat;
-  const thread = useThread(callChatId(useCall().seat.sessionId));
-  const participants = useSelect(state => state.call.participants);
-  const names = useMemo(
-    () => namesOf(Object.entries(participants)),
-    [participants],
-  );
-  const unread = countUnreadIn(thread.delivered, readUpTo);
-  const news = unread > 0 ? thread.delivered[0] : undefined;
-
-  useEffect(() => {
-    setUnread(open ? 0 : unread);
-    if (open && news) {
-      setReadUpTo(news.sentAt);
-    }
-  }, [open, unread, news, setUnread, setReadUpTo]);
-
-  // Someone whose hands are busy reads it without opening the chat.
-  const tell = useEffectEvent(() => {
-    if (news && !open) {
-      notify(`${senderName(news.senderId, names)}: ${summarise(news)}`);
-    }
-  });
-  useEffect(() => tell(), [news]);
+  const { thread, names } = useCallThread(chat);
 
   return (
     <Frame chat={chat}>

@@ -6,7 +6,7 @@ import { formatLength, UNITS } from '../../../../core/measure/length';
 import { AppText } from '../../../components/AppText/AppText';
 import { Button } from '../../../components/Button/Button';
 import { IconButton } from '../../../components/Button/IconButton';
-import { Chip } from '../../../components/Chip/Chip';
+import { Chips } from '../../../components/Chips/Chips';
 import { ErrorText } from '../../../components/ErrorText/ErrorText';
 import { useCall } from '../../../hooks/call/useCall';
 import { useViewport } from '../../../hooks/marks/useViewport';
@@ -59,16 +59,12 @@ export function MeasureOverlay({ measurer, shutter, onClose }: Props) {
             >
               {formatLength(mm, unit)}
             </AppText>
-            <View role="radiogroup" aria-label="Unit" style={styles.row}>
-              {UNITS.map(each => (
-                <Chip
-                  key={each}
-                  label={each}
-                  selected={each === unit}
-                  onPress={() => chooseUnit(each)}
-                />
-              ))}
-            </View>
+            <Chips
+              label="Unit"
+              choices={UNITS.map(id => ({ id, label: id }))}
+              chosenId={unit}
+              onChoose={chooseUnit}
+            />
           </View>
         )}
         <View style={row}>

@@ -1,12 +1,9 @@
 import Video from 'lucide-react-native/icons/video';
-import { useCallback, useEffect, useState } from 'react';
-import { Button } from '../../../components/Button/Button';
+import { useEffect, useState } from 'react';
 import { CallUnavailable } from '../../../components/CallUnavailable/CallUnavailable';
-import { EmptyState } from '../../../components/EmptyState/EmptyState';
-import { CentredPage } from '../../../components/Page/CentredPage';
-import { useLoaded } from '../../../hooks/useLoaded';
+import { MessagePage } from '../../../components/Page/MessagePage';
+import { useLinkedCall } from '../../../hooks/call/useEntry';
 import { useSelect } from '../../../hooks/useStore';
-import { findCallByLink } from '../../../services/call/entry';
 import type { MemberScreenProps } from '../../../types/navigation';
 
 /** Takes a member from an invite link to its Lobby, asking first if they are in another call. */
@@ -15,7 +12,7 @@ export default function OpenInviteScreen({
   route,
 }: MemberScreenProps<'Invite'>) {
   const { token } = route.params;
-  const call = useLoaded(useCallback(() => findCallByLink(token), [token]));
+  const call = useLinkedCall(token);
   const currentId = useSelect(state => state.call.sessionId);
   const [agreed, setAgreed] = useState(false);
   const sessionId = call.value?.sessionId;
@@ -33,14 +30,12 @@ export default function OpenInviteScreen({
     return <CallUnavailable lookUp={call} onBack={navigation.goBack} />;
   }
   return (
-    <CentredPage>
-      <EmptyState
-        icon={Video}
-        title="You are in another call"
-        line="Opening this invitation leaves it."
-        action={{ label: 'Leave and open', onPress: () => setAgreed(true) }}
-      />
-      <Button kind="link" label="Back to my call" onPress={navigation.goBack} />
-    </CentredPage>
+    <MessagePage
+      icon={Video}
+      title="You are in another call"
+      line="Opening this invitation leaves it."
+      action={{ label: 'Leave and open', onPress: () => setAgreed(true) }}
+      exit={{ label: 'Back to my call', onPress: navigation.goBack }}
+    />
   );
 }

@@ -1,35 +1,22 @@
-import { useCallback, useEffect } from 'react';
-import * as z from 'zod';
-import { nameField } from '../../../../core/accounts/model';
+import { useEffect } from 'react';
 import { AppText } from '../../../components/AppText/AppText';
 import { Button } from '../../../components/Button/Button';
 import { CallUnavailable } from '../../../components/CallUnavailable/CallUnavailable';
 import { ErrorText } from '../../../components/ErrorText/ErrorText';
 import { TextField } from '../../../components/TextField/TextField';
 import { WelcomePage } from '../../../components/WelcomePage/WelcomePage';
-import { useAccount } from '../../../hooks/useAccount';
-import { useForm } from '../../../hooks/useForm';
-import { useLoaded } from '../../../hooks/useLoaded';
-import { enterAsGuest, findCallByLink } from '../../../services/call/entry';
-import { openAfterSignIn } from '../../../services/destination';
+import { useGuestEntry } from '../../../hooks/call/useGuest';
 import type { InviteScreenProps } from '../../../types/navigation';
-
-const guestForm = z.object({ name: nameField });
 
 export default function GuestNameScreen({
   navigation,
   route,
 }: InviteScreenProps) {
-  const { token } = route.params;
-  const account = useAccount();
-  const guest = account.status === 'guest' ? account.guest : null;
-  const call = useLoaded(useCallback(() => findCallByLink(token), [token]));
-  const form = useForm(guestForm, { name: guest?.name ?? '' }, ({ name }) =>
-    enterAsGuest(token, name),
+  const { call, form, isGuest, alreadyAdmitted, keepForSignIn } = useGuestEntry(
+    route.params.token,
   );
 
   // A guest who opens the same link again keeps their name and their marks.
-  const alreadyAdmitted = !!guest && guest.sessionId === call.value?.sessionId;
   useEffect(() => {
     if (alreadyAdmitted) {
       navigation.goBack();
@@ -37,7 +24,7 @@ export default function GuestNameScreen({
   }, [alreadyAdmitted, navigation]);
 
   function signInInstead() {
-    openAfterSignIn(`/join/${token}`);
+    keepForSignIn();
     navigation.goBack();
   }
 
@@ -48,7 +35,7 @@ export default function GuestNameScreen({
     <WelcomePage
       title="Join as a guest"
       below={
-        !guest && (
+        !isGuest && (
           <Button
             kind="link"
             label="I have an account"

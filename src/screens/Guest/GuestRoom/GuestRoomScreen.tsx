@@ -1,11 +1,7 @@
 import PhoneOff from 'lucide-react-native/icons/phone-off';
-import { useState } from 'react';
-import { Button } from '../../../components/Button/Button';
-import { EmptyState } from '../../../components/EmptyState/EmptyState';
-import { CentredPage } from '../../../components/Page/CentredPage';
-import { endSignIn } from '../../../services/account/session';
+import { MessagePage } from '../../../components/Page/MessagePage';
+import { useGuestVisit } from '../../../hooks/call/useGuest';
 import type { Guest } from '../../../types/account';
-import type { CallEnding } from '../../../types/call';
 import { Room } from '../../Call/Room/Room';
 
 const loadCall = () =>
@@ -13,38 +9,30 @@ const loadCall = () =>
 
 /** All that a guest can reach: one call, and a last screen when it is over. */
 export default function GuestRoomScreen({ guest }: { guest: Guest }) {
-  const [ending, setEnding] = useState<CallEnding>();
+  const { ending, end, rejoin, signOut } = useGuestVisit();
   if (!ending) {
     return (
       <Room
         sessionId={guest.sessionId}
         loadCall={loadCall}
-        onBack={endSignIn}
-        onOver={setEnding}
+        onBack={signOut}
+        onOver={end}
       />
     );
   }
   return (
-    <CentredPage>
-      <EmptyState
-        icon={PhoneOff}
-        title={ending.message}
-        line={
-          ending.canRejoin
-            ? 'You can go back in while it lasts.'
-            : 'To join another call, you need a new code or link.'
-        }
-        action={
-          ending.canRejoin
-            ? { label: 'Rejoin', onPress: () => setEnding(undefined) }
-            : undefined
-        }
-      />
-      <Button
-        kind={ending.canRejoin ? 'link' : 'primary'}
-        label="Done"
-        onPress={endSignIn}
-      />
-    </CentredPage>
+    <MessagePage
+      icon={PhoneOff}
+      title={ending.message}
+      line={
+        ending.canRejoin
+          ? 'You can go back in while it lasts.'
+          : 'To join another call, you need a new code or link.'
+      }
+      action={
+        ending.canRejoin ? { label: 'Rejoin', onPress: rejoin } : undefined
+      }
+      exit={{ label: 'Done', onPress: signOut }}
+    />
   );
 }

@@ -5,6 +5,7 @@ export const chatStyles = (palette: Palette) =>
   StyleSheet.create({
     panes: { flex: 1, flexDirection: 'row' },
     fill: { flex: 1 },
+    hidden: { display: 'none' },
     listPane: {
       width: 400,
       borderRightWidth: 1,

@@ -35,7 +35,9 @@ export default function ChatScreen({
   const inbox = useInbox();
   const unreadIn = useUnread(inbox.items);
   const [starting, setStarting] = useState(false);
-  const openId = wide ? route.params?.open : undefined;
+  const openId = route.params?.open;
+  // A window that turns narrow keeps its open conversation, in place of the list.
+  const listStyle = openId ? styles.hidden : styles.fill;
 
   const showBeside = (open?: string) =>
     navigation.navigate('Home', { screen: 'Chat', params: { open } });
@@ -51,7 +53,7 @@ export default function ChatScreen({
 
   return (
     <View style={styles.panes}>
-      <View style={wide ? styles.listPane : styles.fill}>
+      <View style={wide ? styles.listPane : listStyle}>
         <ListPage
           header={
             <HeroHeader
@@ -61,7 +63,6 @@ export default function ChatScreen({
               trailing={
                 <IconButton
                   kind="onHero"
-                  size={56}
                   icon={SquarePen}
                   label="New conversation"
                   onPress={() => setStarting(true)}
@@ -101,8 +102,13 @@ export default function ChatScreen({
       {wide && !openId && (
         <CentredPage>
           <EmptyState
+            bare
             icon={Lock}
-            title="Choose a conversation"
+            title={
+              inbox.items.length > 0
+                ? 'Choose a conversation'
+                : 'Conversations open here'
+            }
             line="Messages are encrypted before they are stored."
           />
         </CentredPage>

@@ -4,7 +4,7 @@ import UploadIcon from 'lucide-react-native/icons/upload';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { NoNetworkBanner } from '../../../components/Banner/Banner';
-import { IconButton } from '../../../components/Button/IconButton';
+import { HeroAction } from '../../../components/HeroHeader/HeroAction';
 import { HeroHeader } from '../../../components/HeroHeader/HeroHeader';
 import {
   GalleryFilters,
@@ -63,12 +63,7 @@ export default function GalleryScreen({ navigation, route }: Props) {
               eyebrowIcon={Lock}
               title="Gallery"
               trailing={
-                <IconButton
-                  kind="onHero"
-                  icon={UploadIcon}
-                  label="Upload"
-                  onPress={choose}
-                />
+                <HeroAction icon={UploadIcon} label="Upload" onPress={choose} />
               }
             >
               <TagSearch gallery={gallery} />

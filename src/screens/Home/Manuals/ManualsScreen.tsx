@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { NoNetworkBanner } from '../../../components/Banner/Banner';
-import { IconButton } from '../../../components/Button/IconButton';
+import { HeroAction } from '../../../components/HeroHeader/HeroAction';
 import { HeroHeader } from '../../../components/HeroHeader/HeroHeader';
 import { ManualRow } from '../../../components/ManualList/ManualRow';
 import {
@@ -31,12 +31,7 @@ export default function ManualsScreen() {
           title="Manuals"
           trailing={
             role === 'admin' && (
-              <IconButton
-                kind="onHero"
-                icon={Plus}
-                label="New manual"
-                onPress={create}
-              />
+              <HeroAction icon={Plus} label="New manual" onPress={create} />
             )
           }
         >

@@ -1,6 +1,5 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useCallback } from 'react';
-import { EmptyState } from '../../../components/EmptyState/EmptyState';
+import { EmptyState, failure } from '../../../components/EmptyState/EmptyState';
 import { HeroHeader } from '../../../components/HeroHeader/HeroHeader';
 import { Loading } from '../../../components/Loading/Loading';
 import { ScrollPage } from '../../../components/Page/ScrollPage';
@@ -27,13 +26,7 @@ export default function EditManualScreen({
       header={<HeroHeader title="Edit manual" onBack={navigation.goBack} />}
     >
       {error ? (
-        <EmptyState
-          icon={CircleAlert}
-          tone="red"
-          title="The editor did not open"
-          line={error}
-          action={{ label: 'Try again', onPress: retry }}
-        />
+        <EmptyState {...failure('The editor did not open', error, retry)} />
       ) : (
         <Loading />
       )}

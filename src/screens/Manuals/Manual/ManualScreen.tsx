@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { IconButton } from '../../../components/Button/IconButton';
+import { HeroAction } from '../../../components/HeroHeader/HeroAction';
 import { HeroHeader } from '../../../components/HeroHeader/HeroHeader';
 import { ManualViewer } from '../../../components/ManualViewer/ManualViewer';
 import { Page } from '../../../components/Page/Page';
@@ -24,8 +24,7 @@ export default function ManualScreen({
         trailing={
           manual &&
           role === 'admin' && (
-            <IconButton
-              kind="onHero"
+            <HeroAction
               icon={Pencil}
               label="Edit manual"
               onPress={() => navigation.navigate('EditManual', route.params)}

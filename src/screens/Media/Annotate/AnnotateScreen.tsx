@@ -10,13 +10,9 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet/ConfirmSheet';
 import { PhotoView } from '../../../components/MediaViewer/PhotoView';
 import { ViewerHeader } from '../../../components/MediaViewer/ViewerHeader';
 import { Toolbar } from '../../../components/Toolbar/Toolbar';
-import { usePenControls } from '../../../hooks/marks/usePenControls';
-import { useSketchpad } from '../../../hooks/media/useSketchpad';
+import { useAnnotating } from '../../../hooks/media/useAnnotating';
 import { useLayout } from '../../../hooks/useLayout';
 import { useShortcuts } from '../../../hooks/useShortcuts';
-import { useTask } from '../../../hooks/useTask';
-import { saveAnnotatedCopy } from '../../../services/media/annotatedCopy';
-import { notify, notifyError } from '../../../services/notices';
 import type { MemberScreenProps } from '../../../types/navigation';
 import { ItemGate } from '../ItemGate/ItemGate';
 import { styles } from './Annotate.styles';
@@ -28,13 +24,8 @@ function Annotator({
   navigation,
 }: Pick<Props, 'navigation'> & { item: Item }) {
   const { short } = useLayout();
-  const { marks, editor, undo, canUndo } = useSketchpad();
-  const controls = usePenControls(undo, canUndo);
-  const [saved, setSaved] = useState(false);
+  const { marks, editor, controls, save, saved } = useAnnotating(item);
   const [leaving, setLeaving] = useState<NavigationAction>();
-  const save = useTask(() =>
-    saveAnnotatedCopy(item, marks).then(() => setSaved(true), notifyError),
-  );
 
   useShortcuts(controls);
   usePreventRemove(marks.length > 0 && !saved, ({ data }) =>
@@ -42,7 +33,6 @@ function Annotator({
   );
   useEffect(() => {
     if (saved) {
-      notify('A copy with your marks is saved.');
       navigation.popTo('Home', { screen: 'Gallery' });
     }
   }, [navigation, saved]);

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { mayManage, type Item } from '../../../../core/media/model';
+import type { Item } from '../../../../core/media/model';
 import { IconButton } from '../../../components/Button/IconButton';
 import { ConfirmSheet } from '../../../components/ConfirmSheet/ConfirmSheet';
 import { MediaViewer } from '../../../components/MediaViewer/MediaViewer';
@@ -9,16 +9,15 @@ import {
   SaveButton,
   ViewerHeader,
 } from '../../../components/MediaViewer/ViewerHeader';
-import { useMember } from '../../../hooks/useAccount';
+import { useItemDetails } from '../../../hooks/media/useItemDetails';
 import { useLayout } from '../../../hooks/useLayout';
-import { deleteItem } from '../../../services/media/items';
-import { notify } from '../../../services/notices';
+import { useStyles } from '../../../hooks/usePalette';
 import type { MemberScreenProps } from '../../../types/navigation';
 import { kindAndTime } from '../../../utils/media';
 import { ItemGate } from '../ItemGate/ItemGate';
 import { ItemDetails } from './components/ItemDetails';
-import { Steps } from './components/Steps';
-import { styles } from './Item.styles';
+import { Neighbours } from './components/Neighbours';
+import { itemStyles } from './Item.styles';
 
 type Props = MemberScreenProps<'Item'>;
 
@@ -26,14 +25,13 @@ function OpenItem({
   item,
   navigation,
 }: Pick<Props, 'navigation'> & { item: Item }) {
-  const member = useMember();
-  const { wide, short } = useLayout();
+  const details = useItemDetails(item);
+  const styles = useStyles(itemStyles);
+  const { across, wide } = useLayout();
   const [deleting, setDeleting] = useState(false);
-  const sideBySide = wide || short;
 
   async function remove() {
-    await deleteItem(item.id);
-    notify('The file is deleted.');
+    await details.remove();
     if (navigation.isFocused()) {
       navigation.goBack();
     }
@@ -47,7 +45,7 @@ function OpenItem({
         onBack={navigation.goBack}
       >
         <SaveButton item={item} />
-        {mayManage(member, item) && (
+        {details.manages && (
           <IconButton
             icon={Trash}
             label="Delete"
@@ -55,16 +53,16 @@ function OpenItem({
           />
         )}
       </ViewerHeader>
-      <View style={[styles.body, sideBySide && styles.across]}>
+      <View style={[styles.body, across && styles.across]}>
         <View style={styles.frame}>
           <MediaViewer item={item} />
-          <Steps item={item} onStep={id => navigation.setParams({ id })} />
+          <Neighbours item={item} onStep={id => navigation.setParams({ id })} />
         </View>
         <ScrollView
-          style={sideBySide ? styles.beside : styles.below}
+          style={[across ? styles.beside : styles.below, wide && styles.panel]}
           keyboardShouldPersistTaps="handled"
         >
-          <ItemDetails key={item.id} item={item} />
+          <ItemDetails key={item.id} item={item} details={details} />
         </ScrollView>
       </View>
       {deleting && (

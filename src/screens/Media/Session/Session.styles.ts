@@ -6,10 +6,13 @@ export const LOG_ICON = 32;
 export const sessionStyles = (palette: Palette) =>
   StyleSheet.create({
     sections: { gap: SPACE.section },
+    columns: { flexDirection: 'row' },
+    column: { flex: 1 },
     section: { gap: SPACE.row },
     facts: { flexDirection: 'row' },
     fact: { flexGrow: 1, flexShrink: 1, gap: 2, paddingHorizontal: 4 },
     divided: { borderLeftWidth: 1, borderLeftColor: palette.divider },
+    excerpt: { paddingTop: 6 },
     action: { ...ROW, gap: 12 },
     words: { flex: 1 },
     // Joins the icons of the action log.

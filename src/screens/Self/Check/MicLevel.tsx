@@ -1,11 +1,9 @@
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useMicLevel } from '../../../hooks/selfCheck/useChecks';
 import { usePalette, useStyles } from '../../../hooks/usePalette';
-import { useWatched } from '../../../hooks/useWatched';
 import type { LocalMedia } from '../../../services/call/localMedia';
-import { watchLevel } from '../../../services/selfCheck/checks';
 import { checkStyles } from './Check.styles';
 
 const BARS = 8;
@@ -13,19 +11,9 @@ const BARS = 8;
 export function MicLevel({ media }: { media: LocalMedia }) {
   const styles = useStyles(checkStyles);
   const { onOverlay } = usePalette();
-  const { microphone, muted } = useWatched(media.state);
-  const live = muted ? null : microphone;
-  const [heard, setHeard] = useState(0);
-  useEffect(
-    () =>
-      live
-        ? watchLevel(live, level => setHeard(Math.round(level * BARS)))
-        : undefined,
-    [live],
-  );
-
-  const lit = live ? heard : 0;
-  const Icon = live ? Mic : MicOff;
+  const level = useMicLevel(media, BARS);
+  const lit = level ?? 0;
+  const Icon = level === null ? MicOff : Mic;
   return (
     <View
       accessible

@@ -2,19 +2,15 @@ import Mic from 'lucide-react-native/icons/mic';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useCallback } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button/IconButton';
 import { IconTile } from '../../../components/IconTile/IconTile';
 import { ListRow } from '../../../components/ListRow/ListRow';
 import type { Tone } from '../../../constants/theme';
-import { useLoaded } from '../../../hooks/useLoaded';
+import { useConnectionCheck } from '../../../hooks/selfCheck/useChecks';
 import { useStyles } from '../../../hooks/usePalette';
 import type { LocalMedia } from '../../../services/call/localMedia';
-import {
-  checkConnection,
-  type ConnectionVerdict,
-} from '../../../services/selfCheck/checks';
+import type { ConnectionVerdict } from '../../../services/selfCheck/checks';
 import { checkStyles } from './Check.styles';
 import { MicLevel } from './MicLevel';
 
@@ -57,9 +53,7 @@ export function SelfCheck({
   sessionId: string;
   media: LocalMedia;
 }) {
-  const { value, error, retry } = useLoaded(
-    useCallback(() => checkConnection(sessionId, media), [sessionId, media]),
-  );
+  const { value, error, retry } = useConnectionCheck(sessionId, media);
   const failed: Look | undefined = error
     ? ['red', 'No connection', error]
     : undefined;

@@ -6,15 +6,15 @@ import { Button } from '../../../../components/Button/Button';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
 import { PasswordField } from '../../../../components/TextField/PasswordField';
 import { TextField } from '../../../../components/TextField/TextField';
+import type { Redeem } from '../../../../hooks/accounts/useMailedLink';
 import { useForm } from '../../../../hooks/useForm';
 import { useTask } from '../../../../hooks/useTask';
-import { askAccounts } from '../../../../services/account/access';
 import { LinkPage } from './LinkPage';
 
 interface Props {
   link: OpenLink;
   token: string;
-  onRedeemed(pass: { customToken: string }): Promise<void>;
+  redeem: Redeem;
 }
 
 const NEW_PASSWORD = {
@@ -23,12 +23,12 @@ const NEW_PASSWORD = {
   returnKeyType: 'go',
 } as const;
 
-export function JoinForm({ link, token, onRedeemed }: Props) {
+export function JoinForm({ link, token, redeem }: Props) {
   const passwordInput = useRef<TextInput>(null);
   const form = useForm(
     accountsApi.join.input,
     { token, name: link.name, password: '' },
-    values => askAccounts('join', values).then(onRedeemed),
+    values => redeem('join', values),
   );
   return (
     <LinkPage link={link}>
@@ -54,11 +54,11 @@ export function JoinForm({ link, token, onRedeemed }: Props) {
   );
 }
 
-export function ResetForm({ link, token, onRedeemed }: Props) {
+export function ResetForm({ link, token, redeem }: Props) {
   const form = useForm(
     accountsApi.reset.input,
     { token, password: '' },
-    values => askAccounts('reset', values).then(onRedeemed),
+    values => redeem('reset', values),
   );
   return (
     <LinkPage link={link}>
@@ -75,10 +75,8 @@ export function ResetForm({ link, token, onRedeemed }: Props) {
   );
 }
 
-export function SignInForm({ link, token, onRedeemed }: Props) {
-  const signIn = useTask(() =>
-    askAccounts('signIn', { token }).then(onRedeemed),
-  );
+export function SignInForm({ link, token, redeem }: Props) {
+  const signIn = useTask(() => redeem('signIn', { token }));
   return (
     <LinkPage link={link}>
       <ErrorText message={signIn.error} />

@@ -5,9 +5,7 @@ import {
   type OpenLink,
 } from '../../../../../core/accounts/api';
 import { LINK_LIFETIMES } from '../../../../../core/accounts/limits';
-import { Button } from '../../../../components/Button/Button';
-import { EmptyState } from '../../../../components/EmptyState/EmptyState';
-import { CentredPage } from '../../../../components/Page/CentredPage';
+import { MessagePage } from '../../../../components/Page/MessagePage';
 
 type Dead = Exclude<LinkPreview, OpenLink>;
 
@@ -34,19 +32,13 @@ interface Props {
 
 export function LinkProblem({ link, error, retry, onBack }: Props) {
   return (
-    <CentredPage>
-      <EmptyState
-        icon={Unlink}
-        tone="amber"
-        title={link ? DEAD_LINKS[link.state] : 'The link could not be checked'}
-        line={link ? advice(link) : error}
-        action={link ? undefined : { label: 'Try again', onPress: retry }}
-      />
-      <Button
-        kind={link ? 'primary' : 'link'}
-        label="Continue to Overshoulder"
-        onPress={onBack}
-      />
-    </CentredPage>
+    <MessagePage
+      icon={Unlink}
+      tone="amber"
+      title={link ? DEAD_LINKS[link.state] : 'The link could not be checked'}
+      line={link ? advice(link) : error}
+      action={link ? undefined : { label: 'Try again', onPress: retry }}
+      exit={{ label: 'Continue to Overshoulder', onPress: onBack }}
+    />
   );
 }

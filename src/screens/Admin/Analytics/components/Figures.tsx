@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function Figures({ total, activeMembers }: Props) {
-  const { wide, short } = useLayout();
+  const { across } = useLayout();
   const average = total.calls
     ? lengthOfTime(total.callMs / total.calls)
     : UNKNOWN;
@@ -48,7 +48,7 @@ export function Figures({ total, activeMembers }: Props) {
           accessible
           role="group"
           aria-label={`${label}: ${value.toLocaleString()}`}
-          style={[styles.figure, (wide || short) && styles.figureOfFour]}
+          style={[styles.figure, across && styles.figureOfFour]}
         >
           <View style={styles.figureLine}>
             <IconTile icon={icon} tone={tone} size={36} />

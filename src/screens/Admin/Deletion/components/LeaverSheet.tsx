@@ -10,15 +10,18 @@ import { SheetList } from '../../../../components/SheetList/SheetList';
 import { SearchField } from '../../../../components/TextField/SearchField';
 import { usePeopleSearch } from '../../../../hooks/accounts/usePeopleSearch';
 import { useTask } from '../../../../hooks/useTask';
-import { askDeletion } from '../../../../services/deletion/requests';
 
-/** Opens a request for a deactivated member. */
-export function LeaverSheet({ onClose }: { onClose(): void }) {
+interface Props {
+  /** The sheet closes when this succeeds, and shows its failure otherwise. */
+  onPick(userId: string): Promise<unknown>;
+  onClose(): void;
+}
+
+/** Picks the deactivated member to open a request for. */
+export function LeaverSheet({ onPick, onClose }: Props) {
   const [typed, setTyped] = useState('');
   const leavers = usePeopleSearch(typed, false);
-  const open = useTask((userId: string) =>
-    askDeletion('open', { userId }).then(onClose),
-  );
+  const open = useTask((userId: string) => onPick(userId).then(onClose));
 
   return (
     <Sheet tall title="Who has left?" onClose={onClose}>

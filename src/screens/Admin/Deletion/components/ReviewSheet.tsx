@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { User } from '../../../../../core/accounts/model';
 import type { WithId } from '../../../../../core/fields';
 import { AppText } from '../../../../components/AppText/AppText';
@@ -6,10 +5,7 @@ import { Button } from '../../../../components/Button/Button';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
 import { Loading } from '../../../../components/Loading/Loading';
 import { Sheet } from '../../../../components/Sheet/Sheet';
-import { useLoaded } from '../../../../hooks/useLoaded';
-import { useTask } from '../../../../hooks/useTask';
-import { askDeletion } from '../../../../services/deletion/requests';
-import { notify } from '../../../../services/notices';
+import { useDeletionReview } from '../../../../hooks/deletion/useDeletionRequests';
 import { Outcomes } from './Outcomes';
 
 interface Props {
@@ -19,15 +15,7 @@ interface Props {
 
 /** What a deletion would do, and the buttons that decide it. Either decision removes the sheet with its row. */
 export function ReviewSheet({ user, onClose }: Props) {
-  const userId = user.id;
-  const review = useLoaded(
-    useCallback(() => askDeletion('review', { userId }), [userId]),
-  );
-  const complete = useTask(async () => {
-    await askDeletion('complete', { userId });
-    notify('Deletion started. It moves to Done when it has finished.');
-  });
-  const withdraw = useTask(() => askDeletion('withdraw', { userId }));
+  const { review, complete, withdraw } = useDeletionReview(user.id);
 
   return (
     <Sheet title={`Delete ${user.displayName}?`} onClose={onClose}>

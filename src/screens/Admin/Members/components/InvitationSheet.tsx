@@ -7,11 +7,7 @@ import { Button } from '../../../../components/Button/Button';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
 import { Sheet } from '../../../../components/Sheet/Sheet';
-import { INVITE_OUTCOMES } from '../../../../hooks/accounts/useInviteList';
-import { useTask } from '../../../../hooks/useTask';
-import { askAccounts } from '../../../../services/account/access';
-import { notify } from '../../../../services/notices';
-import { Problem } from '../../../../utils/errors';
+import { useInvitationActions } from '../../../../hooks/accounts/useMembership';
 import { dayAndTime } from '../../../../utils/format';
 import { PersonRow } from './PersonRow';
 import { RolePicker } from './RolePicker';
@@ -23,18 +19,10 @@ export function InvitationSheet({
   invitation: WithId<Invitation>;
   onClose(): void;
 }) {
-  const { email, name, invitedAt, expiresAt } = invitation;
+  const { email, invitedAt, expiresAt } = invitation;
   const [role, setRole] = useState(invitation.role);
   const [asking, setAsking] = useState(false);
-  const resend = useTask(async () => {
-    const [outcome] = await askAccounts('invite', {
-      invitees: [{ email, name, role }],
-    });
-    if (outcome !== 'invited') {
-      throw new Problem(`${INVITE_OUTCOMES[outcome]}.`);
-    }
-    notify('Invitation sent again');
-  });
+  const { resend, withdraw } = useInvitationActions(invitation);
 
   return (
     <Sheet title="Invitation" onClose={onClose}>
@@ -48,7 +36,7 @@ export function InvitationSheet({
         icon={Send}
         label={role === invitation.role ? 'Resend' : 'Resend with this role'}
         busy={resend.busy}
-        onPress={resend.run}
+        onPress={() => resend.run(role)}
       />
       <Button
         kind="softDanger"
@@ -60,7 +48,7 @@ export function InvitationSheet({
           title="Withdraw the invitation?"
           message={`The link that was mailed to ${email} stops working.`}
           confirmLabel="Withdraw now"
-          onConfirm={() => askAccounts('withdraw', { email }).then(onClose)}
+          onConfirm={() => withdraw().then(onClose)}
           onClose={() => setAsking(false)}
         />
       )}

@@ -7,10 +7,9 @@ import { Button } from '../../../../components/Button/Button';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
 import { Sheet } from '../../../../components/Sheet/Sheet';
+import { useMemberActions } from '../../../../hooks/accounts/useMembership';
 import { useMember } from '../../../../hooks/useAccount';
 import { useTask } from '../../../../hooks/useTask';
-import { askAccounts } from '../../../../services/account/access';
-import { notify } from '../../../../services/notices';
 import { PersonRow } from './PersonRow';
 import { RolePicker } from './RolePicker';
 
@@ -27,19 +26,10 @@ export function MemberSheet({
   const [asking, setAsking] = useState<'stepDown' | 'deactivate'>();
   const stopAsking = () => setAsking(undefined);
 
-  async function change(
-    changes: Partial<Pick<User, 'role' | 'active'>>,
-    news: string,
-  ) {
-    await askAccounts('changeMember', { uid, ...changes });
-    onClose();
-    notify(news);
-  }
-  const changeRole = () => change({ role }, 'Role changed');
+  const actions = useMemberActions(member, onClose);
+  const changeRole = () => actions.changeRole(role);
   const save = useTask(changeRole);
-  const reactivate = useTask(() =>
-    change({ role, active: true }, `${name} can sign in again`),
-  );
+  const reactivate = useTask(() => actions.reactivate(role));
 
   return (
     <Sheet title="Member" onClose={onClose}>
@@ -83,7 +73,7 @@ export function MemberSheet({
           title={`Deactivate ${isMe ? 'yourself' : name}?`}
           message={`${isMe ? 'You' : 'They'} are signed out at once, even in a call. Files and messages stay, and an admin can reactivate the account.`}
           confirmLabel="Deactivate now"
-          onConfirm={() => change({ active: false }, `${name} is deactivated`)}
+          onConfirm={actions.deactivate}
           onClose={stopAsking}
         />
       )}

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { ROLES, type Role } from '../../../../../core/accounts/model';
 import { AppText } from '../../../../components/AppText/AppText';
-import { Chip } from '../../../../components/Chip/Chip';
-import { styles } from '../Members.styles';
+import { Chips } from '../../../../components/Chips/Chips';
 
 export const ROLE_LOOKS = {
   worker: {
@@ -32,16 +31,12 @@ export function RolePicker({
   return (
     <View>
       <AppText variant="label">Role</AppText>
-      <View role="radiogroup" aria-label="Role" style={styles.chips}>
-        {ROLES.map(each => (
-          <Chip
-            key={each}
-            label={ROLE_LOOKS[each].label}
-            selected={each === role}
-            onPress={() => onChoose(each)}
-          />
-        ))}
-      </View>
+      <Chips
+        label="Role"
+        choices={ROLES.map(id => ({ id, label: ROLE_LOOKS[id].label }))}
+        chosenId={role}
+        onChoose={onChoose}
+      />
       <AppText variant="meta" color="secondary">
         {ROLE_LOOKS[role].meaning}
       </AppText>

@@ -12,8 +12,6 @@ import { ListRow } from '../../../../components/ListRow/ListRow';
 import { Pill } from '../../../../components/Pill/Pill';
 import { useColleague } from '../../../../hooks/ringing/useColleague';
 import { useStyles } from '../../../../hooks/usePalette';
-import { useTask } from '../../../../hooks/useTask';
-import { hangUp, ringMember } from '../../../../services/ringing/rings';
 import { inviteStyles } from '../Invite.styles';
 
 const RING_WORDS: Record<RingState, string> = {
@@ -33,11 +31,7 @@ export function ColleagueRow({
 }) {
   const styles = useStyles(inviteStyles);
   const { id, displayName, role } = member;
-  const { online, ring } = useColleague(member, session.id);
-  const ringing = ring?.state === 'ringing';
-  const toggle = useTask(() =>
-    ringing ? hangUp(ring) : ringMember(session.id, id),
-  );
+  const { online, ring, ringing, toggle } = useColleague(member, session.id);
 
   const present = session.presentIds.includes(id);
   const cameIn = ring?.state === 'accepted' && session.attendeeIds.includes(id);

@@ -12,13 +12,10 @@ import {
   TextField,
   type TextFieldProps,
 } from '../../../../components/TextField/TextField';
+import { useGuestInvites } from '../../../../hooks/ringing/useGuestInvites';
 import { useForm } from '../../../../hooks/useForm';
-import { useLoaded } from '../../../../hooks/useLoaded';
 import { useStyles } from '../../../../hooks/usePalette';
-import { askRinging } from '../../../../services/ringing/rings';
 import { inviteStyles } from '../Invite.styles';
-
-const loadChannels = () => askRinging('channels', {});
 
 interface SendProps extends TextFieldProps {
   rule: z.ZodType<string>;
@@ -70,7 +67,7 @@ export function GuestInvites({
   children: ReactNode;
 }) {
   const styles = useStyles(inviteStyles);
-  const channels = useLoaded(loadChannels);
+  const { mail, text, error } = useGuestInvites(sessionId);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -83,19 +80,19 @@ export function GuestInvites({
         placeholder="name@company.com"
         rule={emailField}
         sendLabel="Send email"
-        onSend={email => askRinging('mailGuest', { sessionId, email })}
+        onSend={mail}
       />
-      {channels.value?.sms && (
+      {text && (
         <SendField
           label="Guest’s mobile number"
           placeholder="+44 7700 900123"
           inputMode="tel"
           rule={phoneField}
           sendLabel="Send text message"
-          onSend={phone => askRinging('textGuest', { sessionId, phone })}
+          onSend={text}
         />
       )}
-      <ErrorText message={channels.error} />
+      <ErrorText message={error} />
     </ScrollView>
   );
 }

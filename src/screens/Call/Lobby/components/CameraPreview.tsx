@@ -52,7 +52,7 @@ export function CameraPreview({ media }: { media: LocalMedia }) {
             <ControlButton
               key={control.id}
               control={control}
-              kind="onPicture"
+              kind={camera ? 'onPicture' : 'surface'}
               size={56}
             />
           ))}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
@@ -7,15 +6,12 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/AppText/AppText';
 import { IconButton } from '../../../../components/Button/IconButton';
 import { ChatAvatar } from '../../../../components/ChatAvatar/ChatAvatar';
+import { useChatActions } from '../../../../hooks/chat/useChatActions';
 import { useChatTitle } from '../../../../hooks/chat/useNames';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useStyles } from '../../../../hooks/usePalette';
 import { useOnline } from '../../../../hooks/useStore';
-import { useTask } from '../../../../hooks/useTask';
-import { inviteToNewCall } from '../../../../services/chat/conversations';
-import { notifyError } from '../../../../services/notices';
 import type { Chat } from '../../../../types/chat';
-import type { MemberNavigation } from '../../../../types/navigation';
 import { peopleCount } from '../../../../utils/format';
 import { conversationStyles } from '../Conversation.styles';
 import { GroupSheet } from './GroupSheet';
@@ -27,19 +23,13 @@ export function ConversationHeader({
   chat: Chat;
   onClose(): void;
 }) {
-  const navigation = useNavigation<MemberNavigation>();
   const styles = useStyles(conversationStyles);
   const { wide, short } = useLayout();
   const online = useOnline();
   const title = useChatTitle(chat);
   const isGroup = chat.kind === 'group';
   const [showingGroup, setShowingGroup] = useState(false);
-  const call = useTask(() =>
-    inviteToNewCall(chat).then(
-      room => navigation.navigate('Room', room),
-      notifyError,
-    ),
-  );
+  const { call } = useChatActions(chat);
 
   return (
     <View style={[styles.header, short && styles.lowHeader]}>

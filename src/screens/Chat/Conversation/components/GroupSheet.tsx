@@ -14,14 +14,12 @@ import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
 import { IconTile } from '../../../../components/IconTile/IconTile';
 import { ListRow } from '../../../../components/ListRow/ListRow';
+import { RenameSheet } from '../../../../components/RenameSheet/RenameSheet';
 import { Sheet } from '../../../../components/Sheet/Sheet';
-import { TextField } from '../../../../components/TextField/TextField';
+import { useChatActions } from '../../../../hooks/chat/useChatActions';
 import { useNames } from '../../../../hooks/chat/useNames';
 import { useMember } from '../../../../hooks/useAccount';
-import { useForm } from '../../../../hooks/useForm';
 import { useTask } from '../../../../hooks/useTask';
-import { askChat } from '../../../../services/chat/api';
-import { leaveGroup } from '../../../../services/chat/conversations';
 import type { Chat } from '../../../../types/chat';
 import { senderName } from '../../../../utils/chat';
 import { peopleCount } from '../../../../utils/format';
@@ -33,9 +31,8 @@ interface Props {
 
 function AddPeopleSheet({ group, onClose }: Props) {
   const [uids, setUids] = useState<string[]>([]);
-  const add = useTask(() =>
-    askChat('add', { conversationId: group.id, uids }).then(onClose),
-  );
+  const actions = useChatActions(group);
+  const add = useTask(() => actions.add(uids).then(onClose));
   return (
     <Sheet tall title="Add people" onClose={onClose}>
       <ColleaguePicker
@@ -67,24 +64,6 @@ function AddPeopleSheet({ group, onClose }: Props) {
   );
 }
 
-function RenameSheet({ group, onClose }: Props) {
-  const form = useForm(groupForm, { title: group.title }, ({ title }) =>
-    askChat('rename', { conversationId: group.id, title }).then(onClose),
-  );
-  return (
-    <Sheet title="Rename group" onClose={onClose}>
-      <TextField
-        label="Group name"
-        autoFocus
-        onSubmitEditing={form.submit}
-        {...form.field('title')}
-      />
-      <ErrorText message={form.error} />
-      <Button label="Save" busy={form.busy} onPress={form.submit} />
-    </Sheet>
-  );
-}
-
 /** Who is in a group, and what any of them can do to it. */
 export function GroupSheet({
   group,
@@ -92,6 +71,7 @@ export function GroupSheet({
   onClose,
 }: Props & { onLeft(): void }) {
   const me = useMember();
+  const { rename, leave } = useChatActions(group);
   const names = useNames(group.memberIds);
   const [step, setStep] = useState<'add' | 'rename' | 'leave'>();
   const back = () => setStep(undefined);
@@ -103,7 +83,16 @@ export function GroupSheet({
     case 'add':
       return <AddPeopleSheet group={group} onClose={back} />;
     case 'rename':
-      return <RenameSheet group={group} onClose={back} />;
+      return (
+        <RenameSheet
+          title="Rename group"
+          name={group.title}
+          rule={groupForm.shape.title}
+          input={{ label: 'Group name' }}
+          onSave={rename}
+          onClose={back}
+        />
+      );
     case 'leave':
       return (
         <ConfirmSheet
@@ -114,7 +103,7 @@ export function GroupSheet({
               : 'You are the last one in it, so its messages will be deleted.'
           }
           confirmLabel="Leave"
-          onConfirm={() => leaveGroup(group.id).then(onLeft)}
+          onConfirm={() => leave().then(onLeft)}
           onClose={back}
         />
       );

@@ -1,18 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { ActivityIndicator } from 'react-native';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
 import { IconTile } from '../../../../components/IconTile/IconTile';
 import { ListRow } from '../../../../components/ListRow/ListRow';
-import { useTask } from '../../../../hooks/useTask';
-import { createSession } from '../../../../services/call/entry';
-import type { MemberNavigation } from '../../../../types/navigation';
+import { useNewSession } from '../../../../hooks/call/useNewSession';
 
 export function SelfAssistanceRow() {
-  const navigation = useNavigation<MemberNavigation>();
-  const start = useTask(async () =>
-    navigation.navigate('Room', await createSession('self')),
-  );
+  const start = useNewSession('self');
   return (
     <>
       <ListRow

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { Button } from '../../../../components/Button/Button';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
 import { JoinWithCode } from '../../../../components/JoinWithCode/JoinWithCode';
+import { useNewSession } from '../../../../hooks/call/useNewSession';
 import { useLayout } from '../../../../hooks/useLayout';
-import { useTask } from '../../../../hooks/useTask';
-import { createSession } from '../../../../services/call/entry';
 import type { MemberNavigation } from '../../../../types/navigation';
 import { styles } from '../Calls.styles';
 import { SelfAssistanceRow } from './SelfAssistanceRow';
@@ -14,9 +13,7 @@ import { SelfAssistanceRow } from './SelfAssistanceRow';
 export function StartActions() {
   const navigation = useNavigation<MemberNavigation>();
   const { wide } = useLayout();
-  const start = useTask(async () =>
-    navigation.navigate('Room', await createSession('call')),
-  );
+  const start = useNewSession('call');
 
   return (
     <View style={wide ? styles.actionsWide : styles.actions}>

@@ -1,30 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/AppText/AppText';
 import { IconTile } from '../../../../components/IconTile/IconTile';
+import { useDrops } from '../../../../hooks/media/useDrops';
 import { useStyles } from '../../../../hooks/usePalette';
-import { device } from '../../../../services/environment';
 import type { DropListener } from '../../../../types/files';
 import { galleryStyles } from '../Gallery.styles';
 
-/** Takes the files that are dropped anywhere on the window while its screen is in front. */
+/** Covers the screen while files are dragged over the window. */
 export function DropZone({ onDrop }: Pick<DropListener, 'onDrop'>) {
   const styles = useStyles(galleryStyles);
-  const focused = useIsFocused();
-  const [hovering, setHovering] = useState(false);
-  const drop = useEffectEvent(onDrop);
-  useEffect(
-    () =>
-      focused
-        ? device().files.watchDrops?.({
-            onHover: setHovering,
-            onDrop: files => drop(files),
-          })
-        : undefined,
-    [focused],
-  );
+  const hovering = useDrops(onDrop);
   return hovering ? (
     <View style={styles.dropArea}>
       <View style={styles.dropFrame}>

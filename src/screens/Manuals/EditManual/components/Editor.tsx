@@ -8,8 +8,8 @@ import { MAX_STEPS } from '../../../../../core/manuals/limits';
 import { ActionBar } from '../../../../components/ActionBar/ActionBar';
 import { Banner, NoNetworkBanner } from '../../../../components/Banner/Banner';
 import { Button } from '../../../../components/Button/Button';
-import { IconButton } from '../../../../components/Button/IconButton';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
+import { HeroAction } from '../../../../components/HeroHeader/HeroAction';
 import { HeroHeader } from '../../../../components/HeroHeader/HeroHeader';
 import { Page } from '../../../../components/Page/Page';
 import { TextField } from '../../../../components/TextField/TextField';
@@ -17,7 +17,6 @@ import {
   useManualEditor,
   type Edit,
 } from '../../../../hooks/manuals/useManualEditor';
-import { deleteManual } from '../../../../services/manuals/editing';
 import type { MemberNavigation } from '../../../../types/navigation';
 import { styles } from '../EditManual.styles';
 import { StepCard } from './StepCard';
@@ -63,8 +62,7 @@ export function Editor({ id, opened }: { id: string; opened: Edit }) {
           onBack={navigation.goBack}
           trailing={
             base.revision > 0 && (
-              <IconButton
-                kind="onHero"
+              <HeroAction
                 icon={Trash}
                 label="Delete manual"
                 onPress={() => setAsking('delete')}
@@ -84,14 +82,22 @@ export function Editor({ id, opened }: { id: string; opened: Edit }) {
           <NoNetworkBanner consequence="Your changes stay on this device until you can save." />
           {!!notice && <Banner icon={Info} text={notice} />}
           {draft.steps.map((step, index) => (
-            <StepCard key={step.id} editor={editor} index={index} />
+            <StepCard
+              key={step.id}
+              step={step}
+              index={index}
+              isLast={index === draft.steps.length - 1}
+              error={editor.stepError(index)}
+              clashes={!!editor.clashIds?.includes(step.id)}
+              actions={editor.stepActions}
+            />
           ))}
           {draft.steps.length < MAX_STEPS && (
             <Button
               kind="soft"
               icon={Plus}
               label="Add step"
-              onPress={editor.addStep}
+              onPress={editor.stepActions.add}
             />
           )}
         </View>
@@ -106,7 +112,7 @@ export function Editor({ id, opened }: { id: string; opened: Edit }) {
           title="Discard your changes?"
           message="They have not been saved."
           confirmLabel="Discard changes"
-          onConfirm={() => editor.end('discarded')}
+          onConfirm={editor.discard}
           onClose={stopAsking}
         />
       )}
@@ -115,7 +121,7 @@ export function Editor({ id, opened }: { id: string; opened: Edit }) {
           title="Delete this manual?"
           message="Its steps and everyone’s ticks go with it. Files in the gallery stay."
           confirmLabel="Delete for everyone"
-          onConfirm={() => deleteManual(id).then(() => editor.end('deleted'))}
+          onConfirm={editor.remove}
           onClose={stopAsking}
         />
       )}

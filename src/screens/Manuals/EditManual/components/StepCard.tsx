@@ -2,29 +2,34 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
+import type { Step } from '../../../../../core/manuals/model';
 import { AppText } from '../../../../components/AppText/AppText';
 import { Banner } from '../../../../components/Banner/Banner';
 import { IconButton } from '../../../../components/Button/IconButton';
 import { Card } from '../../../../components/Card/Card';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
 import { TextField } from '../../../../components/TextField/TextField';
-import type { ManualEditor } from '../../../../hooks/manuals/useManualEditor';
+import type { StepActions } from '../../../../hooks/manuals/useManualEditor';
 import { styles } from '../EditManual.styles';
 import { StepAttachment } from './StepAttachment';
 
 interface Props {
-  editor: ManualEditor;
+  step: Step;
   index: number;
+  isLast: boolean;
+  error?: string;
+  /** Another admin changed it too. */
+  clashes: boolean;
+  actions: StepActions;
 }
 
-export function StepCard({ editor, index }: Props) {
-  const { steps } = editor.draft;
-  const { id, text, media } = steps[index];
+function StepForm({ step, index, isLast, error, clashes, actions }: Props) {
+  const { id, text, media } = step;
   const number = index + 1;
   const [removing, setRemoving] = useState(false);
-  const remove = () => editor.removeStep(id);
+  const remove = () => actions.remove(id);
 
   return (
     <Card>
@@ -37,14 +42,14 @@ export function StepCard({ editor, index }: Props) {
           icon={ArrowUp}
           label={`Move step ${number} up`}
           disabled={index === 0}
-          onPress={() => editor.moveStep(index, index - 1)}
+          onPress={() => actions.move(index, index - 1)}
         />
         <IconButton
           kind="neutral"
           icon={ArrowDown}
           label={`Move step ${number} down`}
-          disabled={number === steps.length}
-          onPress={() => editor.moveStep(index, index + 1)}
+          disabled={isLast}
+          onPress={() => actions.move(index, index + 1)}
         />
         <IconButton
           kind="softDanger"
@@ -53,7 +58,7 @@ export function StepCard({ editor, index }: Props) {
           onPress={text || media ? () => setRemoving(true) : remove}
         />
       </View>
-      {editor.clashIds?.includes(id) && (
+      {clashes && (
         <Banner
           icon={TriangleAlert}
           text="You both changed this step. This is your version, and the step above is theirs."
@@ -64,15 +69,15 @@ export function StepCard({ editor, index }: Props) {
         multiline
         label={`What to do in step ${number}`}
         value={text}
-        error={editor.stepError(index)}
-        onChangeText={typed => editor.changeStep(id, { text: typed })}
+        error={error}
+        onChangeText={typed => actions.change(id, { text: typed })}
         style={styles.text}
       />
       <StepAttachment
         number={number}
-        step={steps[index]}
+        step={step}
         onChange={item =>
-          editor.changeStep(id, { media: item, mediaId: item?.id ?? null })
+          actions.change(id, { media: item, mediaId: item?.id ?? null })
         }
       />
       {removing && (
@@ -87,3 +92,5 @@ export function StepCard({ editor, index }: Props) {
     </Card>
   );
 }
+
+export const StepCard = memo(StepForm);

@@ -7,14 +7,9 @@ import Tag from 'lucide-react-native/icons/tag';
 import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { User } from '../../../../../core/accounts/model';
-import { sessionTitle, type Session } from '../../../../../core/calls/model';
+import { sessionTitle } from '../../../../../core/calls/model';
 import { formatLength } from '../../../../../core/measure/length';
-import {
-  isPrivate,
-  mayManage,
-  type Item,
-} from '../../../../../core/media/model';
+import { isPrivate, type Item } from '../../../../../core/media/model';
 import { Avatar } from '../../../../components/Avatar/Avatar';
 import { Button } from '../../../../components/Button/Button';
 import { ControlButton } from '../../../../components/Button/ControlButton';
@@ -26,33 +21,34 @@ import { ShareToChat } from '../../../../components/ShareToChat/ShareToChat';
 import { TagChips } from '../../../../components/TagEditor/TagChip';
 import { TagSheet } from '../../../../components/TagEditor/TagSheet';
 import { CONTROL_HEIGHT } from '../../../../constants/theme';
+import type { ItemFacts } from '../../../../hooks/media/useItemDetails';
 import { useMember } from '../../../../hooks/useAccount';
-import { useDocument } from '../../../../hooks/useDocument';
-import {
-  changeTags,
-  shareWithOrganisation,
-} from '../../../../services/media/items';
+import { useLayout } from '../../../../hooks/useLayout';
+import { useStyles } from '../../../../hooks/usePalette';
 import type { MemberNavigation } from '../../../../types/navigation';
 import { available } from '../../../../utils/controls';
 import { fileSize } from '../../../../utils/media';
-import { styles } from '../Item.styles';
+import { itemStyles } from '../Item.styles';
 
 const facts = ({ width, height, sizeBytes }: Item) =>
   `${width ? `${width} × ${height} · ` : ''}${fileSize(sizeBytes)}`;
 
 /** Whose an item is and where it comes from, its tags, and what can be done with it. */
-export function ItemDetails({ item }: { item: Item }) {
+export function ItemDetails({
+  item,
+  details,
+}: {
+  item: Item;
+  details: ItemFacts;
+}) {
   const navigation = useNavigation<MemberNavigation>();
+  const styles = useStyles(itemStyles);
+  const { wide } = useLayout();
   const member = useMember();
   const { id, kind, sessionId, measurementMm } = item;
-  const owner = useDocument<User>(`users/${item.ownerId}`).value;
-  const session = useDocument<Session>(
-    sessionId && `sessions/${sessionId}`,
-  ).value;
+  const { ownerName, session, manages } = details;
   const [sheet, setSheet] = useState<'tags' | 'share' | 'chat'>();
   const close = () => setSheet(undefined);
-  const manages = mayManage(member, item);
-  const ownerName = owner?.displayName ?? member.orgName;
   const [main, ...others] = available([
     kind === 'photo' && {
       id: 'annotate',
@@ -66,7 +62,7 @@ export function ItemDetails({ item }: { item: Item }) {
       icon: Send,
       onPress: () => setSheet('chat'),
     },
-    (manages || !!session?.attendeeIds.includes(member.id)) && {
+    details.mayTag && {
       id: 'tags',
       label: item.tags.length > 0 ? 'Edit tags' : 'Add tags',
       icon: Tag,
@@ -76,15 +72,19 @@ export function ItemDetails({ item }: { item: Item }) {
 
   return (
     <View style={styles.details}>
-      <View style={styles.actions}>
-        <Button {...main} style={styles.grow} />
-        {others.map(control => (
-          <ControlButton
-            key={control.id}
-            control={control}
-            size={CONTROL_HEIGHT}
-          />
-        ))}
+      <View style={wide ? styles.stacked : styles.actions}>
+        <Button {...main} style={!wide && styles.grow} />
+        {others.map(control =>
+          wide ? (
+            <Button key={control.id} kind="neutral" {...control} />
+          ) : (
+            <ControlButton
+              key={control.id}
+              control={control}
+              size={CONTROL_HEIGHT}
+            />
+          ),
+        )}
       </View>
       <TagChips
         tags={item.tags}
@@ -133,18 +133,14 @@ export function ItemDetails({ item }: { item: Item }) {
         <ShareToChat files={[{ mediaId: id, kind }]} onClose={close} />
       )}
       {sheet === 'tags' && (
-        <TagSheet
-          tags={item.tags}
-          onSave={(tags, before) => changeTags(id, before, tags)}
-          onClose={close}
-        />
+        <TagSheet tags={item.tags} onSave={details.retag} onClose={close} />
       )}
       {sheet === 'share' && (
         <ConfirmSheet
           title="Share with everyone?"
           message={`Every member of ${member.orgName} will find this file in the gallery. This cannot be undone.`}
           confirmLabel="Share"
-          onConfirm={() => shareWithOrganisation(id)}
+          onConfirm={details.shareWithEveryone}
           onClose={close}
         />
       )}

@@ -2,13 +2,13 @@ import type { Session } from '../../../../../core/calls/model';
 import type { WithId } from '../../../../../core/fields';
 import type { MediaItem } from '../../../../../core/media/model';
 import { AppText } from '../../../../components/AppText/AppText';
-import { MakeManualButton } from '../../../../components/MakeManualButton/MakeManualButton';
 import { TileSet } from '../../../../components/MediaGrid/TileSet';
 import { PendingRecordings } from '../../../../components/PendingRecordings/PendingRecordings';
 import { UploadList } from '../../../../components/UploadList/UploadList';
 import { useOpenItem } from '../../../../hooks/media/useOpenItem';
 import { useAllUploads } from '../../../../hooks/media/useUploader';
 import type { PagedList } from '../../../../hooks/usePagedList';
+import { MakeManualButton } from './MakeManualButton';
 import { Section } from './Section';
 
 interface Props {

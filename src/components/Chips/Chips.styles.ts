@@ -1,8 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { CENTER, RADIUS, TARGET, type Palette } from '../../constants/theme';
+import {
+  CENTER,
+  RADIUS,
+  ROW,
+  TARGET,
+  type Palette,
+} from '../../constants/theme';
 
 export const chipStyles = (palette: Palette) =>
   StyleSheet.create({
+    chips: { ...ROW, flexWrap: 'wrap', columnGap: 8 },
     target: {
       ...CENTER,
       minHeight: TARGET,

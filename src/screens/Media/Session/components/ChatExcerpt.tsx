@@ -1,20 +1,21 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { Participant, Session } from '../../../core/calls/model';
-import { callChatId, tookPart } from '../../../core/chat/model';
-import type { WithId } from '../../../core/fields';
-import { useThread } from '../../hooks/chat/useThread';
-import { useMember } from '../../hooks/useAccount';
-import { namesOf } from '../../utils/chat';
-import { AppText } from '../AppText/AppText';
-import { Button } from '../Button/Button';
-import { Card } from '../Card/Card';
-import { ErrorText } from '../ErrorText/ErrorText';
-import { Enclosure } from '../MemberThread/Enclosure';
-import { ThreadMessage } from '../MessageRow/ThreadMessage';
-import { Sheet } from '../Sheet/Sheet';
-import { MessageList } from '../Thread/MessageList';
-import { styles } from './ChatExcerpt.styles';
+import type { Participant, Session } from '../../../../../core/calls/model';
+import { callChatId, tookPart } from '../../../../../core/chat/model';
+import type { WithId } from '../../../../../core/fields';
+import { Button } from '../../../../components/Button/Button';
+import { Card } from '../../../../components/Card/Card';
+import { ErrorText } from '../../../../components/ErrorText/ErrorText';
+import { Enclosure } from '../../../../components/MemberThread/Enclosure';
+import { ThreadMessage } from '../../../../components/MessageRow/ThreadMessage';
+import { Sheet } from '../../../../components/Sheet/Sheet';
+import { MessageList } from '../../../../components/Thread/MessageList';
+import { useThread } from '../../../../hooks/chat/useThread';
+import { useMember } from '../../../../hooks/useAccount';
+import { useStyles } from '../../../../hooks/usePalette';
+import { namesOf } from '../../../../utils/chat';
+import { sessionStyles } from '../Session.styles';
+import { Section } from './Section';
 
 const SHOWN = 5;
 
@@ -24,6 +25,7 @@ interface Props {
 }
 
 function Excerpt({ session, participants }: Props) {
+  const styles = useStyles(sessionStyles);
   const thread = useThread(callChatId(session.id));
   const [whole, setWhole] = useState(false);
   const newest = thread.items.slice(0, SHOWN);
@@ -37,11 +39,8 @@ function Excerpt({ session, participants }: Props) {
     return null;
   }
   return (
-    <View role="region" aria-label="Chat" style={styles.section}>
-      <AppText role="heading" variant="section">
-        Chat
-      </AppText>
-      <Card style={styles.card}>
+    <Section title="Chat">
+      <Card style={styles.excerpt}>
         <View>
           {newest
             .map(({ id }, index) => (
@@ -66,7 +65,7 @@ function Excerpt({ session, participants }: Props) {
           <MessageList {...shared} />
         </Sheet>
       )}
-    </View>
+    </Section>
   );
 }
 

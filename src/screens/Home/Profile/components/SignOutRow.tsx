@@ -4,22 +4,28 @@ import { AppText } from '../../../../components/AppText/AppText';
 import { Button } from '../../../../components/Button/Button';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
+import { IconTile } from '../../../../components/IconTile/IconTile';
+import { ListRow } from '../../../../components/ListRow/ListRow';
 import { Sheet } from '../../../../components/Sheet/Sheet';
 import { UploadList } from '../../../../components/UploadList/UploadList';
 import { useAllUploads } from '../../../../hooks/media/useUploader';
 import { useTask } from '../../../../hooks/useTask';
-import { endSignIn } from '../../../../services/account/session';
 import type { Upload } from '../../../../services/media/upload';
 import { counted } from '../../../../utils/format';
 
+interface Props {
+  onSignOut(): Promise<void>;
+}
+
 function WaitingUploadsSheet({
   uploads,
+  onSignOut,
   onClose,
-}: {
+}: Props & {
   uploads: Upload[];
   onClose(): void;
 }) {
-  const signOut = useTask(endSignIn);
+  const signOut = useTask(onSignOut);
   const kept = uploads.filter(({ options }) => options.keptFor).length;
   const consequences = [
     kept > 0 &&
@@ -45,27 +51,30 @@ function WaitingUploadsSheet({
   );
 }
 
-export function SignOutButton() {
+export function SignOutRow({ onSignOut }: Props) {
   const uploads = useAllUploads();
   const [asking, setAsking] = useState(false);
   const close = () => setAsking(false);
   return (
     <>
-      <Button
-        kind="softDanger"
-        icon={LogOut}
-        label="Sign out"
+      <ListRow
+        leading={<IconTile icon={LogOut} tone="grey" />}
+        title="Sign out"
         onPress={() => setAsking(true)}
       />
       {asking &&
         (uploads.length > 0 ? (
-          <WaitingUploadsSheet uploads={uploads} onClose={close} />
+          <WaitingUploadsSheet
+            uploads={uploads}
+            onSignOut={onSignOut}
+            onClose={close}
+          />
         ) : (
           <ConfirmSheet
             title="Sign out?"
             message="What this device keeps for offline use will be removed."
             confirmLabel="Sign out"
-            onConfirm={endSignIn}
+            onConfirm={onSignOut}
             onClose={close}
           />
         ))}
