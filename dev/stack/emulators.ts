@@ -9,6 +9,8 @@ import { findProgram, SetupProblem } from './prerequisites';
 import type { Stack } from './stack';
 
 const STOP_GRACE_MS = 15_000;
+/** Java's optimising compiler would otherwise take a whole core for the emulator's first minutes. */
+const FRUGAL_JAVA = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn128m';
 
 /** Settings that stop the Firebase CLI from asking the network for news and updates. */
 function quietEnvironment(folder: string) {
@@ -70,6 +72,7 @@ export function launchEmulators(stack: Stack) {
   const env = {
     ...quietEnvironment(stack.folder),
     TMPDIR: path.join(stack.folder, 'tmp'),
+    JAVA_TOOL_OPTIONS: FRUGAL_JAVA,
   };
   mkdirSync(env.TMPDIR, { recursive: true });
   const [program, ...leading] = firebaseCommand(env);
