@@ -1,4 +1,9 @@
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type {
+  Browser,
+  BrowserContextOptions,
+  CDPSession,
+  Page,
+} from '@playwright/test';
 import { originOf } from '../../../dev/addresses';
 import { PASSWORD } from '../../../dev/logins';
 import { currentStack } from '../../../dev/stack/stack';
@@ -40,6 +45,8 @@ export interface AppOptions extends BrowserContextOptions {
 export type App = Page & {
   /** Shapes this page's HTTP and WebRTC traffic. With no conditions, the network is good again. */
   setNetwork(conditions?: object): Promise<unknown>;
+  /** With a second session, a reload would lose the network's conditions. */
+  devTools: CDPSession;
   /** Uncaught errors and console errors. */
   problems: string[];
 };
@@ -117,7 +124,7 @@ export async function openApp(
 
   await prepare?.(page);
   await page.goto(path);
-  return Object.assign(page, { setNetwork, problems });
+  return Object.assign(page, { setNetwork, devTools: session, problems });
 }
 
 export const button = (page: Page, name: string | RegExp) =>
