@@ -1,14 +1,9 @@
 import { addConversation } from './conversations';
-import type { SampleMember } from './people';
-
-type Team = { orgId: string } & Record<
-  'worker' | 'expert' | 'admin',
-  SampleMember
->;
+import type { SampleMember, SampleTeam } from './people';
 
 const DAY = 24 * 60;
 
-export async function seedChat({ orgId, worker, expert, admin }: Team) {
+export async function seedChat({ orgId, worker, expert, admin }: SampleTeam) {
   const line = (from: SampleMember, minutesAgo: number, text: string) => ({
     from,
     minutesAgo,

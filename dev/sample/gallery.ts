@@ -3,9 +3,7 @@ import { arrowMark, PARTS, ringMark, textMark } from '../scene/photos';
 import { docxOf, pdfOf, xlsxOf } from './documents';
 import { addFile, addFilm, addPhoto } from './items';
 import { addPastCall } from './pastCalls';
-import type { SampleMember } from './people';
-
-type Team = Record<'worker' | 'expert' | 'admin', SampleMember>;
+import type { SampleTeam } from './people';
 
 const snapshot = (name: string, ...tags: string[]) => ({
   origin: 'snapshot' as const,
@@ -13,7 +11,7 @@ const snapshot = (name: string, ...tags: string[]) => ({
   tags,
 });
 
-async function gearboxCall({ worker, expert }: Team) {
+async function gearboxCall({ worker, expert }: SampleTeam) {
   const { log, during } = await addPastCall({
     title: 'Line 2 gearbox',
     hoursAgo: 1.5,
@@ -54,7 +52,7 @@ async function gearboxCall({ worker, expert }: Team) {
   );
 }
 
-async function pressureCall({ worker, expert, admin }: Team) {
+async function pressureCall({ worker, expert, admin }: SampleTeam) {
   const { during } = await addPastCall({
     title: 'Pump 4 loses pressure',
     hoursAgo: 25,
@@ -77,7 +75,7 @@ async function pressureCall({ worker, expert, admin }: Team) {
   });
 }
 
-async function controlsCall({ worker, expert, admin }: Team) {
+async function controlsCall({ worker, expert, admin }: SampleTeam) {
   const { log, during } = await addPastCall({
     title: 'Control board swap',
     hoursAgo: 76,
@@ -98,7 +96,7 @@ async function controlsCall({ worker, expert, admin }: Team) {
   );
 }
 
-async function documents({ expert, admin }: Team) {
+async function documents({ expert, admin }: SampleTeam) {
   const uploaded = (name: string, hoursAgo: number, ...tags: string[]) => ({
     name,
     tags,
@@ -138,7 +136,7 @@ async function documents({ expert, admin }: Team) {
 }
 
 /** Past calls with their snapshots and a recording, and a document of each kind. */
-export const seedGallery = (team: Team) =>
+export const seedGallery = (team: SampleTeam) =>
   Promise.all(
     [gearboxCall, pressureCall, controlsCall, documents].map(seed =>
       seed(team),

@@ -2,7 +2,7 @@ import { LOGINS, SAMPLE_ORGANISATION } from '../logins';
 import { seedChat } from './chat';
 import { seedGallery } from './gallery';
 import { seedManuals } from './manuals';
-import { addMember, addOrganisation, type SampleMember } from './people';
+import { addMember, addOrganisation, type SampleTeam } from './people';
 import { seedUsage } from './usage';
 
 /** Fills an empty stack with the sample organisation. */
@@ -19,9 +19,7 @@ export async function seedSample() {
   await seedContent({ orgId, worker, expert, admin });
 }
 
-export async function seedContent(
-  team: { orgId: string } & Record<keyof typeof LOGINS, SampleMember>,
-) {
+export async function seedContent(team: SampleTeam) {
   await seedGallery(team);
   await seedChat(team);
   await seedManuals(team);

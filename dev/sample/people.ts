@@ -36,3 +36,6 @@ export async function addMember(
   return { ...user, id: uid };
 }
 export type SampleMember = Awaited<ReturnType<typeof addMember>>;
+
+/** An organisation with one member in each role. */
+export type SampleTeam = { orgId: string } & Record<User['role'], SampleMember>;

@@ -1,11 +1,13 @@
+import { lastActiveRef } from '../../backend/analytics/rollUp';
 import { slotOf, type Counts, type RollUp } from '../../core/analytics/model';
 import { admin } from '../stack/admin';
+import type { SampleTeam } from './people';
 
 const DAY_MS = 86_400_000;
 const DAYS = 90;
 
 /** Roll-ups for a plant whose use grows, and that rests at weekends. The sweep adds the sample calls. */
-export async function seedUsage({ orgId }: { orgId: string }) {
+export async function seedUsage({ orgId, ...members }: SampleTeam) {
   const { db } = admin();
   const batch = db.batch();
   for (let ago = 1; ago < DAYS; ago++) {
@@ -27,6 +29,9 @@ export async function seedUsage({ orgId }: { orgId: string }) {
     const { day } = slotOf(date.getTime());
     const rollUp: RollUp = { day, hours: { 11: counts } };
     batch.set(db.doc(`organisations/${orgId}/days/${day}`), rollUp);
+  }
+  for (const { id } of Object.values(members)) {
+    batch.set(lastActiveRef(orgId, id), { at: new Date(Date.now() - DAY_MS) });
   }
   await batch.commit();
 }
