@@ -4,6 +4,13 @@ export const tlsAddress = z
   .url({ protocol: /^https$/, error: 'must be an https:// address' })
   .transform(address => address.replace(/\/$/, ''));
 
+/** What the PC client and the phone app are built with. */
+export const APP_SETTINGS = {
+  APP_URL: tlsAddress,
+  FIREBASE_PROJECT_ID: z.string(),
+  FIREBASE_API_KEY: z.string(),
+};
+
 /** Reads an operator's settings, or throws an error that names each missing or wrong one. */
 export function readSettings<Shape extends z.ZodRawShape>(
   shape: Shape,

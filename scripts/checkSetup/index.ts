@@ -1,5 +1,6 @@
 // `npm run check:setup -- [ADDRESS]` tries the operator's store, mail server and relay as the product uses them.
 import { productionPorts } from '../../backend/production';
+import { APP_SETTINGS, readSettings } from '../../core/settings';
 import { operatorSettings } from '../operatorSettings';
 import { checkRelay } from './relay';
 import { checkStore } from './store';
@@ -9,6 +10,7 @@ const ports = productionPorts(settings);
 
 const CHECKS: Record<string, () => Promise<string>> = {
   async Settings() {
+    readSettings(APP_SETTINGS, settings);
     ports.chatSecret();
     return `the app is at ${ports.appUrl()}, and texts are ${ports.sms() ? 'on' : 'off'}`;
   },

@@ -2,8 +2,7 @@ import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
-import * as z from 'zod';
-import { readSettings, tlsAddress } from '../../core/settings';
+import { APP_SETTINGS, readSettings } from '../../core/settings';
 import type { FirebaseHandles } from '../types/environment';
 
 export function openFirebase(
@@ -24,14 +23,7 @@ export function openOperatorProject(
   source: Record<string, unknown>,
   persistence: Persistence,
 ) {
-  const settings = readSettings(
-    {
-      APP_URL: tlsAddress,
-      FIREBASE_PROJECT_ID: z.string(),
-      FIREBASE_API_KEY: z.string(),
-    },
-    source,
-  );
+  const settings = readSettings(APP_SETTINGS, source);
   return {
     appUrl: settings.APP_URL,
     firebase: openFirebase(
