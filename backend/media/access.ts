@@ -1,4 +1,5 @@
 import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+import { tookPart } from '../../core/chat/model';
 import {
   audiencesOf,
   FILE_GONE,
@@ -51,13 +52,22 @@ export async function openItems(member: Member, ids: string[]) {
   );
 }
 
-/** A call of the member's own organisation that they were in, or null. */
+/** A call of the member's own organisation that they were in, even if the host then removed them, or null. */
 export async function attendedCall(member: Member, sessionId: string) {
   const session = await findSession(sessionId);
   return session?.orgId === member.orgId &&
     session.attendeeIds.includes(member.id)
     ? session
     : null;
+}
+
+/** Whether a member who can open an item may also change its tags. */
+export async function mayTag(member: Member, item: StoredItem) {
+  if (mayManage(member, item)) {
+    return true;
+  }
+  const call = item.sessionId && (await attendedCall(member, item.sessionId));
+  return !!call && tookPart(call, member.id);
 }
 
 /** Refuses alike whether the item is gone or closed, so that an id tells nothing. */

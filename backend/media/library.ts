@@ -6,7 +6,7 @@ import { prefixesOf, tagsField } from '../../core/media/tags';
 import type { Handlers } from '../shared/domain';
 import { forbidden, invalid, missing } from '../shared/errors';
 import { db } from '../shared/firestore';
-import { attendedCall, openItem, openItems } from './access';
+import { mayTag, openItem, openItems } from './access';
 import { findItem, itemRef, removeItem } from './items';
 import { advance, findUpload, quarantineOf } from './uploads';
 
@@ -39,10 +39,7 @@ export const libraryHandlers: Omit<Handlers<MediaApi>, 'begin' | 'finish'> = {
   async tag({ id, add, remove }, caller) {
     const member = await caller.member();
     const item = await openItem(member, id);
-    if (
-      !mayManage(member, item) &&
-      !(item.sessionId && (await attendedCall(member, item.sessionId)))
-    ) {
+    if (!(await mayTag(member, item))) {
       throw forbidden(
         'Only its owner, an admin or someone who was in its call can tag this file.',
       );

@@ -17,7 +17,7 @@ import {
   type Client,
 } from '../../support/people';
 
-const MEMBERS = ['owner', 'attendee', 'colleague', 'admin'];
+const MEMBERS = ['owner', 'attendee', 'removed', 'colleague', 'admin'];
 let team: Awaited<ReturnType<typeof newTeam>>;
 let people: Record<string, Client>;
 let sessionId: string;
@@ -31,6 +31,7 @@ beforeAll(async () => {
   people = {
     owner,
     attendee: await signedIn(team.expert),
+    removed: await signedIn(await newMember(team.orgId, 'Remy Oved')),
     colleague: await signedIn(await newMember(team.orgId, 'Cole League')),
     admin: await signedIn(team.admin),
     guestOfThatCall: await guestInCall(call),
@@ -41,6 +42,8 @@ beforeAll(async () => {
   };
   await join(people.attendee, sessionId, { token: call.token });
   await join(people.otherOrganisation, sessionId, { token: call.token });
+  await join(people.removed, sessionId, { token: call.token });
+  await owner.ask('calls', 'remove', { sessionId, uid: people.removed.uid });
   await admin().db.doc(`users/${leaver.id}`).update({ active: false });
 });
 
@@ -146,7 +149,7 @@ test('a grant lasts 15 minutes, and its URL alone opens nothing', async () => {
   expect((await fetch(url)).status).toBe(403);
 });
 
-test('the owner, an admin and members who were in the call can tag', async () => {
+test('the owner, an admin and members who were in the call can tag, unless the host removed them', async () => {
   const id = await newSnapshot();
   const tag = (person: Client, change: object) =>
     person.ask('media', 'tag', { id, ...change });
