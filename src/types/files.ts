@@ -41,7 +41,7 @@ export interface Files {
   keep(id: string, bytes: Uint8Array): Promise<string>;
   /** Frees a kept file, or the app's hold on a picked one. */
   release(uri: string): Promise<void>;
-  /** Sends a file to the store. Only on iOS is it held whole, in native memory. */
+  /** Streams a file to the store. */
   send(uri: string, grant: Grant, transfer: Transfer): Promise<void>;
 
   /** What was looked at lately. */

@@ -1,15 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { NativeModules } from 'react-native';
 import { applyPose, distance, picturePoint } from '../../core/marks/space';
 import { LAMP } from '../../dev/scene/machine';
 import { readGrey } from '../../src/platform/phone/frames/grey';
+import { isUnreachable } from '../../src/utils/errors';
+import { blobs } from '../support/media';
 import { spotOf } from '../support/scene';
 import { until } from '../support/until';
 import { environment, tidyUp } from './harness/app';
 import { PICTURE } from './native/frames';
 import { phone } from './native/system';
 
-const { cameras, createConnection, frames } = environment.device;
+const { cameras, createConnection, files, frames } = environment.device;
 
 test('grey text of any length reads back at the full range', () =>
   fc.assert(
@@ -51,6 +54,29 @@ test('two stills of a moving camera are aligned, and painted one over the other'
   expect(below.matrix).toEqual([360, 0, 0, 640, 0, 0]);
   const shift = (first.lamp.x - second.lamp.x) * PICTURE.width;
   expect(Math.abs(above.matrix[4] - shift)).toBeLessThan(2);
+});
+
+test('a file is sent under its grant, and a refusal is told from a broken transfer', async () => {
+  const folder = `quarantine/${randomUUID()}/`;
+  const uri = await files.keep(randomUUID(), new Uint8Array(5000));
+  tidyUp.push(() => files.release(uri));
+  const grant = await blobs().grantWrite(
+    `${folder}file`,
+    { mime: 'video/mp4', sizeBytes: 5000 },
+    60_000,
+  );
+
+  const cancelled = new AbortController();
+  const cutShort = files.send(uri, grant, {
+    signal: cancelled.signal,
+    onProgress: () => cancelled.abort(),
+  });
+  expect(await cutShort.catch(isUnreachable)).toBe(true);
+  expect(await blobs().list(folder)).toEqual([]);
+
+  await files.send(uri, grant, {});
+  expect(await blobs().list(folder)).toMatchObject([{ sizeBytes: 5000 }]);
+  await expect(files.send(uri, grant, {})).rejects.toThrow('(412)');
 });
 
 test('a closed connection refuses the steps that would crash Android, and its servers are left alone', async () => {

@@ -2,10 +2,11 @@ import { Buffer } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { render } from '@testing-library/react-native/pure';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { GRANT_MARGIN_MS } from '../../core/media/limits';
 import { docxOf, pdfOf } from '../../dev/sample/documents';
 import { addFile } from '../../dev/sample/items';
+import { addManual } from '../../dev/sample/manuals';
 import { newTeam } from '../support/people';
 import { until } from '../support/until';
 import {
@@ -19,15 +20,18 @@ import {
   press,
   screen,
   waitFor,
+  within,
 } from './harness/app';
 import {
   drag,
   layOutPicture,
   leaveCall,
+  pressControl,
   STAGE,
   startCall,
 } from './harness/call';
 import {
+  audioSessionEnded,
   documents,
   filesOnPhone,
   openedOutside,
@@ -111,6 +115,29 @@ test('documents are picked, shown, handed to other apps and saved', async () => 
     expect(documents.saveDocuments.mock.lastCall[0].sourceUris[0]).toMatch(
       /^file:.*\/Work%20permit%20%232\.docx$/,
     ),
+  );
+});
+
+test('a video has its sound in a call, and closing it leaves the call’s sound on', async () => {
+  const { admin } = await newTeam();
+  const video = await addFile(admin, Buffer.from('film'), {
+    name: 'Belt.mp4',
+    durationMs: 9000,
+  });
+  await addManual(admin, 'Belt change', [['Watch this.', video]]);
+  await openApp(admin);
+  await startCall(admin);
+  await pressControl('Manuals');
+  await press(/^Belt change/);
+  await layOutPicture(within(await screen.findByTestId('step-media')));
+  expect((await screen.findByTestId('player')).props.muted).toBe(false);
+
+  await press('Close');
+  await waitFor(() => expect(screen.queryByTestId('player')).toBeNull());
+  expect(audioSessionEnded).not.toHaveBeenCalled();
+  await leaveCall();
+  expect(audioSessionEnded).toHaveBeenCalledTimes(
+    Platform.OS === 'ios' ? 1 : 0,
   );
 });
 

@@ -22,8 +22,8 @@ export const STAGE = { width: 360, height: 640 };
 export type Spot = [x: number, y: number];
 
 /** Gives a `MarkCanvas` its size, as native layout would. */
-export const layOutPicture = async () =>
-  fireEvent(await screen.findByTestId('picture'), 'layout', {
+export const layOutPicture = async (area = screen) =>
+  fireEvent(await area.findByTestId('picture'), 'layout', {
     nativeEvent: { layout: STAGE },
   });
 

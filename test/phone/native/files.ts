@@ -5,12 +5,46 @@ import { existsSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { createElement, useImperativeHandle } from 'react';
+import { createElement, useEffect, useImperativeHandle } from 'react';
 import { Platform } from 'react-native';
 import { currentStack } from '../../../dev/stack/stack';
 
 const home = path.join(currentStack().folder, `phone-${randomUUID()}`);
 const lent = new Map<string, Buffer>();
+
+const uploadJobs: { cancelled: AbortController; progress(event): void }[] = [];
+
+/** As on iOS: progress goes to every job, a broken transfer ends with no status, and a refusal rejects. */
+function uploadFiles({ toUrl, method, headers, files: [file], ...options }) {
+  expect(options.binaryStreamOnly).toBe(true);
+  const cancelled = new AbortController();
+  const jobId = uploadJobs.push({ cancelled, progress: options.progress });
+  async function run() {
+    const body = await fs.readFile(file.filepath);
+    uploadJobs.forEach(({ progress }) =>
+      progress({
+        jobId,
+        totalBytesSent: 0,
+        totalBytesExpectedToSend: body.length,
+      }),
+    );
+    const response = await fetch(toUrl, {
+      method,
+      headers: {
+        ...headers,
+        'content-type': file.filetype ?? 'application/octet-stream',
+      },
+      body,
+      signal: cancelled.signal,
+    }).catch(() => null);
+    const result = { jobId, statusCode: response?.status };
+    if (result.statusCode >= 400) {
+      throw Object.assign(new Error(response.statusText), { result });
+    }
+    return result;
+  }
+  return { jobId, promise: run() };
+}
 
 export const disk = {
   CachesDirectoryPath: `${home}/caches`,
@@ -25,6 +59,8 @@ export const disk = {
   readFile: fs.readFile,
   writeFile: fs.writeFile,
   stat: fs.stat,
+  uploadFiles,
+  stopUpload: (jobId: number) => uploadJobs[jobId - 1].cancelled.abort(),
 };
 
 /** The names of all the files that the app holds. */
@@ -48,14 +84,13 @@ const request =
   (method: string, url: string, headers: object, wrapped?: string) => {
     const cancelled = new AbortController();
     const file = wrapped?.replace('wrapped:', '');
+    let onProgress: ((sent: number, total: number) => void) | undefined;
     async function run() {
-      const body =
-        file &&
-        (await fs.readFile(
-          Platform.OS === 'ios'
-            ? decodeURIComponent(new URL(file).pathname)
-            : file,
-        ));
+      if (file && Platform.OS === 'ios') {
+        console.error('On iOS, this library reads the whole file into memory.');
+      }
+      const body = file && (await fs.readFile(file));
+      onProgress?.(0, body.length);
       const response = await fetch(url, {
         method,
         headers,
@@ -67,7 +102,7 @@ const request =
       return { info: () => ({ status: response.status }) };
     }
     return Object.assign(run(), {
-      uploadProgress: jest.fn(),
+      uploadProgress: listener => (onProgress = listener),
       cancel: () => cancelled.abort(),
     });
   };
@@ -107,7 +142,19 @@ export async function willPickDocument(name: string, bytes: Buffer) {
   documents.pick.mockResolvedValueOnce([{ uri, name, type: null }]);
 }
 
+/** On iOS, the library ends the app's audio session when its last player closes. */
+export const audioSessionEnded = jest.fn();
+let openPlayers = 0;
+
 function Video({ ref, ...props }) {
+  useEffect(() => {
+    openPlayers++;
+    return () => {
+      if (--openPlayers === 0 && Platform.OS === 'ios') {
+        audioSessionEnded();
+      }
+    };
+  }, []);
   useImperativeHandle(ref, () => ({ seek: seeks }));
   return createElement('Video', { testID: 'player', ...props });
 }

@@ -2,7 +2,6 @@ import {
   CachesDirectoryPath,
   copyFile,
   DocumentDirectoryPath,
-  exists,
   readFile,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -15,7 +14,8 @@ import type { Files } from '../../../types/files';
 import { Problem } from '../../../utils/errors';
 import { addressOf, pathOf, removeIfThere } from './paths';
 import { pickFiles, unlessCancelled } from './pickers';
-import { createShelf, finished, makeFolder } from './shelves';
+import { createShelf, makeFolder } from './shelves';
+import { sendFile } from './transfers';
 
 const RECENT = `${CachesDirectoryPath}/media`;
 const OUTBOX = `${DocumentDirectoryPath}/outbox`;
@@ -24,19 +24,6 @@ const KEPT = 'kept:';
 
 const locate = (uri: string) =>
   uri.startsWith(KEPT) ? `${OUTBOX}/${uri.slice(KEPT.length)}` : pathOf(uri);
-
-const send: Files['send'] = async (uri, grant, { onProgress, signal }) => {
-  const path = locate(uri);
-  if (!(await exists(path))) {
-    throw new Problem('This file is no longer on the phone. Choose it again.');
-  }
-  // The library reads what it is given as a URL on iOS, and as a path on Android.
-  const body = BlobUtil.wrap(Platform.OS === 'ios' ? addressOf(path) : path);
-  const request = BlobUtil.fetch('PUT', grant.url, grant.headers, body);
-  request.uploadProgress((sent, total) => onProgress?.(sent / total));
-  signal?.addEventListener('abort', () => request.cancel());
-  await finished(request);
-};
 
 /** A copy under the name that people know it by. The next one replaces it, and a sign-out clears it. */
 async function namedCopy(address: string, name: string) {
@@ -61,7 +48,7 @@ export const files: Files = {
     return KEPT + id;
   },
   release: uri => removeIfThere(locate(uri)),
-  send,
+  send: (uri, grant, transfer) => sendFile(locate(uri), grant, transfer),
   recent: createShelf(RECENT),
   offline: createShelf(`${DocumentDirectoryPath}/offline`),
   readBytes: async address =>

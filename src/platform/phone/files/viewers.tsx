@@ -5,7 +5,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
 import Video, {
   type ReactVideoSource,
@@ -13,14 +12,12 @@ import Video, {
 } from 'react-native-video';
 import { GRANT_MARGIN_MS } from '../../../../core/media/limits';
 import { FILL } from '../../../constants/theme';
-import { useWatched } from '../../../hooks/useWatched';
 import type {
   PdfViewProps,
   PlayerViewProps,
   Viewers,
 } from '../../../types/files';
 import { transferBroken } from '../../../utils/transfer';
-import { inCall } from '../callMode';
 
 function PdfView({ address, onError }: PdfViewProps) {
   return (
@@ -49,8 +46,6 @@ function PlayerView({
   const loaded = useRef(false);
   const [source, setSource] = useState<ReactVideoSource>();
   const fail = useEffectEvent(onError);
-  // On iOS, closing a player that has sounded ends the audio session, which a call shares.
-  const silenced = useWatched(inCall) && Platform.OS === 'ios';
 
   useImperativeHandle(ref, () => ({
     seek(positionMs) {
@@ -92,7 +87,7 @@ function PlayerView({
       ref={video}
       source={source}
       paused={paused}
-      muted={muted || silenced}
+      muted={muted}
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
       style={FILL}
