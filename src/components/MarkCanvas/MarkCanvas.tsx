@@ -67,7 +67,7 @@ export function MarkCanvas({
     enabled: zoomable,
   });
   const { viewport, scale } = zoom;
-  const { gesture, textAt, closeText } = useTools(editor, zoom, () =>
+  const { gesture, textAt, closeText } = useTools(view, editor, zoom, () =>
     shapesInSight(marks, sightings.get(), viewport, scale),
   );
 

@@ -3,15 +3,13 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { Watchable } from '../../../core/emitter';
 import {
-  opacityOf,
-  sightingOf,
-  type PlacedMark,
-  type Sightings,
-} from '../../../core/marks/placing';
-import { shapeOf } from '../../../core/marks/shapes';
+  bundleMarks,
+  shapeOfBundle,
+  type Bundle,
+} from '../../../core/marks/bundles';
+import type { PlacedMark, Sightings } from '../../../core/marks/placing';
 import {
   longSideOf,
-  type Pose,
   type Size,
   type Viewport,
 } from '../../../core/marks/space';
@@ -27,23 +25,27 @@ interface Placing {
   viewport: Viewport;
   zoom: number;
 }
-type MarkProps = Placing & { mark: PlacedMark; pose: Pose; opacity: number };
 
-const looksTheSame = (a: MarkProps, b: MarkProps) =>
-  a.mark === b.mark &&
+const looksTheSame = (a: Placing & Bundle, b: Placing & Bundle) =>
   a.viewport === b.viewport &&
   a.opacity === b.opacity &&
-  a.pose.every(
-    (factor, index) =>
-      Math.abs(factor - b.pose[index]) * longSideOf(b.viewport) < UNNOTICED,
+  a.posed.length === b.posed.length &&
+  a.posed.every(
+    ({ mark, pose }, place) =>
+      mark === b.posed[place].mark &&
+      pose.every(
+        (factor, index) =>
+          Math.abs(factor - b.posed[place].pose[index]) <
+          UNNOTICED / longSideOf(b.viewport),
+      ),
   );
 
-const PosedMark = memo(
-  ({ mark, pose, opacity, viewport, zoom }: MarkProps) => (
+const BundleView = memo(
+  ({ viewport, zoom, ...bundle }: Placing & Bundle) => (
     <MarkShapeView
-      testID={`mark-${mark.type}`}
-      shape={shapeOf(mark, viewport, pose, zoom)}
-      opacity={opacity}
+      testID={`mark-${bundle.posed[0].mark.type}`}
+      shape={shapeOfBundle(bundle, viewport, zoom)}
+      opacity={bundle.opacity}
     />
   ),
   looksTheSame,
@@ -56,34 +58,15 @@ interface Props extends Placing {
 }
 
 /** The only part of the screen that is drawn again for every tracked frame. */
-export function MarkLayer({
-  marks,
-  sightings,
-  container,
-  viewport,
-  zoom,
-}: Props) {
+export function MarkLayer({ marks, sightings, container, ...placing }: Props) {
   const styles = useStyles(canvasStyles);
-  const now = useWatched(sightings);
+  const bundles = bundleMarks(marks, useWatched(sightings));
   return (
     <View style={styles.marks}>
       <Svg {...container}>
-        {marks.map(mark => {
-          const sighting = sightingOf(mark, now);
-          const opacity = opacityOf(sighting);
-          return (
-            opacity > 0 && (
-              <PosedMark
-                key={mark.id}
-                mark={mark}
-                pose={sighting.pose}
-                opacity={opacity}
-                viewport={viewport}
-                zoom={zoom}
-              />
-            )
-          );
-        })}
+        {bundles.map(bundle => (
+          <BundleView key={bundle.posed[0].mark.id} {...bundle} {...placing} />
+        ))}
       </Svg>
     </View>
   );

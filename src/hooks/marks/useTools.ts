@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useState, type RefObject } from 'react';
+import type { View } from 'react-native';
 import { marksUnderEraser } from '../../../core/marks/hitTest';
 import type { MarkShape } from '../../../core/marks/shapes';
 import {
@@ -33,6 +34,7 @@ function stepwise(
 
 /** Applies the tool in hand to touches on a picture. */
 export function useTools(
+  view: RefObject<View | null>,
   editor: MarkEditor | undefined,
   zoom: ReturnType<typeof useZoom>,
   shapes: () => Map<string, MarkShape>,
@@ -62,7 +64,7 @@ export function useTools(
     );
   }
 
-  const gesture = useTouches({
+  const gesture = useTouches(view, {
     onPress,
     onPinch: zoom.move,
     onHover: at => tool === 'point' && point(at),

@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
+import type { View } from 'react-native';
 import {
   useHoverGesture,
   usePanGesture,
@@ -6,6 +7,7 @@ import {
   type GestureTouchEvent,
 } from 'react-native-gesture-handler';
 import { distance, viewPoint, type ViewPoint } from '../../../core/marks/space';
+import { device } from '../../services/environment';
 
 /** One finger or the mouse, from press to release. */
 export interface Drag {
@@ -25,9 +27,20 @@ const middle = ([a, b]: ViewPoint[]) =>
   viewPoint((a.x + b.x) / 2, (a.y + b.y) / 2);
 
 /** Tells a drag from a pinch. Raw touches are used so that a tap draws too, with no dead zone. */
-export function useTouches({ onPress, onPinch, onHover }: Handlers) {
+export function useTouches(
+  view: RefObject<View | null>,
+  { onPress, onPinch, onHover }: Handlers,
+) {
   const fingers = useRef(new Map<number, ViewPoint>()).current;
   const drag = useRef<Drag>(null);
+
+  useEffect(
+    () =>
+      view.current
+        ? device().watchEarlyMoves?.(view.current, to => drag.current?.move(to))
+        : undefined,
+    [view],
+  );
 
   const track = ({ changedTouches }: GestureTouchEvent) =>
     changedTouches.forEach(({ id, x, y }) => fingers.set(id, viewPoint(x, y)));

@@ -5,6 +5,14 @@ import { listen } from './listen';
 // A trackpad's pinch arrives as a wheel with Ctrl held, in much smaller steps.
 const ZOOM_PER_PIXEL = { wheel: 0.002, pinch: 0.01 };
 
+/** A mouse can report a thousand moves a second. */
+const EARLY_MOVE_GAP_MS = 16;
+
+function placeOf({ clientX, clientY, currentTarget }: MouseEvent) {
+  const { left, top } = (currentTarget as Element).getBoundingClientRect();
+  return viewPoint(clientX - left, clientY - top);
+}
+
 export const watchKeys: Device['watchKeys'] = listener =>
   listen<KeyboardEvent>(window, ['keydown'], event => {
     const typing =
@@ -27,16 +35,27 @@ export const watchKeys: Device['watchKeys'] = listener =>
     }
   });
 
-export const watchWheel: Device['watchWheel'] = (view, listener) => {
-  const element = view as unknown as HTMLElement;
-  return listen<WheelEvent>(element, ['wheel'], event => {
+export const watchEarlyMoves: Device['watchEarlyMoves'] = (view, listener) => {
+  let dueAt = 0;
+  return listen<PointerEvent>(
+    view as unknown as HTMLElement,
+    ['pointerrawupdate'],
+    event => {
+      if (event.isPrimary && event.buttons && event.timeStamp >= dueAt) {
+        dueAt = event.timeStamp + EARLY_MOVE_GAP_MS;
+        listener(placeOf(event));
+      }
+    },
+  );
+};
+
+export const watchWheel: Device['watchWheel'] = (view, listener) =>
+  listen<WheelEvent>(view as unknown as HTMLElement, ['wheel'], event => {
     event.preventDefault();
-    const { left, top } = element.getBoundingClientRect();
     listener(
       Math.exp(
         -event.deltaY * ZOOM_PER_PIXEL[event.ctrlKey ? 'pinch' : 'wheel'],
       ),
-      viewPoint(event.clientX - left, event.clientY - top),
+      placeOf(event),
     );
   });
-};

@@ -15,8 +15,14 @@ export const sizeToTrack = (picture: Size) =>
 export const bitmapOf = ({ jpeg }: Still) =>
   createImageBitmap(new Blob([jpeg as Uint8Array<ArrayBuffer>]));
 
-export function greyOf(source: ImageBitmap | HTMLCanvasElement): GreyFrame {
-  const { width, height } = sizeToTrack(source);
+export function greyOf(
+  source: ImageBitmap | HTMLCanvasElement | VideoFrame,
+): GreyFrame {
+  const { width, height } = sizeToTrack(
+    'width' in source
+      ? source
+      : { width: source.displayWidth, height: source.displayHeight },
+  );
   if (scratch?.canvas.width !== width || scratch.canvas.height !== height) {
     scratch = new OffscreenCanvas(width, height).getContext('2d', {
       alpha: false,

@@ -11,6 +11,19 @@ const sizeOf = (video: HTMLVideoElement) => ({
   height: video.videoHeight,
 });
 
+/** A VideoFrame costs the page nothing, but only one that knows its rotation is sure to be drawn upright. */
+const HANDS_OVER_FRAMES =
+  'VideoFrame' in window && 'rotation' in VideoFrame.prototype;
+
+function shrunk(video: HTMLVideoElement) {
+  const { width, height } = sizeToTrack(sizeOf(video));
+  return createImageBitmap(video, {
+    resizeWidth: width,
+    resizeHeight: height,
+    resizeQuality: 'medium',
+  });
+}
+
 /** Hands each shown frame to the tracker's worker, and skips those that come while it is busy. */
 export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
   let current: HTMLVideoElement | null = null;
@@ -29,14 +42,9 @@ export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
 
   async function track(video: HTMLVideoElement, timeMs: number) {
     busy = true;
-    const { width, height } = sizeToTrack(sizeOf(video));
     worker.command(
       'step',
-      await createImageBitmap(video, {
-        resizeWidth: width,
-        resizeHeight: height,
-        resizeQuality: 'medium',
-      }),
+      HANDS_OVER_FRAMES ? new VideoFrame(video) : await shrunk(video),
       timeMs,
     );
   }

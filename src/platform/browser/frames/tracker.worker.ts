@@ -8,9 +8,9 @@ import type { Commands } from './worker';
 
 const tracker = createTracker(BROWSER_TRACKING);
 
-function consume(bitmap: ImageBitmap) {
-  const grey = greyOf(bitmap);
-  bitmap.close();
+function consume(picture: ImageBitmap | VideoFrame) {
+  const grey = greyOf(picture);
+  picture.close();
   return grey;
 }
 

@@ -4,31 +4,36 @@ import type { AnchorControls, Still } from '../../../types/frames';
 
 /** What the worker does. It answers each command that gives a result. */
 export interface Commands extends AnchorControls {
-  step(frame: ImageBitmap, timeMs: number): Placements;
+  step(frame: ImageBitmap | VideoFrame, timeMs: number): Placements;
   align(from: Still, to: Still): Promise<Pose | null>;
 }
 
+/** The worker loads with its first command. */
 export function startWorker<Result>(
   onResult: (result: Result) => void,
   onError: (error: Error) => void,
 ) {
-  const worker = new Worker(new URL('./tracker.worker.ts', import.meta.url), {
-    type: 'module',
-  });
-  worker.onmessage = ({ data }) => onResult(data);
-  worker.onerror = ({ message }) =>
-    onError(new Error(message ?? 'The tracker did not load.'));
+  let loaded: Worker | undefined;
+  function load() {
+    const worker = new Worker(new URL('./tracker.worker.ts', import.meta.url), {
+      type: 'module',
+    });
+    worker.onmessage = ({ data }) => onResult(data);
+    worker.onerror = ({ message }) =>
+      onError(new Error(message ?? 'The tracker did not load.'));
+    return worker;
+  }
   return {
     command<Name extends keyof Commands>(
       name: Name,
       ...args: Parameters<Commands[Name]>
     ) {
-      worker.postMessage(
+      (loaded ??= load()).postMessage(
         { name, args },
-        args.filter(arg => arg instanceof ImageBitmap),
+        name === 'step' ? [args[0] as Transferable] : [],
       );
     },
-    stop: () => worker.terminate(),
+    stop: () => loaded?.terminate(),
   };
 }
 
