@@ -1,14 +1,21 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { WithId } from '../../core/fields';
 import type { QuerySpec } from '../../core/query';
 import { readCopy, saveCopy } from '../services/copies';
-import { watchPages, type Listing, type PagedWatch } from '../services/pages';
+import {
+  watchPages,
+  type Listing,
+  type ListSource,
+  type PagedWatch,
+} from '../services/pages';
 import { describeError } from '../utils/errors';
 
 interface Options {
-  pageSize?: number;
+  pageSize: number;
   /** Keeps the first page under this name, so that it opens at once and offline. */
   copyName?: string;
+  /** Keeps the items, and stops following them for now. */
+  paused?: boolean;
 }
 
 export interface PagedList<T> extends Listing<T> {
@@ -20,10 +27,22 @@ export interface PagedList<T> extends Listing<T> {
 
 const NOTHING = { items: [], hasMore: false };
 
-/** A live, paged list. Memoise `spec`: a new one starts the list again. */
-export function usePagedList<T>(
+/** A query as a live, paged list. Memoise `spec`: a new one starts the list again. */
+export const usePagedList = <T>(
   spec: QuerySpec,
-  { pageSize = 20, copyName }: Options = {},
+  { pageSize = 20, ...options }: Partial<Options> = {},
+) =>
+  useListOf<T>(
+    useCallback(
+      (onChange, onError) => watchPages(spec, pageSize, onChange, onError),
+      [spec, pageSize],
+    ),
+    { pageSize, ...options },
+  );
+
+export function useListOf<T>(
+  source: ListSource<T>,
+  { pageSize, copyName, paused }: Options,
 ): PagedList<T> {
   const [listing, setListing] = useState<Listing<T>>();
   const [error, setError] = useState<string>();
@@ -33,9 +52,7 @@ export function usePagedList<T>(
   useEffect(() => {
     setListing(undefined);
     setError(undefined);
-    const pages = watchPages<T>(
-      spec,
-      pageSize,
+    const pages = source(
       fresh => {
         setListing(fresh);
         if (copyName) {
@@ -52,8 +69,19 @@ export function usePagedList<T>(
         }
       });
     }
-    return pages.stop;
-  }, [spec, pageSize, copyName, attempt]);
+    return () => {
+      watch.current = null;
+      pages.stop();
+    };
+  }, [source, pageSize, copyName, attempt]);
+
+  useEffect(() => {
+    const pages = watch.current;
+    if (paused && pages) {
+      pages.stop();
+      return () => void (watch.current === pages && pages.resume?.());
+    }
+  }, [paused]);
 
   return {
     ...(listing ?? NOTHING),

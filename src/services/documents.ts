@@ -8,7 +8,9 @@ import {
   Timestamp,
   where,
   type DocumentSnapshot,
+  type Query,
   type QueryConstraint,
+  type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import type { WithId } from '../../core/fields';
 import type { QuerySpec } from '../../core/query';
@@ -50,6 +52,26 @@ export const dataOf = <T>(snapshot: DocumentSnapshot) =>
     ...snapshot.data({ serverTimestamps: 'estimate' }),
     id: snapshot.id,
   }) as WithId<T>;
+
+/** Reads a query once, as soon as the server can be reached. What the library remembers may have changed since. */
+export function readWhenOnline(
+  wanted: Query,
+  onRead: (docs: QueryDocumentSnapshot[]) => void,
+  onError: OnError,
+) {
+  const stop = onSnapshot(
+    wanted,
+    { includeMetadataChanges: true },
+    ({ docs, metadata }) => {
+      if (!metadata.fromCache) {
+        stop();
+        onRead(docs);
+      }
+    },
+    onError,
+  );
+  return stop;
+}
 
 /**
  * Gives null only once the server has said that the document does not exist.

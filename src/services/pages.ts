@@ -17,12 +17,21 @@ export interface Listing<T> {
 export interface PagedWatch {
   loadMore(): void;
   stop: Unsubscribe;
+  /** Goes on after `stop`, with the pages that it had. */
+  resume?(): void;
 }
+
+/** Starts a live, paged list. */
+export type ListSource<T> = (
+  onChange: (listing: Listing<T>) => void,
+  onError: OnError,
+) => PagedWatch;
 
 interface Page<T> {
   items: WithId<T>[];
   after?: QueryDocumentSnapshot;
   last?: QueryDocumentSnapshot;
+  end?: QueryDocumentSnapshot;
   stop?: Unsubscribe;
 }
 
@@ -39,10 +48,10 @@ export function watchPages<T>(
   const pages: Page<T>[] = [{ items: [] }];
   const lastPage = () => pages[pages.length - 1];
 
-  function listen(page: Page<T>, end?: QueryDocumentSnapshot) {
+  function listen(page: Page<T>) {
     const bounds = [
       ...(page.after ? [startAfter(page.after)] : []),
-      end ? endAt(end) : limit(pageSize),
+      page.end ? endAt(page.end) : limit(pageSize),
     ];
     let confirmed = false;
     page.stop?.();
@@ -74,11 +83,13 @@ export function watchPages<T>(
     loadMore() {
       const full = lastPage();
       if (full.items.length === pageSize) {
-        listen(full, full.last);
+        full.end = full.last;
+        listen(full);
         pages.push({ items: [], after: full.last });
         listen(lastPage());
       }
     },
     stop: () => pages.forEach(page => page.stop?.()),
+    resume: () => pages.forEach(listen),
   };
 }

@@ -43,7 +43,7 @@ export function summarise({
 }
 
 export const sameDay = (a: number, b: number) =>
-  new Date(a).toDateString() === new Date(b).toDateString();
+  new Date(a).setHours(0, 0, 0, 0) === new Date(b).setHours(0, 0, 0, 0);
 
 export const timeOrDay = (time: number) =>
   sameDay(time, Date.now()) ? clockTime(time) : dayName(time);

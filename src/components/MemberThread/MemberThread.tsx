@@ -3,7 +3,7 @@ import Image from 'lucide-react-native/icons/image';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAttaching } from '../../hooks/chat/useAttaching';
 import { useStyles } from '../../hooks/usePalette';
@@ -54,21 +54,22 @@ export function MemberThread(props: ThreadProps) {
     },
   ];
 
+  const attachButton = useMemo(
+    () => (
+      <IconButton
+        kind="link"
+        icon={showsSources ? X : Paperclip}
+        label="Attach"
+        aria-expanded={showsSources}
+        disabled={!canSend}
+        onPress={() => setChoosing(showsSources ? undefined : 'source')}
+      />
+    ),
+    [showsSources, canSend],
+  );
+
   return (
-    <Thread
-      {...props}
-      Enclosure={Enclosure}
-      attachButton={
-        <IconButton
-          kind="link"
-          icon={showsSources ? X : Paperclip}
-          label="Attach"
-          aria-expanded={showsSources}
-          disabled={!canSend}
-          onPress={() => setChoosing(showsSources ? undefined : 'source')}
-        />
-      }
-    >
+    <Thread {...props} Enclosure={Enclosure} attachButton={attachButton}>
       {hovering && (
         <Banner icon={Paperclip} tone="blue" text="Drop to send to this chat" />
       )}

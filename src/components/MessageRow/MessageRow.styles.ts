@@ -35,7 +35,6 @@ export const messageStyles = (palette: Palette) =>
     note: { ...ROW, gap: 8 },
     shrink: { flexShrink: 1 },
     copy: { marginVertical: -4 },
-    unseen: { opacity: 0 },
     status: { ...ROW, gap: 4, paddingHorizontal: 4 },
     action: {
       ...CENTER,

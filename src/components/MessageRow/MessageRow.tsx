@@ -5,8 +5,8 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Content } from '../../../core/chat/model';
 import { useStyles } from '../../hooks/usePalette';
 import type { Outbox } from '../../services/chat/outbox';
-import type { Entry } from '../../types/chat';
-import { summarise } from '../../utils/chat';
+import type { Entry, Names } from '../../types/chat';
+import { inOneRun, sameDay, senderName, summarise } from '../../utils/chat';
 import { dayName } from '../../utils/format';
 import { AppText } from '../AppText/AppText';
 import { Pill } from '../Pill/Pill';
@@ -23,17 +23,22 @@ export interface EnclosureProps {
 }
 export type EnclosureView = ComponentType<EnclosureProps>;
 
-interface Props {
-  entry: Entry;
-  mine: boolean;
-  name?: string;
-  startsDay: boolean;
-  startsRun: boolean;
-  endsRun: boolean;
-  /** The thread lies on a panel or a sheet. */
-  onSurface: boolean;
-  outbox: Outbox;
+export interface ThreadLook {
+  names: Names;
+  /** Whether others' messages say who sent them. */
+  withNames: boolean;
+  /** Shows a file or an invitation. Without it they read "Members only". */
   Enclosure?: EnclosureView;
+}
+
+interface Props extends ThreadLook {
+  entry: Entry;
+  older?: Entry;
+  newer?: Entry;
+  mine: boolean;
+  /** A call's thread lies on a panel or a sheet. */
+  inCall: boolean;
+  outbox: Outbox;
 }
 
 function MembersOnly({ ground }: EnclosureProps) {
@@ -42,18 +47,22 @@ function MembersOnly({ ground }: EnclosureProps) {
 
 function Row({
   entry,
+  older,
+  newer,
   mine,
-  name,
-  startsDay,
-  startsRun,
-  endsRun,
-  onSurface,
+  inCall,
   outbox,
+  names,
+  withNames,
   Enclosure = MembersOnly,
 }: Props) {
   const styles = useStyles(messageStyles);
-  const { content, mediaId } = entry;
-  const ground = onSurface ? styles.onSurface : styles.onGround;
+  const { content, mediaId, senderId, sentAt } = entry;
+  const startsDay = older ? !sameDay(older.sentAt, sentAt) : !inCall;
+  const startsRun = !inOneRun(older, entry);
+  const isNamed = startsRun && !mine && (withNames || senderId === null);
+  const name = isNamed && senderName(senderId, names);
+  const ground = inCall ? styles.onSurface : styles.onGround;
   return (
     <View
       testID="message"
@@ -65,7 +74,7 @@ function Row({
     >
       {startsDay && (
         <View style={styles.day}>
-          <Pill label={dayName(entry.sentAt)} />
+          <Pill label={dayName(sentAt)} />
         </View>
       )}
       {!!name && (
@@ -87,7 +96,7 @@ function Row({
       {!!content?.text && (
         <TextBubble text={content.text} mine={mine} ground={ground} />
       )}
-      {(endsRun || entry.status === 'failed') && (
+      {(!inOneRun(entry, newer) || entry.status === 'failed') && (
         <DeliveryStatus entry={entry} mine={mine} outbox={outbox} />
       )}
     </View>

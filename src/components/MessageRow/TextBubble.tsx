@@ -14,7 +14,7 @@ import { usePalette, useStyles } from '../../hooks/usePalette';
 import { device } from '../../services/environment';
 import { notify, notifyError } from '../../services/notices';
 import { AppText } from '../AppText/AppText';
-import { IconButton } from '../Button/IconButton';
+import { Tappable } from '../Tappable/Tappable';
 import { messageStyles } from './MessageRow.styles';
 
 const COPY = 'Copy message';
@@ -83,15 +83,15 @@ export function TextBubble({ text, mine, ground }: Props) {
       onPointerLeave={() => setPointedAt(false)}
     >
       <View style={bubble}>{words}</View>
-      <IconButton
-        kind="link"
-        icon={Copy}
-        label={COPY}
-        style={[styles.copy, !pointedAt && styles.unseen]}
+      <Tappable
+        aria-label={COPY}
+        style={[styles.action, styles.copy]}
         onFocus={() => setPointedAt(true)}
         onBlur={() => setPointedAt(false)}
         onPress={copy}
-      />
+      >
+        {pointedAt && <Copy size={20} color={link} />}
+      </Tappable>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { MESSAGE_MAX } from '../../../core/chat/limits';
 import { tidyMessage } from '../../../core/chat/model';
@@ -28,7 +28,7 @@ interface Props {
   accessory?: ReactNode;
 }
 
-export function Composer({ outbox, autoFocus, accessory }: Props) {
+function Field({ outbox, autoFocus, accessory }: Props) {
   const palette = usePalette();
   const styles = useStyles(threadStyles);
   const online = useOnline();
@@ -110,3 +110,5 @@ export function Composer({ outbox, autoFocus, accessory }: Props) {
     </>
   );
 }
+
+export const Composer = memo(Field);

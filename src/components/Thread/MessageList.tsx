@@ -3,13 +3,14 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 import { sessionOfChat } from '../../../core/chat/model';
+import { useBlocks, type Block } from '../../hooks/chat/useBlocks';
 import type { LiveThread } from '../../hooks/chat/useThread';
 import { useStyles } from '../../hooks/usePalette';
-import type { Entry } from '../../types/chat';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
 import { ListStatus } from '../ListStatus/ListStatus';
-import { ThreadMessage, type ThreadLook } from '../MessageRow/ThreadMessage';
+import type { ThreadLook } from '../MessageRow/MessageRow';
+import { threadMessage } from '../MessageRow/threadMessage';
 import { threadStyles } from './Thread.styles';
 
 /** Scrolled back further than this, a button leads to the newest message. */
@@ -27,14 +28,16 @@ export interface MessageListProps extends ThreadLook {
 
 export function MessageList({ thread, ...look }: MessageListProps) {
   const styles = useStyles(threadStyles);
-  const list = useRef<FlatList<Entry>>(null);
+  const list = useRef<FlatList<Block>>(null);
+  const offset = useRef(0);
+  const blocks = useBlocks(thread);
   const [farBack, setFarBack] = useState(false);
   const [newest] = thread.items;
   const justWritten = newest?.status === 'sending' && newest.id;
   const status = <ListStatus list={thread} empty={EMPTY} />;
 
   useEffect(() => {
-    if (justWritten) {
+    if (justWritten && offset.current > 0) {
       list.current?.scrollToOffset({ offset: 0, animated: false });
     }
   }, [justWritten]);
@@ -60,20 +63,24 @@ export function MessageList({ thread, ...look }: MessageListProps) {
         ref={list}
         inverted
         tabIndex={0}
-        data={thread.items}
-        keyExtractor={entry => entry.id}
-        renderItem={({ index }) => (
-          <ThreadMessage thread={thread} index={index} {...look} />
+        data={blocks}
+        renderItem={({ item }) => (
+          <View style={styles.block}>
+            {item.indexes.map(index => threadMessage(thread, index, look))}
+          </View>
         )}
-        initialNumToRender={20}
+        initialNumToRender={2}
+        maxToRenderPerBatch={1}
         windowSize={7}
         onEndReached={thread.loadMore}
         onEndReachedThreshold={0.3}
-        onScroll={({ nativeEvent }) =>
-          setFarBack(nativeEvent.contentOffset.y > FAR_BACK)
-        }
+        onScroll={({ nativeEvent }) => {
+          offset.current = nativeEvent.contentOffset.y;
+          setFarBack(offset.current > FAR_BACK);
+        }}
+        // The newest block grows, so the place is kept by the one after it.
         maintainVisibleContentPosition={
-          farBack ? { minIndexForVisible: 0 } : undefined
+          farBack ? { minIndexForVisible: 1 } : undefined
         }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.messages}

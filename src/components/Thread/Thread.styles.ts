@@ -18,6 +18,7 @@ export const threadStyles = (palette: Palette) =>
   StyleSheet.create({
     fill: { flex: 1 },
     messages: { ...column, paddingVertical: 8 },
+    block: { flexDirection: 'column-reverse' },
     vacant: { ...column, ...CENTER, flexGrow: 1, gap: 6, maxWidth: 420 },
     toNewest: {
       position: 'absolute',

@@ -1,11 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
 import { sessionOfChat } from '../../../core/chat/model';
 import { isPrivate, type Item } from '../../../core/media/model';
-import { device } from '../../services/environment';
 import { notifyError } from '../../services/notices';
-import type { LocalFile } from '../../types/files';
 import { Problem } from '../../utils/errors';
+import { useDrops } from '../media/useDrops';
 import { useUploader } from '../media/useUploader';
 import type { LiveThread } from './useThread';
 
@@ -14,8 +11,6 @@ export function useAttaching(
   { conversationId, outbox }: LiveThread,
   enabled: boolean,
 ) {
-  const takesDrops = useIsFocused() && enabled;
-  const [hovering, setHovering] = useState(false);
   const sessionId = sessionOfChat(conversationId);
 
   function attach(item: Item) {
@@ -40,17 +35,7 @@ export function useAttaching(
     onDone: attach,
   });
 
-  const onDrop = useEffectEvent((files: LocalFile[]) => upload(files));
-  useEffect(
-    () =>
-      takesDrops
-        ? device().files.watchDrops?.({
-            onHover: setHovering,
-            onDrop: files => onDrop(files),
-          })
-        : undefined,
-    [takesDrops],
-  );
+  const hovering = useDrops(upload, enabled);
 
   return { uploads, hovering, pick, attach };
 }

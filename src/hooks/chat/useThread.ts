@@ -1,19 +1,20 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { openMessage } from '../../../core/chat/cipher';
 import { THREAD_PAGE } from '../../../core/chat/limits';
 import { sessionOfChat, type Message } from '../../../core/chat/model';
-import { queries } from '../../../core/chat/queries';
 import type { WithId } from '../../../core/fields';
+import { currentUid } from '../../services/account/session';
 import { outboxOf, type Outbox } from '../../services/chat/outbox';
 import { threadCopyName } from '../../services/chat/recent';
+import { threadSource } from '../../services/chat/thread';
 import type { Entry } from '../../types/chat';
-import { usePagedList, type PagedList } from '../usePagedList';
-import { useWatched } from '../useWatched';
+import { useListOf, type PagedList } from '../usePagedList';
 import { useKey } from './useKey';
 
 /** Newest first. */
 export interface LiveThread extends PagedList<Entry> {
   conversationId: string;
+  myId: string;
   /** The items that the server has, whose times are by its clock. */
   delivered: Entry[];
   outbox: Outbox;
@@ -42,11 +43,21 @@ function createReader(key: Uint8Array) {
   };
 }
 
+/** Changes show with the next frame, so that a message has left before the list is redrawn for it. */
+const useOutgoing = ({ outgoing }: Outbox) =>
+  useSyncExternalStore(
+    useCallback(
+      redraw => outgoing.subscribe(() => requestAnimationFrame(redraw)),
+      [outgoing],
+    ),
+    outgoing.get,
+  );
+
 /** A conversation's messages, after those of one's own that are still on their way. */
 export function useThread(conversationId: string): LiveThread {
   const inCall = !!sessionOfChat(conversationId);
-  const stored = usePagedList<Message>(
-    useMemo(() => queries.thread(conversationId), [conversationId]),
+  const stored = useListOf(
+    useMemo(() => threadSource(conversationId), [conversationId]),
     {
       pageSize: THREAD_PAGE,
       copyName: inCall ? undefined : threadCopyName(conversationId),
@@ -57,7 +68,7 @@ export function useThread(conversationId: string): LiveThread {
   const lock = useKey(conversationId, hasMessages || !inCall);
   const read = useMemo(() => lock.key && createReader(lock.key), [lock.key]);
   const outbox = useMemo(() => outboxOf(conversationId), [conversationId]);
-  const outgoing = useWatched(outbox.outgoing);
+  const outgoing = useOutgoing(outbox);
   const arrived = useMemo(
     () => new Set(stored.items.map(({ id }) => id)),
     [stored.items],
@@ -85,6 +96,7 @@ export function useThread(conversationId: string): LiveThread {
   return {
     ...stored,
     conversationId,
+    myId: currentUid(),
     outbox,
     delivered,
     items,

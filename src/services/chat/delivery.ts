@@ -2,6 +2,7 @@ import {
   runTransaction,
   serverTimestamp,
   type FieldValue,
+  type Transaction,
 } from 'firebase/firestore';
 import { sealMessage } from '../../../core/chat/cipher';
 import {
@@ -11,40 +12,48 @@ import {
 } from '../../../core/chat/model';
 import type { WithId } from '../../../core/fields';
 import { messagesPath } from '../../../core/chat/queries';
-import { createSerialQueue, pause } from '../../../core/serial';
+import { deferred } from '../../../core/serial';
 import { db, docAt } from '../documents';
 import { perUser } from '../perUser';
+import { afterBurst } from './afterBurst';
 import { askChat } from './api';
 import { keyFor } from './keys';
 
-const ANNOUNCE_AFTER_MS = 200;
-
 type Parcel = WithId<Omit<Message, 'body' | 'sentAt'>> & { content: Content };
 
-const myAnnouncements = perUser(() => ({
-  waiting: new Set<string>(),
-  inTurn: createSerialQueue(),
-}));
+type Work = (transaction: Transaction) => Promise<void>;
 
-/** One request covers all the messages that were sent while it waited. */
-function announce(conversationId: string) {
-  const { waiting, inTurn } = myAnnouncements();
-  if (!waiting.has(conversationId)) {
-    waiting.add(conversationId);
-    inTurn(async () => {
-      await pause(ANNOUNCE_AFTER_MS);
-      waiting.delete(conversationId);
-      return askChat('announce', { conversationId });
-    }).catch(error =>
-      console.warn('The preview waits for the next sweep.', error),
-    );
-  }
+const announce = afterBurst(
+  conversationId => askChat('announce', { conversationId }),
+  error => console.warn('The preview waits for the next sweep.', error),
+);
+
+/** A transaction fails when offline, where a plain write would wait and go out later. */
+function openTransaction() {
+  const given = deferred<Work>();
+  const done = runTransaction(
+    db(),
+    async transaction => (await given.promise)(transaction),
+    { maxAttempts: 1 },
+  );
+  return (work: Work) => {
+    given.resolve(work);
+    return done;
+  };
 }
 
-/**
- * Stores a message, unless an earlier attempt did.
- * A transaction fails when offline, where a plain write would wait and go out later.
- */
+// The library starts a transaction on a timer, which waits for the screen to be redrawn.
+// So the next one is kept open, which costs the server nothing until it reads or writes.
+const mySpare = perUser(() => ({ run: openTransaction() }));
+
+function transact(work: Work) {
+  const spare = mySpare();
+  const done = spare.run(work);
+  spare.run = openTransaction();
+  return done;
+}
+
+/** Stores a message, unless an earlier attempt did. */
 export async function deliver(
   { id, content, ...fields }: Parcel,
   isRetry: boolean,
@@ -62,15 +71,11 @@ export async function deliver(
     body: sealMessage(key, { ...fields, id }, content),
     sentAt: serverTimestamp(),
   };
-  await runTransaction(
-    db(),
-    async transaction => {
-      if (!isRetry || !(await transaction.get(ref)).exists()) {
-        transaction.set(ref, message);
-      }
-    },
-    { maxAttempts: 1 },
-  );
+  await transact(async transaction => {
+    if (!isRetry || !(await transaction.get(ref)).exists()) {
+      transaction.set(ref, message);
+    }
+  });
   if (isListed) {
     announce(conversationId);
   }

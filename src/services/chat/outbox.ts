@@ -88,6 +88,10 @@ function createOutbox(conversationId: string) {
   }
 
   function mark(id: string, status: Entry['status']) {
+    // The thread often hears of a message before its sender is answered.
+    if (!outgoing.get().some(entry => entry.id === id)) {
+      return;
+    }
     outgoing.set(
       outgoing
         .get()

@@ -2,6 +2,7 @@ import { setDoc } from 'firebase/firestore';
 import type { ReadMarks } from '../../../core/chat/model';
 import { currentUid } from '../account/session';
 import { docAt, watchDocument } from '../documents';
+import { afterBurst } from './afterBurst';
 import { copiedTable } from './copied';
 
 export const myReadMarks = copiedTable<number>('chat/read');
@@ -20,11 +21,12 @@ export function watchReadMarks() {
   );
 }
 
-export function markRead(conversationId: string, sentAt: number) {
+export const markRead = afterBurst((conversationId, sentAt: number) => {
   const change: ReadMarks = {
     upTo: { [conversationId]: sentAt },
     latest: conversationId,
   };
   void myReadMarks().update(change.upTo);
+  // Not awaited, since it stays pending for as long as the device is offline.
   setDoc(docAt(path()), change, { merge: true }).catch(warn);
-}
+}, warn);

@@ -16,8 +16,7 @@ import type { Chat } from '../../../types/chat';
 import { ConversationHeader } from './components/ConversationHeader';
 import { conversationStyles } from './Conversation.styles';
 
-function OpenConversation({ chat, onClose }: { chat: Chat; onClose(): void }) {
-  const styles = useStyles(conversationStyles);
+function Messages({ chat }: { chat: Chat }) {
   const thread = useThread(chat.id);
   const isGroup = chat.kind === 'group';
   const names = useNames(
@@ -26,21 +25,16 @@ function OpenConversation({ chat, onClose }: { chat: Chat; onClose(): void }) {
   useMarkRead(thread);
 
   return (
-    <SafeAreaView style={styles.edges}>
-      <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <ConversationHeader chat={chat} onClose={onClose} />
-        <MemberThread
-          thread={thread}
-          names={names}
-          withNames={isGroup}
-          closedBecause={
-            !isGroup && chat.memberIds.length < 2
-              ? 'This account was deleted, so you cannot write to it.'
-              : undefined
-          }
-        />
-      </KeyboardAvoidingView>
-    </SafeAreaView>
+    <MemberThread
+      thread={thread}
+      names={names}
+      withNames={isGroup}
+      closedBecause={
+        !isGroup && chat.memberIds.length < 2
+          ? 'This account was deleted, so you cannot write to it.'
+          : undefined
+      }
+    />
   );
 }
 
@@ -52,9 +46,18 @@ export function ConversationView({
   conversationId: string;
   onClose(): void;
 }) {
+  const styles = useStyles(conversationStyles);
   const { chat, error } = useConversation(conversationId);
   if (chat) {
-    return <OpenConversation chat={chat} onClose={onClose} />;
+    return (
+      <SafeAreaView style={styles.edges}>
+        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+          <ConversationHeader chat={chat} onClose={onClose} />
+          {/* Older messages are not watched, so they are read again when some become tombstones. */}
+          <Messages key={chat.erasedAt} chat={chat} />
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+    );
   }
   return (
     <CentredPage>

@@ -7,7 +7,7 @@ import { Button } from '../../../../components/Button/Button';
 import { Card } from '../../../../components/Card/Card';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
 import { Enclosure } from '../../../../components/MemberThread/Enclosure';
-import { ThreadMessage } from '../../../../components/MessageRow/ThreadMessage';
+import { threadMessage } from '../../../../components/MessageRow/threadMessage';
 import { Sheet } from '../../../../components/Sheet/Sheet';
 import { MessageList } from '../../../../components/Thread/MessageList';
 import { useThread } from '../../../../hooks/chat/useThread';
@@ -29,8 +29,7 @@ function Excerpt({ session, participants }: Props) {
   const thread = useThread(callChatId(session.id));
   const [whole, setWhole] = useState(false);
   const newest = thread.items.slice(0, SHOWN);
-  const shared = {
-    thread,
+  const look = {
     names: namesOf(participants.map(person => [person.id, person])),
     withNames: true,
     Enclosure,
@@ -43,9 +42,7 @@ function Excerpt({ session, participants }: Props) {
       <Card style={styles.excerpt}>
         <View>
           {newest
-            .map(({ id }, index) => (
-              <ThreadMessage key={id} index={index} {...shared} />
-            ))
+            .map((_, index) => threadMessage(thread, index, look))
             .reverse()}
         </View>
         <ErrorText message={thread.error} />
@@ -62,7 +59,7 @@ function Excerpt({ session, participants }: Props) {
       </Card>
       {whole && (
         <Sheet tall title="Chat" onClose={() => setWhole(false)}>
-          <MessageList {...shared} />
+          <MessageList thread={thread} {...look} />
         </Sheet>
       )}
     </Section>
