@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { queries } from '../../core/media/queries';
+import { tookPart } from '../../core/chat/model';
 import type { RecordingApi } from '../../core/recording/api';
 import {
   MAX_LISTED_RECORDINGS,
@@ -97,10 +98,7 @@ export const recordingHandlers = {
   async tag({ tags, ...key }, caller, ports) {
     const member = await caller.member();
     const session = await readSession(key.sessionId);
-    if (
-      session.orgId !== member.orgId ||
-      !session.attendeeIds.includes(member.id)
-    ) {
+    if (session.orgId !== member.orgId || !tookPart(session, member.id)) {
       throw forbidden(
         'Only members who were in the call can tag its recording.',
       );
