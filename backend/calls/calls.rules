@@ -7,8 +7,8 @@ match /sessions/{sessionId} {
     return isInCall(sessionId) || isMemberOf(session().orgId);
   }
 
-  function holdsSeat(joinId) {
-    return isInCall(sessionId) && isSelf(session().roster[joinId].uid);
+  function holdsSeat(call, joinId) {
+    return isSeated(sessionId, call) && isSelf(call.roster[joinId].uid);
   }
 
   function isOwnAndNew() {
@@ -34,7 +34,7 @@ match /sessions/{sessionId} {
   }
 
   match /heartbeats/{joinId} {
-    allow update: if holdsSeat(joinId) && hasExactly(incoming(), ['at']) && incoming().at == request.time;
+    allow update: if holdsSeat(session(), joinId) && hasExactly(incoming(), ['at']) && incoming().at == request.time;
   }
 
   match /events/{eventId} {
@@ -54,11 +54,14 @@ match /sessions/{sessionId} {
   }
 
   match /signals/{signalId} {
+    function isBetweenSeats(signal, call) {
+      return holdsSeat(call, signal.from) && call.roster[signal.to].uid == signal.toUid;
+    }
+
     // Addressees listen while their join is still under way, so they need no seat yet.
     allow read: if isSelf(resource.data.toUid);
     allow create: if hasExactly(incoming(), ['from', 'to', 'toUid', 'body'])
-      && holdsSeat(incoming().from)
-      && session().roster[incoming().to].uid == incoming().toUid
+      && isBetweenSeats(incoming(), session())
       && isText(incoming().body, 1, 65536);
   }
 

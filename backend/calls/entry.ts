@@ -15,6 +15,7 @@ import { iceServersFor } from './relay';
 import {
   newSession,
   plainSession,
+  presentParticipants,
   readSession,
   sessionPart,
   sessionRef,
@@ -59,13 +60,16 @@ export const entryHandlers = {
 
   async preview({ sessionId, token }, caller, ports) {
     const visitor = await identify(caller, sessionId, token);
-    const session = await readSession(sessionId);
+    const [session, present] = await Promise.all([
+      readSession(sessionId),
+      presentParticipants(sessionId),
+    ]);
     checkEntry(session, visitor);
     return {
       sessionId,
       kind: session.kind,
       title: session.title,
-      peopleCount: session.presentIds.filter(uid => uid !== visitor.uid).length,
+      people: present.filter(({ id }) => id !== visitor.uid),
       isHost: session.hostId === visitor.uid,
       roster: session.roster,
       iceServers: iceServersFor(visitor.uid, ports.relay()),
@@ -78,10 +82,13 @@ export const entryHandlers = {
     caller,
     ports,
   ) {
-    const visitor = await identify(caller, sessionId, token);
-    const { uid, name } = visitor;
+    const uid = caller.uid();
     const iceServers = iceServersFor(uid, ports.relay());
-    const joined = await changeSession(sessionId, change => {
+    // The visitor and the session are read side by side.
+    const identified = identify(caller, sessionId, token);
+    const seated = changeSession(sessionId, async change => {
+      const visitor = await identified;
+      const { name } = visitor;
       const { session } = change;
       checkEntry(session, visitor);
       if (session.roster[joinId]) {
@@ -131,6 +138,7 @@ export const entryHandlers = {
         session.title = title;
       }
     });
+    const [, joined] = await Promise.all([identified, seated]);
     return {
       session: plainSession(joined),
       iceServers,

@@ -5,10 +5,15 @@ import {
   type DocumentSnapshot,
 } from 'firebase-admin/firestore';
 import { CODE_NOT_VALID } from '../../core/calls/invite';
-import type { Session, SessionEvent } from '../../core/calls/model';
+import type {
+  Participant,
+  Session,
+  SessionEvent,
+} from '../../core/calls/model';
+import { queries } from '../../core/calls/queries';
 import type { Member } from '../shared/caller';
 import { missing } from '../shared/errors';
-import { db } from '../shared/firestore';
+import { buildQuery, db } from '../shared/firestore';
 
 export type StoredSession = Session<Timestamp>;
 
@@ -34,6 +39,17 @@ export const findSession = async (sessionId: string) =>
 
 export const readSession = async (sessionId: string) =>
   sessionIn(await sessionRef(sessionId).get());
+
+export async function presentParticipants(sessionId: string) {
+  const { docs } = await buildQuery(
+    queries.presentParticipants(sessionId),
+  ).get();
+  return docs.map(doc => ({
+    ...(doc.data() as Participant),
+    id: doc.id,
+    joinedAt: doc.get('joinedAt').toMillis(),
+  }));
+}
 
 export const newSession = (
   sessionId: string,

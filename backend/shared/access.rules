@@ -9,11 +9,14 @@ function account() {
 }
 
 // Claims stay valid for an hour, so the user document decides.
+function agreesWithClaims(user) {
+  return user.active == true && user.orgId == request.auth.token.orgId;
+}
+
 function isActive() {
   return request.auth != null
     && request.auth.token.keys().hasAll(['orgId', 'role'])
-    && account().active == true
-    && account().orgId == request.auth.token.orgId;
+    && agreesWithClaims(account());
 }
 
 function isMemberOf(orgId) {

@@ -1,19 +1,26 @@
 import * as z from 'zod';
 import { nameField } from '../accounts/model';
 import { takes } from '../api';
-import { idField } from '../fields';
+import { idField, type WithId } from '../fields';
 import { MAX_MARKS } from '../marks/limits';
 import type { IceServer } from '../peer/rtc';
 import { inviteKeyField, tokenField } from './invite';
 import { MAX_PEOPLE, SIGNAL_MAX } from './limits';
-import { platformField, titleField, type Roster, type Session } from './model';
+import {
+  platformField,
+  titleField,
+  type Participant,
+  type Roster,
+  type Session,
+} from './model';
 
 /** What the Lobby shows to someone who may enter. */
 export interface CallPreview {
   sessionId: string;
   kind: Session['kind'];
   title: string;
-  peopleCount: number;
+  /** The others who are in the call. */
+  people: WithId<Participant>[];
   isHost: boolean;
   /** With these, a join can bring its offers along. */
   roster: Roster;

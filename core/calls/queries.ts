@@ -13,6 +13,10 @@ export const queries = {
     path: `sessions/${sessionId}/participants`,
     orderBy: ['joinedAt', 'asc'],
   }),
+  presentParticipants: (sessionId: string) => ({
+    path: `sessions/${sessionId}/participants`,
+    where: [['leftAt', '==', null]],
+  }),
   signalsTo: (sessionId: string, uid: string, joinId: string) => ({
     path: `sessions/${sessionId}/signals`,
     where: [

@@ -80,7 +80,12 @@ export class Link {
     );
     this.negotiation = new Negotiation({
       open: () => this.open(),
-      attach: () => this.attach(),
+      attach: () => (this.incoming = this.media?.openBothWays() ?? {}),
+      // Tracks and the screen follow the description, so that neither delays it.
+      onDescribed: () => {
+        void this.refresh();
+        host.onChange();
+      },
       send: signal =>
         host.signal(
           'sdp' in signal
@@ -210,12 +215,6 @@ export class Link {
         );
     }
     return connection;
-  }
-
-  private async attach() {
-    this.incoming = this.media?.openBothWays() ?? {};
-    await this.refresh();
-    this.host.onChange();
   }
 
   private onState(state: string) {

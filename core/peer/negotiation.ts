@@ -18,8 +18,10 @@ export type Negotiable = Pick<
 export interface NegotiationHost {
   /** Makes a connection, which replaces the one before. */
   open(): Negotiable;
-  /** Attaches what is to be sent, just before an offer or an answer is made. */
-  attach(): Promise<void>;
+  /** Chooses what is negotiated, just before an offer or an answer is made. */
+  attach?(): void;
+  /** The offer or the answer is set, and on its way. */
+  onDescribed?(): void;
   /** Settles once the signal is stored. */
   send(signal: Signal): Promise<void>;
   onError(error: unknown): void;
@@ -51,7 +53,7 @@ export class Negotiation {
     await this.run(async () => {
       const kept = how === 'restart' ? this.connection : undefined;
       const connection = kept ?? this.reopen(this.epoch + 1);
-      await this.host.attach();
+      this.host.attach?.();
       const offer = await connection.createOffer({ iceRestart: !!kept });
       this.localRound = ++this.round;
       stored = this.send({
@@ -61,6 +63,7 @@ export class Negotiation {
         sdp: offer.sdp,
       });
       await connection.setLocalDescription(offer);
+      this.host.onDescribed?.();
     });
     await stored;
   }
@@ -94,13 +97,14 @@ export class Negotiation {
         ? this.connection
         : this.reopen(epoch);
     await connection.setRemoteDescription({ type: 'offer', sdp });
-    await this.host.attach();
+    this.host.attach?.();
     const answer = await connection.createAnswer();
     this.localRound = round;
     this.remoteRound = round;
     void this.send({ kind: 'answer', round, sdp: answer.sdp });
     await connection.setLocalDescription(answer);
     this.addCandidates();
+    this.host.onDescribed?.();
   }
 
   private async accept({ round, sdp }: Of<'answer'>) {

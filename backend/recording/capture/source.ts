@@ -40,7 +40,6 @@ export class Source {
         this.intake = new Intake(peer, host.newTape());
         return negotiable(peer);
       },
-      attach: () => Promise.resolve(),
       send: host.send,
       onError: logFailure('A step of a recorder link failed'),
     });

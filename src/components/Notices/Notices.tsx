@@ -36,11 +36,15 @@ const render: ToastConfig[string] = ({ text1, type, isVisible }) => (
 );
 const CONFIG = { success: render, info: render, error: render };
 
+/** The library animates in JavaScript, on the thread that a call needs for its marks. */
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 /** Where short notices appear. */
 export function Notices() {
   return (
     <Toast
       config={CONFIG}
+      animationConfig={AT_ONCE}
       swipeable={false}
       topOffset={useSafeAreaInsets().top + TOP_OFFSET}
     />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette, useStyles } from '../../hooks/usePalette';
 import type { Control } from '../../types/control';
@@ -17,22 +18,55 @@ interface Props {
   style: StyleProp<ViewStyle>;
 }
 
-export function ToolButton({
-  control: {
+// Controls are made anew whenever any of them changes, and most still look the same.
+const Face = memo(
+  ({
     label,
     caption = label,
     icon: Icon,
     state,
     swatch,
     count,
-    disabled,
-    onPress,
+    inSheet,
+  }: Omit<Control, 'onPress'> & Pick<Props, 'inSheet'>) => {
+    const palette = usePalette();
+    const styles = useStyles(toolbarStyles);
+    return (
+      <>
+        <View
+          style={[
+            styles.tile,
+            inSheet && styles.tileInSheet,
+            state && styles[state],
+          ]}
+        >
+          <Icon size={22} color={state ? palette.onPrimary : palette.text} />
+          {!!swatch && (
+            <View style={[styles.swatch, { backgroundColor: swatch }]} />
+          )}
+          <CountBadge count={count} style={styles.count} />
+        </View>
+        <AppText
+          variant="tag"
+          centered
+          numberOfLines={inSheet ? 2 : 1}
+          maxFontSizeMultiplier={1.2}
+          style={!inSheet && styles.caption}
+        >
+          {inSheet ? label : caption}
+        </AppText>
+      </>
+    );
   },
+);
+
+export function ToolButton({
+  control: { onPress, ...face },
   inSheet,
   style,
 }: Props) {
-  const palette = usePalette();
   const styles = useStyles(toolbarStyles);
+  const { label, count, state, disabled } = face;
   return (
     <Tappable
       aria-label={count ? `${label}, ${count} new` : label}
@@ -41,28 +75,7 @@ export function ToolButton({
       onPress={() => onPress()}
       style={[styles.button, style]}
     >
-      <View
-        style={[
-          styles.tile,
-          inSheet && styles.tileInSheet,
-          state && styles[state],
-        ]}
-      >
-        <Icon size={22} color={state ? palette.onPrimary : palette.text} />
-        {!!swatch && (
-          <View style={[styles.swatch, { backgroundColor: swatch }]} />
-        )}
-        <CountBadge count={count} style={styles.count} />
-      </View>
-      <AppText
-        variant="tag"
-        centered
-        numberOfLines={inSheet ? 2 : 1}
-        maxFontSizeMultiplier={1.2}
-        style={!inSheet && styles.caption}
-      >
-        {inSheet ? label : caption}
-      </AppText>
+      <Face {...face} inSheet={inSheet} />
     </Tappable>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import type { Session } from '../../../core/calls/model';
 import { queries } from '../../../core/calls/queries';
@@ -9,6 +10,7 @@ export function useHistory() {
   const { id, orgId } = useMember();
   return usePagedList<Session>(
     useMemo(() => queries.history(orgId, id), [orgId, id]),
-    { copyName: 'history' },
+    // A call changes its session often, and the history lies under it.
+    { copyName: 'history', paused: !useIsFocused() },
   );
 }

@@ -1,6 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { joinCall, type LiveCall } from '../../redux/call/joinCall';
-import type { JoinRequest } from '../../services/call/admission';
+import {
+  prepareAhead,
+  prepareJoin,
+  type JoinRequest,
+} from '../../services/call/admission';
 import { LocalMedia } from '../../services/call/localMedia';
 import type { CallEnding } from '../../types/call';
 import { useSend } from '../useStore';
@@ -14,15 +18,24 @@ export function useRoom(
   const [media, setMedia] = useState<LocalMedia>();
   const [call, setCall] = useState<LiveCall>();
   const open = useRef(false);
+  const ahead = useRef<ReturnType<typeof prepareAhead>>(null);
   const announce = useEffectEvent(onOver);
+  const prepare = useEffectEvent((from: LocalMedia) =>
+    prepareAhead(request, from),
+  );
 
   useEffect(() => {
     const opened = new LocalMedia();
     open.current = true;
     setMedia(opened);
-    void opened.start();
+    let current = true;
+    // A browser tells its real addresses only once it may use the microphone.
+    void opened
+      .start()
+      .then(() => current && (ahead.current = prepare(opened)));
     return () => {
-      open.current = false;
+      open.current = current = false;
+      ahead.current?.discard();
       opened.close();
     };
   }, []);
@@ -36,7 +49,8 @@ export function useRoom(
   }, [call]);
 
   async function join(from: LocalMedia, title?: string) {
-    const joined = await send(joinCall({ ...request, title }, from));
+    const prepared = ahead.current?.take() ?? prepareJoin(request, from);
+    const joined = await send(joinCall(prepared, title));
     if (open.current) {
       setCall(joined);
     } else {

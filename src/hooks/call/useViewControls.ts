@@ -12,13 +12,13 @@ import { available } from '../../utils/controls';
 import { usePenControls } from '../marks/usePenControls';
 import { useSelect, useSend } from '../useStore';
 import { useWatched } from '../useWatched';
-import { useCall, usePowers, useSession } from './useCall';
+import { useCall, usePowers, useSessionPart } from './useCall';
 
 /** The buttons that work on the large tile: the drawing tools, freeze and screen share. */
 export function useViewControls(askToClear: () => void): Control[] {
   const call = useCall();
   const send = useSend();
-  const { freeze } = useSession();
+  const freeze = useSessionPart(session => session.freeze);
   const { isHost } = usePowers();
   const frozen = !!useWatched(call.freezer.shown);
   const hasPicture = !!useWatched(call.anchoring.picture);

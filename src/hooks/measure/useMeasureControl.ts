@@ -4,13 +4,13 @@ import { device } from '../../services/environment';
 import { Measurer } from '../../services/measure/measurer';
 import { notify } from '../../services/notices';
 import type { Control } from '../../types/control';
-import { useCall, useSession } from '../call/useCall';
+import { useCall, useSessionPart } from '../call/useCall';
 import { useWatched } from '../useWatched';
 
 /** The Measure button, where the device can measure, and the measurer while the tool is open. */
 export function useMeasureControl() {
   const { seat, media, freezer, report } = useCall();
-  const { presenterId } = useSession();
+  const presenterId = useSessionPart(session => session.presenterId);
   const { camera } = useWatched(media.state);
   const [measurer, setMeasurer] = useState<Measurer | null>(null);
   const { surfaces } = device();

@@ -9,12 +9,12 @@ import {
   tagRecording,
 } from '../../services/recording/recordings';
 import type { Control } from '../../types/control';
-import { useCall, useSession } from '../call/useCall';
+import { useCall, useSessionPart } from '../call/useCall';
 
 /** The Record button. After this person has stopped a recording, `tagging` holds the props of its tag sheet. */
 export function useRecordControl() {
   const { sessionId } = useCall().seat;
-  const running = runningRecording(useSession());
+  const running = useSessionPart(runningRecording);
   const [asking, setAsking] = useState(false);
   const [stopped, setStopped] = useState<RecordingKey>();
 

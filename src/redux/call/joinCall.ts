@@ -1,6 +1,6 @@
-import type { JoinRequest } from '../../services/call/admission';
+import { createWatchable, type Watchable } from '../../../core/emitter';
+import type { PreparedJoin } from '../../services/call/admission';
 import { connect, type Connection } from '../../services/call/connection';
-import type { LocalMedia } from '../../services/call/localMedia';
 import { watchParticipants } from '../../services/call/sessionDocuments';
 import { playVoices } from '../../services/call/voices';
 import { Anchoring } from '../../services/marks/anchoring';
@@ -26,6 +26,8 @@ import {
 import type { Dispatch, Thunk } from '../store';
 
 const LAPSE_CHECK_MS = 1000;
+const HEAD_START_MS = 1000;
+const FIRST_PAINT_MS = 50;
 
 /** A joined call with everything that works on its large tile. */
 export interface LiveCall extends Connection {
@@ -33,12 +35,38 @@ export interface LiveCall extends Connection {
   sharpener: Sharpener;
   freezer: Freezer;
   pointers: Pointers;
+  /** The first picture has come, or has had its head start. */
+  underway: Watchable<boolean>;
 }
 
-function feedBoard(
-  { seat, mesh, session, joinedAt, report, onOver }: Connection,
+/** Firestore's listeners share one stream, where an answer would queue behind marks and chat. */
+function giveHeadStart(
+  { seat, session, onOver }: Connection,
+  { picture }: Anchoring,
+) {
+  const underway = createWatchable(false);
+  const begin = () => underway.set(true);
+  const presenting = session.get().presenterId === seat.uid;
+  const timers = [setTimeout(begin, presenting ? 0 : HEAD_START_MS)];
+  const stopWaiting = picture.subscribe(() => {
+    stopWaiting();
+    timers.push(setTimeout(begin, FIRST_PAINT_MS));
+  });
+  onOver(() => timers.forEach(timer => clearTimeout(timer)));
+  return underway;
+}
+
+function watchStored(
+  { seat, joinedAt, report, onOver }: Connection,
   dispatch: Dispatch,
 ) {
+  onOver(
+    watchParticipants(
+      seat.sessionId,
+      people => dispatch(participantsChanged(people)),
+      report,
+    ),
+  );
   onOver(
     watchMarks(
       seat.sessionId,
@@ -47,7 +75,9 @@ function feedBoard(
       report,
     ),
   );
+}
 
+function feedBoard({ mesh, session, onOver }: Connection, dispatch: Dispatch) {
   mesh.messages.subscribe((authorId, message) => {
     if (message.kind === 'ink') {
       dispatch(
@@ -80,9 +110,9 @@ function feedBoard(
 
 /** Joins a call and keeps the store in step with it until it is over. */
 export const joinCall =
-  (request: JoinRequest, media: LocalMedia): Thunk<Promise<LiveCall>> =>
+  (prepared: PreparedJoin, title?: string): Thunk<Promise<LiveCall>> =>
   async dispatch => {
-    const call = await connect(request, media);
+    const call = await connect(prepared, title);
     const { seat, session, onOver } = call;
 
     dispatch(
@@ -96,21 +126,18 @@ export const joinCall =
     call.reconnecting.subscribe(reconnecting =>
       dispatch(reconnectingChanged(reconnecting)),
     );
-    onOver(
-      watchParticipants(
-        seat.sessionId,
-        people => dispatch(participantsChanged(people)),
-        call.report,
-      ),
-    );
+    dispatch(participantsChanged(call.met));
     onOver(playVoices(call.mesh));
     feedBoard(call, dispatch);
     onOver(() => dispatch(callLeft()));
 
     const anchoring = new Anchoring(call);
     const sharpener = new Sharpener(call, anchoring);
+    const underway = giveHeadStart(call, anchoring);
+    underway.subscribe(() => watchStored(call, dispatch));
     return {
       ...call,
+      underway,
       anchoring,
       sharpener,
       freezer: new Freezer(call, anchoring, sharpener),

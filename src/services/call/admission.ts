@@ -3,13 +3,17 @@ import { v4 as uuid } from 'uuid';
 import type { CallPreview } from '../../../core/calls/api';
 import type { Session } from '../../../core/calls/model';
 import { peopleOf, rosterAfterJoin } from '../../../core/calls/roster';
-import { createWatchable, type Watchable } from '../../../core/emitter';
+import {
+  createEmitter,
+  createWatchable,
+  type Watchable,
+} from '../../../core/emitter';
 import type { Outgoing } from '../../../core/peer/link';
 import { Mesh } from '../../../core/peer/mesh';
 import { pause } from '../../../core/serial';
 import type { CallSeat } from '../../types/call';
 import { currentUid } from '../account/session';
-import { db, type OnError } from '../documents';
+import { db } from '../documents';
 import { device } from '../environment';
 import { askCalls } from './entry';
 import { statusOf, type LocalMedia } from './localMedia';
@@ -19,10 +23,11 @@ import { SignalSender, watchSignals } from './signals';
 export interface JoinRequest {
   preview: CallPreview;
   token?: string;
-  title?: string;
 }
 
 const LAST_WRITES_MS = 3000;
+/** Offers name this device's addresses, which change as it moves between networks. */
+const OFFERS_KEEP_MS = 30_000;
 
 const NOTHING_YET: Outgoing = {
   audio: null,
@@ -30,11 +35,10 @@ const NOTHING_YET: Outgoing = {
   share: { role: 'thumbnail', receivers: 1, longSide: 0 },
 };
 
-/** Asks for a seat, bringing an offer for each person whom the Lobby knew of. */
-export async function takeSeat(
-  { preview, token, title }: JoinRequest,
+/** Makes an offer for each person whom the Lobby knows of. Nobody hears of it before `takeSeat`. */
+export function prepareJoin(
+  { preview, token }: JoinRequest,
   media: LocalMedia,
-  onError: OnError,
 ) {
   const seat: CallSeat = {
     sessionId: preview.sessionId,
@@ -42,6 +46,7 @@ export async function takeSeat(
     joinId: uuid(),
   };
   const sender = new SignalSender(seat);
+  const failures = createEmitter<[unknown]>();
   let { iceServers } = preview;
   let admitted: Watchable<Session> | undefined;
 
@@ -58,26 +63,31 @@ export async function takeSeat(
   const stopSignals = watchSignals(
     seat,
     (from, signal) => mesh.receive(from, signal),
-    onError,
+    failures.emit,
   );
   function hangUp() {
     stopSignals();
     mesh.close();
   }
 
-  try {
-    const expected = rosterAfterJoin(preview.roster, seat.joinId, seat.uid);
-    mesh.setRoster(expected);
-    const signals = await sender.takeOpening(peopleOf(expected).length - 1);
+  const expected = rosterAfterJoin(preview.roster, seat.joinId, seat.uid);
+  mesh.setRoster(expected);
+  const offered = sender.awaitOpening(peopleOf(expected).length - 1);
+
+  async function takeSeat(title?: string) {
+    await offered;
     const status = statusOf(media.state.get());
     const admission = await askCalls('join', {
       ...seat,
       token,
       title,
-      signals,
+      signals: sender.takeOpening(),
       status,
       platform: device().platform,
       hasCamera: status.cameraOn,
+    }).catch(error => {
+      hangUp();
+      throw error;
     });
 
     const session = createWatchable(admission.session);
@@ -85,17 +95,35 @@ export async function takeSeat(
     iceServers = admission.iceServers;
     sender.release();
     return {
-      seat,
-      mesh,
       session,
       status,
+      met: preview.people,
       joinedAt: admission.serverTime,
-      hangUp,
     };
-  } catch (error) {
-    hangUp();
-    throw error;
   }
+
+  return { seat, media, mesh, failures, takeSeat, hangUp };
+}
+export type PreparedJoin = ReturnType<typeof prepareJoin>;
+
+/** Prepares a join while the Lobby shows. `take` gives it once, unless it has gone stale. */
+export function prepareAhead(request: JoinRequest, media: LocalMedia) {
+  let kept: PreparedJoin | undefined;
+  const stopWatching = device().watchOnline(() => kept && discard());
+  const timer = setTimeout(discard, OFFERS_KEEP_MS);
+  kept = prepareJoin(request, media);
+
+  function take() {
+    const taken = kept;
+    kept = undefined;
+    stopWatching();
+    clearTimeout(timer);
+    return taken;
+  }
+  function discard() {
+    take()?.hangUp();
+  }
+  return { take, discard };
 }
 
 /** Lets the last marks arrive first, as rules refuse them afterwards. If this fails, the sweep frees the seat. */

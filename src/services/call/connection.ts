@@ -1,17 +1,17 @@
-import type { Session } from '../../../core/calls/model';
+import type { Participant, Session } from '../../../core/calls/model';
 import {
   createEmitter,
   createWatchable,
   type Watchable,
 } from '../../../core/emitter';
-import type { Unsubscribe } from '../../../core/fields';
+import type { Unsubscribe, WithId } from '../../../core/fields';
 import type { Mesh } from '../../../core/peer/mesh';
 import type { CallEnding, CallSeat } from '../../types/call';
 import { describeError, errorCode, isUnreachable } from '../../utils/errors';
 import { watchDocument, type OnError } from '../documents';
 import { device } from '../environment';
 import { notifyError } from '../notices';
-import { giveUpSeat, takeSeat, type JoinRequest } from './admission';
+import { giveUpSeat, type PreparedJoin } from './admission';
 import { askCalls, previewCall } from './entry';
 import { keepLifeline } from './lifeline';
 import type { LocalMedia } from './localMedia';
@@ -26,6 +26,8 @@ export interface Connection {
   reconnecting: Watchable<boolean>;
   /** The server's clock when this device joined. */
   joinedAt: number;
+  /** The others whom the Lobby knew of. */
+  met: WithId<Participant>[];
   /** Runs when the call is over for this device. Hand it whatever must stop then. */
   onOver(listener: (ending: CallEnding) => void): Unsubscribe;
   /** Shows a failure, unless it only follows from having lost the seat. */
@@ -62,8 +64,8 @@ const askEnding = (sessionId: string) =>
   );
 
 export async function connect(
-  request: JoinRequest,
-  media: LocalMedia,
+  { seat, media, mesh, failures, takeSeat, hangUp }: PreparedJoin,
+  title?: string,
 ): Promise<Connection> {
   const over = createEmitter<[CallEnding]>();
   let isOver = false;
@@ -81,11 +83,8 @@ export async function connect(
     }
   }
 
-  const { seat, mesh, session, status, joinedAt, hangUp } = await takeSeat(
-    request,
-    media,
-    report,
-  );
+  failures.subscribe(report);
+  const { session, status, met, joinedAt } = await takeSeat(title);
   const { sessionId } = seat;
   const { joinCount } = session.get();
   const reconnecting = createWatchable(false);
@@ -97,8 +96,9 @@ export async function connect(
       return;
     }
     if (latest.roster[seat.joinId]) {
-      session.set(latest);
+      // A newcomer's offer is answered before the screen is redrawn for them.
       mesh.setRoster(latest.roster);
+      session.set(latest);
       refreshLinks();
     } else {
       finish(endingIn(latest, seat.uid));
@@ -133,6 +133,7 @@ export async function connect(
     session,
     reconnecting,
     joinedAt,
+    met,
     onOver: over.subscribe,
     report,
     leave() {

@@ -12,8 +12,8 @@ import { deferred, pause } from '../../../core/serial';
 import type { CallSeat } from '../../types/call';
 import { buildQuery, docAt, type OnError } from '../documents';
 
-/** Lets the first candidates travel in one document with their offer or answer. */
-const GATHER_MS = 10;
+/** An offer or an answer leaves at once. Candidates that miss it wait this long for more. */
+const GATHER_MS = 100;
 /** A join waits no longer than this for its offers. */
 const OPENING_LIMIT_MS = 400;
 
@@ -34,7 +34,7 @@ export class SignalSender {
     const signals: Signal[] = [];
     const batch = this.batches.get(to.joinId) ?? {
       signals,
-      stored: this.store(to, signals),
+      stored: this.store(to, signals, signal.kind === 'candidate'),
     };
     this.batches.set(to.joinId, batch);
     batch.signals.push(signal);
@@ -42,8 +42,8 @@ export class SignalSender {
     return batch.stored;
   }
 
-  /** Waits for an offer and a candidate for each of `peers`, and takes them out for the join to carry. */
-  async takeOpening(peers: number) {
+  /** Waits for an offer and a candidate for each of `peers`. */
+  async awaitOpening(peers: number) {
     const ready = deferred();
     this.onSignal = () =>
       [...this.batches.values()].filter(({ signals }) => signals.length > 1)
@@ -54,6 +54,10 @@ export class SignalSender {
       pause(OPENING_LIMIT_MS),
     ]);
     this.onSignal = undefined;
+  }
+
+  /** Takes out what is waiting, for the join to carry. */
+  takeOpening() {
     return [...this.batches].map(([to, { signals }]) => ({
       to,
       body: JSON.stringify(signals.splice(0)),
@@ -65,8 +69,8 @@ export class SignalSender {
     this.seated.resolve();
   }
 
-  private async store(to: SeatEntry, signals: Signal[]) {
-    await Promise.all([pause(GATHER_MS), this.seated.promise]);
+  private async store(to: SeatEntry, signals: Signal[], gather: boolean) {
+    await Promise.all([gather && pause(GATHER_MS), this.seated.promise]);
     this.batches.delete(to.joinId);
     if (signals.length > 0) {
       const document: SignalDocument = {

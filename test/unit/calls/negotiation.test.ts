@@ -56,7 +56,7 @@ test('both sides end on the newest offer, whatever the order of restarts, rebuil
         side =>
           new Negotiation({
             open: () => (connections[side] = new StrictConnection()),
-            attach: async () => {},
+
             send: async signal => {
               posted.push(() => sides[1 - side].receive(signal));
             },

@@ -9,7 +9,7 @@ import { ControlButton } from '../../../components/Button/ControlButton';
 import type { ThreadProps } from '../../../components/Thread/Thread';
 import { Toolbar } from '../../../components/Toolbar/Toolbar';
 import { SLOT } from '../../../components/Toolbar/Toolbar.styles';
-import { useCall, useSession } from '../../../hooks/call/useCall';
+import { useCall, useSessionKind } from '../../../hooks/call/useCall';
 import { useMediaControls } from '../../../hooks/call/useMediaControls';
 import { useViewControls } from '../../../hooks/call/useViewControls';
 import { useCallChat } from '../../../hooks/chat/useCallChat';
@@ -96,7 +96,7 @@ export function CallScreen({
   const styles = useStyles(callStyles);
   const { wide, short, width } = useLayout();
   const { media } = useCall();
-  const { kind } = useSession();
+  const kind = useSessionKind();
   const [sheet, setSheet] = useState<
     'leave' | 'people' | 'devices' | 'clear' | 'shortcuts'
   >();

@@ -58,13 +58,13 @@ export function LobbyScreen({
         <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
         <View style={styles.words}>
           <AppText role="heading" variant="section" numberOfLines={1}>
-            {hosting && preview.peopleCount === 0 && !preview.title
+            {hosting && preview.people.length === 0 && !preview.title
               ? 'New call'
               : sessionTitle(preview)}
           </AppText>
           <AppText variant="meta" color="secondary" numberOfLines={1}>
-            {preview.peopleCount > 0
-              ? `${peopleCount(preview.peopleCount)} in the call`
+            {preview.people.length > 0
+              ? `${peopleCount(preview.people.length)} in the call`
               : 'Check your camera and sound'}
           </AppText>
         </View>

@@ -1,11 +1,11 @@
-import { useCallback, useState, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { CallPreview } from '../../../../core/calls/api';
 import { CallUnavailable } from '../../../components/CallUnavailable/CallUnavailable';
 import { DarkArea } from '../../../components/DarkArea/DarkArea';
 import { CallContext } from '../../../hooks/call/useCall';
+import { useCallPreview } from '../../../hooks/call/useCallPreview';
 import { useRoom } from '../../../hooks/call/useRoom';
 import { useLoaded } from '../../../hooks/useLoaded';
-import { previewCall } from '../../../services/call/entry';
 import type { LocalMedia } from '../../../services/call/localMedia';
 import type { CallEnding } from '../../../types/call';
 import { LobbyScreen } from '../Lobby/LobbyScreen';
@@ -70,14 +70,7 @@ function OpenRoom(props: OpenProps) {
 /** The Lobby and then the call. They share a route, so the camera runs on and a reload returns to the Lobby. */
 export function Room(props: Props) {
   const { sessionId, token, onBack } = props;
-  const lookUp = useLoaded(
-    useCallback(() => previewCall(sessionId, token), [sessionId, token]),
-  );
-  // Opening the same call's link again must not close the room.
-  const [preview, setPreview] = useState<CallPreview>();
-  if (lookUp.value && !preview) {
-    setPreview(lookUp.value);
-  }
+  const { preview, lookUp } = useCallPreview(sessionId, token);
   return (
     <DarkArea>
       {preview ? (

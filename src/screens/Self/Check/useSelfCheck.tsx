@@ -1,7 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import { useState } from 'react';
 import { Sheet } from '../../../components/Sheet/Sheet';
-import { useCall, useSession } from '../../../hooks/call/useCall';
+import { useCall, useSessionKind } from '../../../hooks/call/useCall';
 import type { Control } from '../../../types/control';
 import { MicLevel } from './MicLevel';
 import { SelfCheck } from './SelfCheck';
@@ -17,7 +17,7 @@ export function useSelfCheck() {
     icon: Activity,
     onPress: () => setOpen(true),
   };
-  return useSession().kind === 'self'
+  return useSessionKind() === 'self'
     ? {
         control,
         badge: <MicLevel media={media} />,

@@ -7,6 +7,7 @@ import { Button } from '../../../../components/Button/Button';
 import { useCall, useSession } from '../../../../hooks/call/useCall';
 import { copyCode, useInvite } from '../../../../hooks/call/useInvite';
 import { useStyles } from '../../../../hooks/usePalette';
+import { useWatched } from '../../../../hooks/useWatched';
 import type { Control } from '../../../../types/control';
 import { callStyles } from '../Call.styles';
 import { CallClock } from './CallClock';
@@ -31,6 +32,7 @@ function CodeButton() {
 export function WideHeader({ controls }: { controls: Control[] }) {
   const styles = useStyles(callStyles);
   const session = useSession();
+  const underway = useWatched(useCall().underway);
   return (
     <View style={styles.wideHeader}>
       <AppText
@@ -46,7 +48,7 @@ export function WideHeader({ controls }: { controls: Control[] }) {
       </AppText>
       <View style={styles.words} />
       <QualityPill evenIfGood />
-      {controls.some(({ id }) => id === 'invite') && <CodeButton />}
+      {underway && controls.some(({ id }) => id === 'invite') && <CodeButton />}
       {controls.map(({ id, label, icon, onPress }) => (
         <Button
           key={id}

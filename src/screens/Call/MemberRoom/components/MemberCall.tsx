@@ -2,7 +2,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { TagSheet } from '../../../../components/TagEditor/TagSheet';
 import { MemberThread } from '../../../../components/MemberThread/MemberThread';
-import { useCall, usePowers, useSession } from '../../../../hooks/call/useCall';
+import {
+  useCall,
+  usePowers,
+  useSessionKind,
+} from '../../../../hooks/call/useCall';
 import { useMeasureControl } from '../../../../hooks/measure/useMeasureControl';
 import { useSnapshot } from '../../../../hooks/media/useSnapshot';
 import { useRecordControl } from '../../../../hooks/recording/useRecordControl';
@@ -17,7 +21,7 @@ import { SnapshotFeedback } from '../../Snapshot/SnapshotFeedback';
 /** The call, with what only members of its organisation can do in it. */
 function OwnOrganisationCall() {
   const { sessionId } = useCall().seat;
-  const { kind } = useSession();
+  const kind = useSessionKind();
   const [inviting, setInviting] = useState(false);
 
   const shutter = useSnapshot();
