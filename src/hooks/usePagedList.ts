@@ -79,7 +79,7 @@ export function useListOf<T>(
     const pages = watch.current;
     if (paused && pages) {
       pages.stop();
-      return () => void (watch.current === pages && pages.resume?.());
+      return () => (watch.current === pages ? pages.resume?.() : undefined);
     }
   }, [paused]);
 
