@@ -13,6 +13,8 @@ export interface Still extends Size {
 export interface HeldFrame extends Size {
   /** At the tracker's full size, ready to become a keyframe. */
   readonly grey: GreyFrame;
+  /** Where the marks are in it, unless it is the frame that was tracked last. */
+  readonly placements?: Placements;
   still(): Promise<Still>;
 }
 

@@ -6,7 +6,7 @@ import { admin } from '../../dev/stack/admin';
 import { currentStack } from '../../dev/stack/stack';
 import { button, field } from '../support/browser/app';
 import { pressControl } from '../support/browser/call';
-import { addText, drag } from '../support/browser/marks';
+import { addText, drag, pickColor } from '../support/browser/marks';
 import { admittedGuest, stored, storedIn } from '../support/calls';
 import { anonymous, newTeam, signedIn, stranger } from '../support/people';
 import {
@@ -94,6 +94,7 @@ test('recording: both voices, a tracked mark, a freeze and typed text carry over
   const liveHandOvers = timesIn(marked(), startedAt);
 
   await button(expert, 'Freeze').click();
+  await pickColor(expert, 'Yellow');
   await addText(expert, [0.5, 0.2], TYPED);
   const note = await firstIn('annotations', ({ text }) => text === TYPED);
   await letCameraRun(worker);
@@ -178,15 +179,12 @@ test('recording: both voices, a tracked mark, a freeze and typed text carry over
     expect(gaps.filter(({ gapMs }) => gapMs > 200)).toEqual([]);
   });
 
-  await test.step('the mark appears, stays on its object without blinking, and goes', () => {
-    const standing = [
-      ...between(at(drawn.createdAt) + 300, at(froze.at)),
-      ...between(at(thawedAt) + 200, at(erased.deletedAt)),
-    ];
+  await test.step('the mark appears, stays on its object without blinking, frozen or live, and goes', () => {
+    const standing = between(at(drawn.createdAt) + 300, at(erased.deletedAt));
     const astray = standing.filter(({ code, ink }) => {
       const object = objectAt(code);
       return (
-        ink.count < 200 || Math.hypot(ink.x - object.x, ink.y - object.y) > 6
+        ink.count < 200 || Math.hypot(ink.x - object.x, ink.y - object.y) > 3
       );
     });
     const across = standing.map(({ ink }) => ink.x);

@@ -57,10 +57,14 @@ export class Anchoring {
     if (!this.picture.get()) {
       throw new Problem('There is no picture yet.');
     }
+    const { view } = this;
+    const last = this.sightings.get();
+    const frame = await this.tap.hold();
+    const { placements } = frame;
     return {
-      view: this.view,
-      sightings: this.sightings.get(),
-      frame: await this.tap.hold(),
+      view,
+      frame,
+      sightings: placements ? nextSightings(last, placements, 0) : last,
     };
   }
 

@@ -1,6 +1,7 @@
 /** Reads a finished video with ffmpeg, as any player would. */
 import { execFile, spawn } from 'node:child_process';
 import { promisify } from 'node:util';
+import { distance, type Point } from '../../../core/marks/space';
 import { BEEP_HERTZ, CODE } from './signals';
 
 const RATE = 48_000;
@@ -86,10 +87,10 @@ export const isNear = (color: number[], hex: string, within = 30) =>
     (value, index) => Math.abs(value - color[index]) < within,
   );
 
-/** How many pixels have a colour, and their middle in pixels. */
+/** The size and the middle of a patch of colour, in pixels. The codec leaves specks of it far away, which do not count. */
 export function findColor({ width, rgb }: Frame, hex: string) {
   const [r, g, b] = channels(hex);
-  let [count, x, y] = [0, 0, 0];
+  const found: Point[] = [];
   for (let at = 0; at < rgb.length; at += 3) {
     if (
       Math.abs(rgb[at] - r) +
@@ -97,12 +98,16 @@ export function findColor({ width, rgb }: Frame, hex: string) {
         Math.abs(rgb[at + 2] - b) <
       90
     ) {
-      count += 1;
-      x += (at / 3) % width;
-      y += Math.floor(at / 3 / width);
+      found.push({ x: (at / 3) % width, y: Math.floor(at / 3 / width) });
     }
   }
-  return { count, x: x / count + 0.5, y: y / count + 0.5 };
+  const inside = found[found.length >> 1];
+  const patch = found.filter(pixel => distance(pixel, inside) < width / 4);
+  const middle = (axis: 'x' | 'y') => {
+    const places = patch.map(pixel => pixel[axis]);
+    return (Math.min(...places) + Math.max(...places) + 1) / 2;
+  };
+  return { count: patch.length, x: middle('x'), y: middle('y') };
 }
 
 /** The time that the camera drew on a picture, or null if it is not there. `place` finds the picture's points in the frame. */

@@ -1,4 +1,3 @@
-import type { Placements } from '../../../../core/tracking/types';
 import type { TapListener, ViewTap } from '../../../types/frames';
 import { listen } from '../listen';
 import { videoOf } from '../players';
@@ -24,29 +23,36 @@ function shrunk(video: HTMLVideoElement) {
   });
 }
 
+function warn(error: unknown): undefined {
+  console.warn('A frame was not tracked.', error);
+}
+
 /** Hands each shown frame to the tracker's worker, and skips those that come while it is busy. */
 export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
   let current: HTMLVideoElement | null = null;
   let stopWatching: (() => void) | undefined;
   let busy = false;
-
-  function onFailure(error: unknown) {
-    busy = false;
-    console.warn('A frame was not tracked.', error);
-  }
-
-  const worker = startWorker<Placements>(placements => {
-    busy = false;
-    onPlacements(placements);
-  }, onFailure);
+  let following = false;
+  const worker = startWorker();
 
   async function track(video: HTMLVideoElement, timeMs: number) {
     busy = true;
-    worker.command(
+    const placements = await worker.ask(
       'step',
       HANDS_OVER_FRAMES ? new VideoFrame(video) : await shrunk(video),
       timeMs,
     );
+    following = Object.keys(placements).length > 0;
+    onPlacements(placements);
+  }
+
+  /** The tracker can be frames behind the screen, so the marks are found in the held frame itself. */
+  async function hold() {
+    const frame = holdFrame(current);
+    const placements = following
+      ? await worker.ask('step', frame.grey, performance.now()).catch(warn)
+      : undefined;
+    return { ...frame, placements };
   }
 
   function watchVideo(video: HTMLVideoElement, tracking: boolean) {
@@ -57,7 +63,9 @@ export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
     let request = video.requestVideoFrameCallback(function onFrame(timeMs) {
       request = video.requestVideoFrameCallback(onFrame);
       if (tracking && !busy) {
-        track(video, timeMs).catch(onFailure);
+        track(video, timeMs)
+          .finally(() => (busy = false))
+          .catch(warn);
       }
     });
     return () => {
@@ -73,10 +81,11 @@ export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
     removeAnchor: id => worker.command('removeAnchor', id),
     watch(shown, tracking) {
       stopWatching?.();
+      following = false;
       current = shown && videoOf(shown);
       stopWatching = current ? watchVideo(current, tracking) : undefined;
     },
-    hold: async () => holdFrame(current),
+    hold,
     close() {
       stopWatching?.();
       worker.stop();

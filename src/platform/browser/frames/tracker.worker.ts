@@ -4,11 +4,14 @@ import {
   createTracker,
 } from '../../../../core/tracking';
 import { bitmapOf, greyOf } from './pixels';
-import type { Commands } from './worker';
+import type { Commands, Picture } from './worker';
 
 const tracker = createTracker(BROWSER_TRACKING);
 
-function consume(picture: ImageBitmap | VideoFrame) {
+function consume(picture: Picture) {
+  if ('pixels' in picture) {
+    return picture;
+  }
   const grey = greyOf(picture);
   picture.close();
   return grey;

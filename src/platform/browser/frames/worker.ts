@@ -1,48 +1,54 @@
 import type { Pose } from '../../../../core/marks/space';
-import type { Placements } from '../../../../core/tracking/types';
+import { createSerialQueue } from '../../../../core/serial';
+import type { GreyFrame, Placements } from '../../../../core/tracking/types';
 import type { AnchorControls, Still } from '../../../types/frames';
 
-/** What the worker does. It answers each command that gives a result. */
-export interface Commands extends AnchorControls {
-  step(frame: ImageBitmap | VideoFrame, timeMs: number): Placements;
+export type Picture = ImageBitmap | VideoFrame | GreyFrame;
+
+/** What the worker answers. */
+interface Questions {
+  step(frame: Picture, timeMs: number): Placements;
   align(from: Still, to: Still): Promise<Pose | null>;
 }
+export type Commands = AnchorControls & Questions;
 
 /** The worker loads with its first command. */
-export function startWorker<Result>(
-  onResult: (result: Result) => void,
-  onError: (error: Error) => void,
-) {
-  let loaded: Worker | undefined;
-  function load() {
-    const worker = new Worker(new URL('./tracker.worker.ts', import.meta.url), {
+export function startWorker() {
+  const inTurn = createSerialQueue();
+  let worker: Worker | undefined;
+
+  function command<Name extends keyof Commands>(
+    name: Name,
+    ...args: Parameters<Commands[Name]>
+  ) {
+    worker ??= new Worker(new URL('./tracker.worker.ts', import.meta.url), {
       type: 'module',
     });
-    worker.onmessage = ({ data }) => onResult(data);
-    worker.onerror = ({ message }) =>
-      onError(new Error(message ?? 'The tracker did not load.'));
+    const [first] = args;
+    const isHandedOver = typeof first === 'object' && 'close' in first;
+    worker.postMessage({ name, args }, isHandedOver ? [first] : []);
     return worker;
   }
-  return {
-    command<Name extends keyof Commands>(
-      name: Name,
-      ...args: Parameters<Commands[Name]>
-    ) {
-      (loaded ??= load()).postMessage(
-        { name, args },
-        name === 'step' ? [args[0] as Transferable] : [],
-      );
-    },
-    stop: () => loaded?.terminate(),
-  };
+
+  const ask = <Name extends keyof Questions>(
+    name: Name,
+    ...args: Parameters<Commands[Name]>
+  ) =>
+    inTurn(
+      () =>
+        new Promise<Awaited<ReturnType<Questions[Name]>>>((resolve, reject) => {
+          const asked = command(name, ...args);
+          asked.onmessage = ({ data }) => resolve(data);
+          asked.onerror = ({ message }) =>
+            reject(new Error(message ?? 'The tracker did not load.'));
+        }),
+    );
+
+  return { command, ask, stop: () => worker?.terminate() };
 }
 
 /** In a worker of its own, so that tracking does not stall. */
 export function alignInWorker(from: Still, to: Still) {
-  let stop: () => void;
-  return new Promise<Pose | null>((resolve, reject) => {
-    const worker = startWorker(resolve, reject);
-    stop = worker.stop;
-    worker.command('align', from, to);
-  }).finally(() => stop());
+  const { ask, stop } = startWorker();
+  return ask('align', from, to).finally(stop);
 }
