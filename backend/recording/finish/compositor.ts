@@ -17,8 +17,10 @@ import type { Replay } from './replay';
 import {
   blackPicture,
   blend,
+  bufferRing,
   centred,
   framed,
+  pictureBytes,
   placeIn,
   type Patch,
   type Picture,
@@ -53,15 +55,17 @@ export interface LiveView {
 /** Makes each frame as the large tile showed it: the frozen still, else the live picture, with their marks. */
 export class Compositor {
   private readonly painter: Painter;
+  private readonly nextBuffer: () => Buffer;
   private frozen?: { freezeId: string; backdrop?: Backdrop };
   private notice?: { words: string; frame: Picture };
-  private drawn?: { look: string; patch?: Patch };
+  private drawn?: { look: string; patches: Patch[] };
 
   constructor(
     private readonly size: Size,
     private readonly replay: Replay,
   ) {
     this.painter = new Painter(size);
+    this.nextBuffer = bufferRing(pictureBytes(size));
   }
 
   /** `interest` is 0 for a notice, 1 for a picture and 2 for one with marks. */
@@ -69,12 +73,13 @@ export class Compositor {
     const { frame, surface } =
       (await this.frozenBackdrop(scene.freezeId)) ??
       this.liveBackdrop(scene, live);
-    const patch = surface && this.marksOn(surface, time);
-    if (!patch) {
+    const patches = surface ? this.marksOn(surface, time) : [];
+    if (patches.length === 0) {
       return { frame, interest: surface ? 1 : 0 };
     }
-    const marked = { ...frame, planes: Buffer.from(frame.planes) };
-    blend(marked, patch);
+    const marked = { ...frame, planes: this.nextBuffer() };
+    frame.planes.copy(marked.planes);
+    patches.forEach(patch => blend(marked, patch));
     return { frame: marked, interest: 2 };
   }
 
@@ -99,9 +104,9 @@ export class Compositor {
         shape: shapeOf(mark, viewport, pose),
         opacity,
       }));
-      this.drawn = { look, patch: this.painter.marks(shapes) };
+      this.drawn = { look, patches: this.painter.marks(shapes) };
     }
-    return this.drawn.patch;
+    return this.drawn.patches;
   }
 
   private liveBackdrop(scene: Scene, live?: LiveView): Backdrop {
@@ -114,7 +119,10 @@ export class Compositor {
     }
     const words = NOTICES[scene.picture];
     if (this.notice?.words !== words) {
-      this.notice = { words, frame: this.painted(this.painter.notice(words)) };
+      this.notice = {
+        words,
+        frame: this.painted(...this.painter.notice(words)),
+      };
     }
     return this.notice;
   }
@@ -148,7 +156,7 @@ export class Compositor {
     return {
       frame: this.painted(
         { ...viewport, rgba },
-        this.painter.frozenBorder(viewport),
+        ...this.painter.frozenBorder(viewport),
       ),
       surface: { viewport, view: still.view, freezeId, sightings },
     };

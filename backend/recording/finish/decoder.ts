@@ -1,7 +1,7 @@
 import type { Size } from '../../../core/marks/space';
 import { sceneAt, type Clip, type Segment } from '../segment';
 import { streamFfmpeg } from './ffmpeg';
-import { pictureBytes, type Picture } from './yuv';
+import { bufferRing, pictureBytes, type Picture } from './yuv';
 
 export interface TimedPicture extends Picture {
   readonly at: number;
@@ -38,9 +38,15 @@ function ivfOf({ codec, frames }: Clip, count: number) {
   return Buffer.concat([header, ...body]);
 }
 
-async function* y4mPictures(stream: AsyncIterable<Buffer>) {
+/** Gives only the pictures that have a time, by their number in the stream. */
+async function* y4mPictures(
+  stream: AsyncIterable<Buffer>,
+  times: Map<number, number>,
+) {
+  let index = 0;
   let header = '';
   let size: Size | undefined;
+  let nextBuffer: (() => Buffer) | undefined;
   let frame: Buffer | undefined;
   let filled = 0;
   for await (const chunk of stream) {
@@ -52,13 +58,17 @@ async function* y4mPictures(stream: AsyncIterable<Buffer>) {
       size = sides ? { width: +sides[1], height: +sides[2] } : undefined;
     }
     while (size && read < chunk.length) {
-      frame ??= Buffer.allocUnsafe(FRAME_MARKER.length + pictureBytes(size));
+      nextBuffer ??= bufferRing(FRAME_MARKER.length + pictureBytes(size));
+      frame ??= nextBuffer();
       const copied = chunk.copy(frame, filled, read);
       read += copied;
       filled += copied;
       if (filled === frame.length) {
-        yield { ...size, planes: frame.subarray(FRAME_MARKER.length) };
-        frame = undefined;
+        const at = times.get(index++);
+        if (at !== undefined) {
+          yield { ...size, at, planes: frame.subarray(FRAME_MARKER.length) };
+          frame = undefined;
+        }
         filled = 0;
       }
     }
@@ -88,7 +98,7 @@ function shotsIn({ clips, scenes, from, to }: Segment) {
   return shots;
 }
 
-/** The large tile's pictures in order: upright, and as large as fits in `bounds`. */
+/** The large tile's pictures in order: upright, and as large as fits in `bounds`. Copy one to keep it. */
 export async function* decodePictures(
   segment: Segment,
   bounds: Size,
@@ -97,18 +107,12 @@ export async function* decodePictures(
     `scale=${bounds.width}:${bounds.height}:force_original_aspect_ratio=decrease:force_divisible_by=2` +
     ':flags=bilinear:out_range=tv:out_color_matrix=bt601';
   for (const { clip, turns, indexes } of shotsIn(segment)) {
-    const wanted = new Set(indexes);
+    const times = new Map(indexes.map(index => [index, clip.frames[index].at]));
     const ivf = ivfOf(clip, indexes[indexes.length - 1] + 1);
     const stream = streamFfmpeg(
       [{ options: `-threads 1 -max_pixels ${MAX_PIXELS} -f ivf`, data: [ivf] }],
       `-filter_threads 1 -vf ${TURNS[turns]}${scale} -r ${NOMINAL_RATE} -pix_fmt yuv420p -f yuv4mpegpipe`,
     );
-    let index = 0;
-    for await (const picture of y4mPictures(stream)) {
-      if (wanted.has(index)) {
-        yield { ...picture, at: clip.frames[index].at };
-      }
-      index++;
-    }
+    yield* y4mPictures(stream, times);
   }
 }

@@ -62,9 +62,12 @@ export async function renderFilm(
         }
         // The last picture from before the camera went off must not come back with it.
         live = scene.picture === 'live' ? live : undefined;
-        const made = await compositor.frameAt(time, scene, live);
-        best = made.interest > best.interest ? made : best;
-        yield made.frame.planes;
+        const { frame, interest } = await compositor.frameAt(time, scene, live);
+        if (interest > best.interest) {
+          const planes = Buffer.from(frame.planes);
+          best = { interest, frame: { ...frame, planes } };
+        }
+        yield frame.planes;
 
         const wait = (next?.at ?? Infinity) - time;
         const duration = Math.min(

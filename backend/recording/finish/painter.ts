@@ -5,12 +5,8 @@ import {
   LABEL_TEXT_COLOR,
   type MarkShape,
 } from '../../../core/marks/shapes';
-import {
-  clamp,
-  longSideOf,
-  type Rect,
-  type Size,
-} from '../../../core/marks/space';
+import { longSideOf, type Rect, type Size } from '../../../core/marks/space';
+import { areasOf } from './areas';
 import { fontsFor } from './fonts';
 import type { Patch } from './yuv';
 
@@ -24,20 +20,7 @@ export interface FadedShape {
   opacity: number;
 }
 
-function cornersOf(shape: MarkShape) {
-  if (shape.kind === 'ink') {
-    return { points: shape.curves.flat(), margin: shape.haloWidth };
-  }
-  const { x, y, width, height } = shape.box;
-  const points = [
-    { x, y },
-    { x: x + width, y: y + height },
-  ];
-  // Letters may be wider than the layout reckoned.
-  return { points, margin: 2 * shape.fontSize };
-}
-
-/** Draws what lies over the video. Each drawing comes back as a patch to blend in. */
+/** Draws what lies over the video. Each drawing comes back as patches to blend in. */
 export class Painter {
   private readonly context: SKRSContext2D;
   private readonly whole: Rect;
@@ -49,28 +32,28 @@ export class Painter {
     this.em = longSideOf(size) * FONT_SHARE;
   }
 
+  /** One patch for each cluster of marks, since reading pixels back costs more than drawing them. */
   marks(shapes: FadedShape[]) {
-    const area = this.areaOf(shapes);
     const brush = { context: this.context, Path2D, fontsFor };
-    return area.width > 0 && area.height > 0
-      ? this.draw(area, () =>
-          shapes.forEach(({ shape, opacity }) =>
-            paintShape(brush, shape, opacity),
-          ),
-        )
-      : undefined;
+    const areas = areasOf(
+      shapes.map(({ shape }) => shape),
+      this.whole,
+    );
+    return this.draw(areas, () =>
+      shapes.forEach(({ shape, opacity }) => paintShape(brush, shape, opacity)),
+    );
   }
 
   /** Fills the frame while there is no picture. */
   notice(words: string) {
-    return this.draw(this.whole, () =>
+    return this.draw([this.whole], () =>
       this.sign(words, this.whole, HALO_COLOR, NOTICE_COLOR),
     );
   }
 
   frozenBorder(around: Rect) {
     const { context, em } = this;
-    return this.draw(around, () => {
+    return this.draw([around], () => {
       const { x, y, width, height } = around;
       Object.assign(context, { strokeStyle: FROZEN_COLOR, lineWidth: em / 2 });
       context.strokeRect(x, y, width, height);
@@ -92,33 +75,16 @@ export class Painter {
     context.fillText(words, x + width / 2, y + height / 2 + 0.36 * em);
   }
 
-  private draw(area: Rect, paint: () => void): Patch {
+  private draw(areas: Rect[], paint: () => void): Patch[] {
     const { context } = this;
-    context.clearRect(0, 0, this.whole.width, this.whole.height);
+    const sides = ({ x, y, width, height }: Rect) =>
+      [x, y, width, height] as const;
+    areas.forEach(area => context.clearRect(...sides(area)));
     context.globalAlpha = 1;
     paint();
-    const { data } = context.getImageData(
-      area.x,
-      area.y,
-      area.width,
-      area.height,
-    );
-    return { ...area, rgba: data };
-  }
-
-  private areaOf(shapes: FadedShape[]): Rect {
-    const { width, height } = this.whole;
-    let [left, top, right, bottom] = [width, height, 0, 0];
-    for (const { points, margin } of shapes.map(({ shape }) =>
-      cornersOf(shape),
-    )) {
-      for (const { x, y } of points) {
-        left = Math.min(left, clamp(Math.floor(x - margin), 0, width));
-        top = Math.min(top, clamp(Math.floor(y - margin), 0, height));
-        right = Math.max(right, clamp(Math.ceil(x + margin), 0, width));
-        bottom = Math.max(bottom, clamp(Math.ceil(y + margin), 0, height));
-      }
-    }
-    return { x: left, y: top, width: right - left, height: bottom - top };
+    return areas.map(area => ({
+      ...area,
+      rgba: context.getImageData(...sides(area)).data,
+    }));
   }
 }

@@ -16,6 +16,16 @@ const NEUTRAL = 128;
 
 export const pictureBytes = ({ width, height }: Size) => width * height * 1.5;
 
+/** A picture is decoded, shown, marked and written before this many more follow it. */
+const RING = 4;
+
+/** Hands out the same few buffers in turn. A new one for each frame kept the garbage collector busy. */
+export function bufferRing(bytes: number) {
+  const buffers: Buffer[] = [];
+  let turn = 0;
+  return () => (buffers[turn++ % RING] ??= Buffer.alloc(bytes));
+}
+
 const even = (value: number) => 2 * Math.round(value / 2);
 
 /** Where a picture lies in a frame, on whole chroma samples. */

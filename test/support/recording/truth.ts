@@ -31,7 +31,7 @@ export async function objectUnder(mark, size: Size) {
 /** Gives the share of a fixed text's letters and ground that a frame has wrong. */
 export function textChecker(mark, size: Size) {
   const shape = shapeOf(mark, fitPicture(size, size));
-  const patch = new Painter(size).marks([{ shape, opacity: 1 }]);
+  const [patch] = new Painter(size).marks([{ shape, opacity: 1 }]);
   return ({ rgb }: Frame) => {
     let [lit, wrong] = [0, 0];
     for (let at = 0; at < patch.width * patch.height; at++) {
