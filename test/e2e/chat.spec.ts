@@ -153,6 +153,41 @@ test('chat: a group is started, read, called, added to and left', async ({
   await expect(messages(expert)).toHaveCount(0);
 });
 
+test('chat: no message is missed in a burst, out of order or while offline', async ({
+  open,
+  team,
+}) => {
+  const texts = [...'abcdefghij'].map(letter => `Valve ${letter}.`);
+  const id = await addConversation(team.orgId, [team.worker, team.expert], {
+    lines: texts.map(text => ({ from: team.expert, text })),
+  });
+  const { db } = admin();
+  const { docs } = await db
+    .collection(messagesPath(id))
+    .orderBy('sentAt')
+    .get();
+  await Promise.all(docs.slice(1).map(({ ref }) => ref.delete()));
+  const deliver = (...places: number[]) =>
+    places
+      .reduce(
+        (batch, at) => batch.set(docs[at].ref, docs[at].data()),
+        db.batch(),
+      )
+      .commit();
+
+  const worker = await open({ as: team.worker, path: `/chat/${id}` });
+  await expect(messages(worker)).toHaveCount(1);
+  await worker.setNetwork(CUT);
+  await expect(composer(worker)).not.toBeEditable();
+  await deliver(1, 2, 3, 4);
+  await worker.setNetwork();
+  await expect(messages(worker)).toHaveCount(5);
+  await deliver(7, 8, 9);
+  await deliver(6);
+  await deliver(5);
+  await expect(messages(worker)).toContainText(texts.reverse());
+});
+
 test('chat: a long thread pages back, past a moved ciphertext, and text stays text', async ({
   open,
   team,

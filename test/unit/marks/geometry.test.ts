@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { anchorOf } from '../../../core/marks/anchors';
+import { bundleMarks, shapeOfBundle } from '../../../core/marks/bundles';
 import {
   curveThrough,
   distanceToSegment,
@@ -43,6 +44,43 @@ const drawing = (type, points, text = null) => ({
   text,
   color: '#FACC15',
   width: 7,
+});
+
+test('bundles draw just what their marks would, with few views however many there are', () => {
+  const ink = fc.record({
+    type: fc.constantFrom('stroke', 'arrow'),
+    color: fc.constantFrom('#FACC15', '#22D3EE'),
+    points: fc.array(share, { minLength: 4, maxLength: 4 }),
+    lostForMs: fc.constantFrom(0, 100, 5000),
+  });
+  const lines = ({ curves, ...look }, opacity) =>
+    curves.map(curve => JSON.stringify([look, opacity, curve]));
+  holds(fc.array(ink, { maxLength: 200, size: 'max' }), inks => {
+    const marks = inks.map((each, id) => ({
+      ...each,
+      id,
+      width: 7,
+      keyframeId: 'k',
+    }));
+    const sightings = marks.map(({ id, lostForMs }) => ({
+      lostForMs,
+      pose: [1, 0, 0, 1, id / 1000, 0],
+    }));
+    const bundles = bundleMarks(marks, sightings);
+    const singly = marks
+      .filter(({ id }) => opacityOf(sightings[id]) > 0)
+      .flatMap(mark =>
+        lines(
+          shapeOf(mark, VIEW, sightings[mark.id].pose),
+          opacityOf(sightings[mark.id]),
+        ),
+      );
+    const bundled = bundles.flatMap(bundle =>
+      lines(shapeOfBundle(bundle, VIEW, 1), bundle.opacity),
+    );
+    expect(bundled.sort()).toEqual(singly.sort());
+    expect(bundles.length).toBeLessThanOrEqual(20);
+  });
 });
 
 test('the whole picture fits any view, and a point comes back from it unchanged', () => {
