@@ -10,8 +10,8 @@ import type {
   Organisation,
   User,
 } from '../../../core/accounts/model';
-import type { Unsubscribe } from '../../../core/fields';
-import type { Account } from '../../types/account';
+import type { Unsubscribe, WithId } from '../../../core/fields';
+import type { Account, Member } from '../../types/account';
 import { describeError, errorCode } from '../../utils/errors';
 import { readCopy, saveCopy } from '../copies';
 import { watchDocument } from '../documents';
@@ -19,6 +19,8 @@ import { environment } from '../environment';
 
 const NOT_A_MEMBER =
   'This account is not an active member of an organisation. Ask your admin.';
+
+type Claims = Partial<GuestClaims & Pick<User, 'orgId'>>;
 
 const auth = () => environment().firebase.auth;
 
@@ -32,42 +34,44 @@ export const endSignIn = () => signOut(auth());
 
 export const currentUid = () => auth().currentUser?.uid ?? '';
 
+/** The user document and the organisation are asked for together, which spares a sign-in one round trip. */
 function watchMember(
-  uid: string,
+  { id, orgId }: Pick<Member, 'id' | 'orgId'>,
   onChange: (account: Account) => void,
   onRefused: (reason: string) => void,
 ): Unsubscribe {
-  let stopOrganisation: Unsubscribe | undefined;
+  let user: WithId<User> | null = null;
+  let orgName: string | undefined;
+  function tell() {
+    if (user?.active && orgName !== undefined) {
+      onChange({ status: 'member', member: { ...user, orgName } });
+    }
+  }
   const onError = (error: unknown) =>
     onRefused(
       errorCode(error) === 'permission-denied'
         ? NOT_A_MEMBER
         : describeError(error),
     );
-  const stopUser = watchDocument<User>(
-    `users/${uid}`,
-    user => {
-      stopOrganisation?.();
-      if (!user?.active) {
-        onRefused(NOT_A_MEMBER);
-        return;
-      }
-      stopOrganisation = watchDocument<Organisation>(
-        `organisations/${user.orgId}`,
-        organisation =>
-          onChange({
-            status: 'member',
-            member: { ...user, orgName: organisation?.name ?? '' },
-          }),
-        onError,
-      );
-    },
-    onError,
-  );
-  return () => {
-    stopUser();
-    stopOrganisation?.();
-  };
+  const stops = [
+    watchDocument<User>(
+      `users/${id}`,
+      stored => {
+        user = stored;
+        return user?.active ? tell() : onRefused(NOT_A_MEMBER);
+      },
+      onError,
+    ),
+    watchDocument<Organisation>(
+      `organisations/${orgId}`,
+      organisation => {
+        orgName = organisation?.name ?? '';
+        tell();
+      },
+      onError,
+    ),
+  ];
+  return () => stops.forEach(stop => stop());
 }
 
 /** Tells who is using the app. Someone who is neither a guest nor an active member is signed out. */
@@ -90,9 +94,9 @@ export function watchAccount(
   async function identify(user: AuthUser) {
     // With the copy, the app opens at once, and offline too.
     const known = await readCopy<Account>('account');
-    const claims: Partial<GuestClaims> = known
+    const claims: Claims = known
       ? {}
-      : ((await user.getIdTokenResult()).claims as Partial<GuestClaims>);
+      : ((await user.getIdTokenResult()).claims as Claims);
     if (auth().currentUser?.uid !== user.uid) {
       return;
     }
@@ -110,8 +114,12 @@ export function watchAccount(
     if (known) {
       onChange(known);
     }
-    if (known?.status !== 'guest') {
-      stopMember = watchMember(user.uid, publish, refuse);
+    const orgId =
+      known?.status === 'member' ? known.member.orgId : claims.orgId;
+    if (orgId) {
+      stopMember = watchMember({ id: user.uid, orgId }, publish, refuse);
+    } else if (!known) {
+      refuse(NOT_A_MEMBER);
     }
   }
 
