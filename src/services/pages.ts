@@ -2,6 +2,7 @@ import {
   endAt,
   limit,
   onSnapshot,
+  snapshotEqual,
   startAfter,
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
@@ -35,6 +36,9 @@ interface Page<T> {
   stop?: Unsubscribe;
 }
 
+const missesItsEnd = ({ last, end }: Page<unknown>) =>
+  !!end && !(last && snapshotEqual(last, end));
+
 /**
  * Watches a list page by page. Loading more fixes the end of the last page, so that
  * every page stays live and new items can neither repeat nor hide older ones.
@@ -49,9 +53,10 @@ export function watchPages<T>(
   const lastPage = () => pages[pages.length - 1];
 
   function listen(page: Page<T>) {
+    const { after, end } = page;
     const bounds = [
-      ...(page.after ? [startAfter(page.after)] : []),
-      page.end ? endAt(page.end) : limit(pageSize),
+      ...(after ? [startAfter(after)] : []),
+      end ? endAt(end) : limit(pageSize),
     ];
     let confirmed = false;
     page.stop?.();
@@ -61,9 +66,15 @@ export function watchPages<T>(
       snapshot => {
         // Until the server answers, the library offers whatever it happens to remember.
         confirmed ||= !snapshot.metadata.fromCache;
-        if (confirmed) {
+        if (!confirmed) {
+          return;
+        }
+        page.last = snapshot.docs[snapshot.size - 1];
+        if (!end && missesItsEnd(page)) {
+          // Not before now, since listening anew reads the whole page again.
+          listen(page);
+        } else {
           page.items = snapshot.docs.map(dataOf<T>);
-          page.last = snapshot.docs[snapshot.size - 1];
           // An item that moves is in two pages for a moment.
           const items = new Map(
             pages.flatMap(each => each.items).map(item => [item.id, item]),
@@ -84,7 +95,6 @@ export function watchPages<T>(
       const full = lastPage();
       if (full.items.length === pageSize) {
         full.end = full.last;
-        listen(full);
         pages.push({ items: [], after: full.last });
         listen(lastPage());
       }
