@@ -3,6 +3,7 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 import { queries } from '../../core/deletion/queries';
 import type { Ports } from '../ports';
 import { pagesOf } from '../shared/firestore';
+import { retriedFor } from '../shared/retries';
 import { eraseUser } from './erase';
 
 const TASK_SECONDS = 9 * 60;
@@ -16,7 +17,7 @@ export const eraseUserTask = (ports: Ports) =>
   onTaskDispatched<Erasure>(
     {
       timeoutSeconds: TASK_SECONDS,
-      retryConfig: { maxAttempts: 3, minBackoffSeconds: 10 },
+      retryConfig: retriedFor(STALLED_MS),
     },
     ({ data }) => eraseUser(ports, data.userId),
   );

@@ -3,24 +3,30 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 import type { Ports } from '../ports';
-import { logFailure } from '../shared/errors';
 import { db } from '../shared/firestore';
+import { retriedFor } from '../shared/retries';
 import { download, streamOfFile, type BlobStore } from './blobs';
 import { checkFile } from './checks';
 import { Unusable } from './checks/checked';
-import { findItem, publishItem, removeItem } from './items';
+import { publishItem } from './items';
 import {
   advance,
+  clearLeftovers,
+  countCheck,
   findUpload,
+  hasArrived,
   isOpen,
-  quarantineOf,
+  KEPT_FOR_MS,
   type Attempt,
   type StoredUpload,
 } from './uploads';
 
 export const CHECK_SECONDS = 1800;
-const MAX_TRIES = 3;
+/** Of one attempt. A file can be what crashes its check. */
+const MAX_CHECKS = 3;
+const NOT_CHECKED = 'The server could not check this file. Try again.';
 
+/** Gives the problem, if the file has one. */
 async function publishUpload(
   blobs: BlobStore,
   attempt: Attempt,
@@ -37,39 +43,37 @@ async function publishUpload(
       { original: await streamOfFile(path), poster },
       transaction => advance(transaction, attempt, 'ready'),
     );
+    return null;
+  } catch (error) {
+    if (error instanceof Unusable) {
+      return error.message;
+    }
+    throw error;
   } finally {
     await rm(folder, { recursive: true, force: true });
   }
 }
 
-async function checkUpload(
-  blobs: BlobStore,
-  attempt: Attempt,
-  lastTry: boolean,
-) {
-  const upload = await findUpload(attempt.id);
-  if (upload?.quarantineKey !== attempt.quarantineKey || !isOpen(upload)) {
+/** Safe to repeat, wherever an earlier run broke off. */
+async function checkUpload(blobs: BlobStore, attempt: Attempt) {
+  // Asked first, so that a store that is down uses up no check.
+  const arrived = await hasArrived(blobs, attempt);
+  const upload = await countCheck(attempt);
+  const problem =
+    upload &&
+    (arrived && upload.checks <= MAX_CHECKS
+      ? await publishUpload(blobs, attempt, upload)
+      : NOT_CHECKED);
+  const latest = await findUpload(attempt.id);
+  if (
+    latest &&
+    isOpen(latest) &&
+    latest.quarantineKey !== attempt.quarantineKey
+  ) {
     return;
   }
-  let problem: string | undefined;
-  try {
-    await publishUpload(blobs, attempt, upload);
-  } catch (error) {
-    if (error instanceof Unusable) {
-      problem = error.message;
-    } else if (lastTry) {
-      logFailure('An upload could not be checked', { id: attempt.id })(error);
-      problem = 'The server could not check this file. Try again.';
-      // The served copy may have been stored without its document.
-      if (!(await findItem(attempt.id))) {
-        await removeItem(blobs, attempt.id);
-      }
-    } else {
-      throw error;
-    }
-  }
   // Cleared before a failure is told, since the owner may try again at once.
-  await blobs.removeFolder(quarantineOf(attempt.id));
+  await clearLeftovers(blobs, attempt.id);
   if (problem) {
     await db().runTransaction(transaction =>
       advance(transaction, attempt, 'failed', problem),
@@ -78,15 +82,14 @@ async function checkUpload(
 }
 
 /** Turns a quarantined file into an item, or says why it cannot be one. */
-export const checkUploadTask = (ports: Ports) =>
+export const checkUploadTask = (ports: Pick<Ports, 'blobs'>) =>
   onTaskDispatched<Attempt>(
     {
       // The temporary folder is memory too.
       memory: '4GiB',
       concurrency: 1,
       timeoutSeconds: CHECK_SECONDS,
-      retryConfig: { maxAttempts: MAX_TRIES, minBackoffSeconds: 5 },
+      retryConfig: retriedFor(KEPT_FOR_MS),
     },
-    ({ data, retryCount }) =>
-      checkUpload(ports.blobs(), data, retryCount + 1 >= MAX_TRIES),
+    ({ data }) => checkUpload(ports.blobs(), data),
   );

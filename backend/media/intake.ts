@@ -18,6 +18,7 @@ import { findItem, type ItemDraft } from './items';
 import {
   advance,
   findUpload,
+  hasArrived,
   newExpiry,
   quarantineOf,
   uploadRef,
@@ -141,8 +142,7 @@ export const intakeHandlers: Pick<Handlers<MediaApi>, 'begin' | 'finish'> = {
       return;
     }
     const attempt = { id, quarantineKey: upload.quarantineKey };
-    const sent = await ports.blobs().list(quarantineOf(id));
-    if (!sent.some(({ key }) => key === attempt.quarantineKey)) {
+    if (!(await hasArrived(ports.blobs(), attempt))) {
       throw notNow('The file did not arrive. Try again.');
     }
     // Queued first, so that no upload is ever left "processing" without a task.

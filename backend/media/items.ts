@@ -145,6 +145,13 @@ export async function publishItem(
   return item;
 }
 
+/** Removes what a `publishItem` that broke off had stored. Call it only when none is to follow. */
+export async function removeUnpublished(blobs: BlobStore, id: string) {
+  if (!(await findItem(id))) {
+    await blobs.removeFolder(folderOf(id));
+  }
+}
+
 async function removeContents(blobs: BlobStore, id: string) {
   await blobs.removeFolder(folderOf(id));
   for (const collection of await itemRef(id).listCollections()) {

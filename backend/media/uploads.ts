@@ -9,16 +9,18 @@ import { queries } from '../../core/media/queries';
 import type { QuerySpec } from '../../core/query';
 import { db, pagesOf } from '../shared/firestore';
 import type { BlobStore } from './blobs';
-import type { ItemDraft } from './items';
+import { removeUnpublished, type ItemDraft } from './items';
 
 /** Long enough for a large file on a weak link, and then for every attempt at its check. */
-const KEPT_FOR_MS = 6 * 60 * 60_000;
+export const KEPT_FOR_MS = 6 * 60 * 60_000;
 
 export interface StoredUpload extends UploadStatus {
   ownerId: string;
   draft: Omit<ItemDraft, 'kind' | 'mime'>;
   /** Where the latest attempt's bytes go. Nothing is ever served from there. */
   quarantineKey: string;
+  /** How often the check of that attempt has begun. */
+  checks?: number;
   expiresAt: Timestamp;
 }
 
@@ -39,17 +41,27 @@ export interface Attempt {
   quarantineKey: string;
 }
 
-/** Moves an attempt on, unless it is over or another has replaced it. Says whether it did. */
-export async function advance(
+/** An attempt's record, unless the attempt is over or another has replaced it. */
+async function findCurrent(
   transaction: Transaction,
   { id, quarantineKey }: Attempt,
+) {
+  const upload = await findUpload(id, transaction);
+  return upload?.quarantineKey === quarantineKey && isOpen(upload)
+    ? upload
+    : null;
+}
+
+/** Moves an attempt on if it is current. Says whether it did. */
+export async function advance(
+  transaction: Transaction,
+  attempt: Attempt,
   state: UploadStatus['state'],
   problem: string | null = null,
 ) {
-  const upload = await findUpload(id, transaction);
-  const current = upload?.quarantineKey === quarantineKey && isOpen(upload);
+  const current = !!(await findCurrent(transaction, attempt));
   if (current) {
-    transaction.update(uploadRef(id), {
+    transaction.update(uploadRef(attempt.id), {
       state,
       problem,
       expiresAt: newExpiry(),
@@ -58,7 +70,36 @@ export async function advance(
   return current;
 }
 
-async function emptyQuarantines(
+/** Notes that a check begins, after which no attempt replaces this one. Gives null if none is needed. */
+export const countCheck = (attempt: Attempt) =>
+  db().runTransaction(async transaction => {
+    const upload = await findCurrent(transaction, attempt);
+    if (!upload) {
+      return null;
+    }
+    const checks = (upload.checks ?? 0) + 1;
+    transaction.update(uploadRef(attempt.id), {
+      state: 'processing',
+      checks,
+      expiresAt: newExpiry(),
+    });
+    return { ...upload, checks };
+  });
+
+export const hasArrived = async (
+  blobs: BlobStore,
+  { id, quarantineKey }: Attempt,
+) =>
+  (await blobs.list(quarantineOf(id))).some(({ key }) => key === quarantineKey);
+
+/** Removes all of an upload's bytes but those of its item. */
+export const clearLeftovers = (blobs: BlobStore, id: string) =>
+  Promise.all([
+    blobs.removeFolder(quarantineOf(id)),
+    removeUnpublished(blobs, id),
+  ]);
+
+async function clearUploads(
   blobs: BlobStore,
   spec: QuerySpec,
   settle: (record: DocumentReference) => Promise<unknown>,
@@ -66,7 +107,7 @@ async function emptyQuarantines(
   for await (const page of pagesOf(spec)) {
     await Promise.all(
       page.map(async ({ id, ref }) => {
-        await blobs.removeFolder(quarantineOf(id));
+        await clearLeftovers(blobs, id);
         await settle(ref);
       }),
     );
@@ -75,12 +116,12 @@ async function emptyQuarantines(
 
 /** Leaves of each record only what the sweep needs. */
 export const cancelUploadsOf = (blobs: BlobStore, uid: string) =>
-  emptyQuarantines(blobs, queries.uploadsBy(uid), record =>
+  clearUploads(blobs, queries.uploadsBy(uid), record =>
     record.set({ state: 'cancelled', expiresAt: newExpiry() }),
   );
 
 /** A record outlasts its grant, so this also finds bytes that were sent after a cancellation. */
 export const sweepUploads = (blobs: BlobStore) =>
-  emptyQuarantines(blobs, queries.lapsedUploads(new Date()), record =>
+  clearUploads(blobs, queries.lapsedUploads(new Date()), record =>
     record.delete(),
   );

@@ -40,6 +40,8 @@ function untilChecked(id: string, signal?: AbortSignal) {
         }
       },
       reject,
+      // The library remembers how an earlier attempt ended.
+      { fresh: true },
     );
   }).finally(() => stop());
 }
