@@ -17,7 +17,13 @@ import {
   type Annotation,
   type Mark,
 } from '../../../core/marks/model';
-import { buildQuery, dataOf, docAt, type OnError } from '../documents';
+import {
+  buildQuery,
+  dataOf,
+  docAt,
+  readWhenOnline,
+  type OnError,
+} from '../documents';
 
 /** Server stamps can be a little out of order, so each window reaches back this far. */
 const OVERLAP_MS = 5000;
@@ -106,15 +112,11 @@ export function watchMarks(
     );
   }
 
-  stop = onSnapshot(
+  stop = readWhenOnline(
     buildQuery(queries.standingMarks(sessionId), limit(MAX_MARKS)),
-    { includeMetadataChanges: true },
-    snapshot => {
-      // What the library remembers from an earlier visit may have been erased since.
-      if (!snapshot.metadata.fromCache) {
-        onMarks(readMarks(snapshot.docs).reverse());
-        watchChanges(since);
-      }
+    docs => {
+      onMarks(readMarks(docs).reverse());
+      watchChanges(since);
     },
     onError,
   );

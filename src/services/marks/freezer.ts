@@ -26,9 +26,13 @@ export class Freezer {
   loading = false;
 
   private readonly requests = createSerialQueue();
+  private unanswered = 0;
+  /** Freezes that have ended or lost to another. The server's answer can tell that before the session does. */
+  private readonly ended = new Set<string>();
   private stopLoading?: Unsubscribe;
   private catchUp?: ReturnType<typeof setTimeout>;
   private capturing = false;
+  private left = false;
 
   constructor(
     private readonly call: Connection,
@@ -38,11 +42,17 @@ export class Freezer {
     let followed = this.sessionFreezeId;
     call.session.subscribe(() => {
       if (followed !== this.sessionFreezeId) {
+        if (followed) {
+          this.ended.add(followed);
+        }
         followed = this.sessionFreezeId;
-        this.followSession();
+        this.review();
       }
     });
-    call.onOver(() => this.stopFollowing());
+    call.onOver(() => {
+      this.left = true;
+      this.stopFollowing();
+    });
     this.followSession();
   }
 
@@ -61,12 +71,12 @@ export class Freezer {
           strained ? WEAK_LINK_BYTES : undefined,
         ),
       });
-      return (
-        await askCalls('freeze', {
-          sessionId: this.call.seat.sessionId,
-          freezeId: frozen.id,
-        })
-      ).won;
+      const won =
+        !this.left && (await askCalls('freeze', this.keyOf(frozen.id))).won;
+      if (!won) {
+        this.ended.add(frozen.id);
+      }
+      return won;
     });
   }
 
@@ -74,22 +84,34 @@ export class Freezer {
     const freezeId = this.shown.get()?.id ?? this.sessionFreezeId;
     if (freezeId) {
       await this.request(null, async () => {
-        await askCalls('unfreeze', {
-          sessionId: this.call.seat.sessionId,
-          freezeId,
-        });
+        await askCalls('unfreeze', this.keyOf(freezeId));
+        this.ended.add(freezeId);
         return true;
       });
     }
   }
 
-  /** Whether a freeze stands, once the server has had its say. Rules refuse its marks before that. */
+  /** Whether a freeze may stand, once the server has had its say. Rules refuse its marks before that, and after its end. */
   stands(freezeId: string) {
-    return this.requests(() => this.shown.get()?.id === freezeId);
+    return this.requests(() => !this.ended.has(freezeId));
   }
 
   private get sessionFreezeId() {
     return this.call.session.get().freeze?.id;
+  }
+
+  /** The session says nothing newer than the server's last answer. */
+  private get sessionLags() {
+    const [stored, shown] = [this.sessionFreezeId, this.shown.get()?.id];
+    return (
+      !!this.catchUp &&
+      (!stored || this.ended.has(stored)) &&
+      !(shown && this.ended.has(shown))
+    );
+  }
+
+  private keyOf(freezeId: string) {
+    return { sessionId: this.call.seat.sessionId, freezeId };
   }
 
   private async capture(): Promise<FrozenView> {
@@ -100,6 +122,7 @@ export class Freezer {
   }
 
   private request(hoped: FrozenView | null, ask: () => Promise<boolean>) {
+    this.unanswered += 1;
     this.stopFollowing();
     this.show(hoped);
     return this.requests(async () => {
@@ -107,20 +130,30 @@ export class Freezer {
       try {
         granted = await ask();
       } finally {
-        clearTimeout(this.catchUp);
-        if (granted) {
+        this.unanswered -= 1;
+        if (granted && this.mayFollow) {
           this.catchUp = setTimeout(() => this.followSession(), CATCH_UP_MS);
-        } else {
-          this.followSession();
         }
+        this.review();
       }
     });
+  }
+
+  private get mayFollow() {
+    return this.unanswered === 0 && !this.left;
+  }
+
+  private review() {
+    if (this.mayFollow && !this.sessionLags) {
+      this.followSession();
+    }
   }
 
   private stopFollowing() {
     this.loading = false;
     this.stopLoading?.();
     clearTimeout(this.catchUp);
+    this.catchUp = undefined;
   }
 
   private followSession() {
@@ -149,12 +182,17 @@ export class Freezer {
     this.shown.set(frozen);
     device().haptic();
     if (frozen) {
-      this.sharpest = this.sharpener.sharpen(frozen.id, frozen.still);
-      this.sharpest.then(still => {
+      this.sharpest = this.sharpener
+        .sharpen(frozen.id, frozen.still)
+        .catch(error => {
+          console.warn('A frozen view is kept as it was seen.', error);
+          return frozen.still;
+        });
+      void this.sharpest.then(still => {
         if (still !== frozen.still && this.shown.get() === frozen) {
           this.shown.set({ ...frozen, still });
         }
-      }, this.call.report);
+      });
     }
   }
 }
