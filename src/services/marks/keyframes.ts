@@ -28,6 +28,7 @@ const CHANNEL_GRACE_MS = 2000;
 export class Keyframes {
   private readonly sizes = new Map<string, Size>();
   private readonly fetches = new Map<string, Unsubscribe>();
+  private used = new Set<string>();
   private latestOwn?: { id: string; grey: GreyFrame };
   private stopFallback?: Unsubscribe;
 
@@ -85,13 +86,8 @@ export class Keyframes {
 
   /** Lets go of what is not in `used`, and fetches those of `stored` that have not arrived. */
   keep(used: Set<string>, stored: Set<string>) {
-    for (const id of [...this.sizes.keys()]
-      .filter(known => !used.has(known))
-      .slice(0, -SPARE_LIMIT)) {
-      this.sizes.delete(id);
-      this.fetches.delete(id);
-      this.tracker.removeKeyframe(id);
-    }
+    this.used = used;
+    this.dropSpares();
     for (const id of [...stored].filter(
       needed => !this.sizes.has(needed) && !this.fetches.has(needed),
     )) {
@@ -101,6 +97,16 @@ export class Keyframes {
         id,
         watchDocument(this.pathOf(id), onFound, this.call.report),
       );
+    }
+  }
+
+  private dropSpares() {
+    for (const id of [...this.sizes.keys()]
+      .filter(known => !this.used.has(known))
+      .slice(0, -SPARE_LIMIT)) {
+      this.sizes.delete(id);
+      this.fetches.delete(id);
+      this.tracker.removeKeyframe(id);
     }
   }
 
@@ -117,6 +123,7 @@ export class Keyframes {
       const frame = decodeKeyframe(bytes);
       this.sizes.set(id, { width: frame.width, height: frame.height });
       this.tracker.addKeyframe(id, frame);
+      this.dropSpares();
       this.onArrival();
     } catch (error) {
       console.warn(
