@@ -8,6 +8,18 @@ export function createSerialQueue() {
   };
 }
 
+/** A serial queue for each key, kept only while it has jobs. */
+export function createKeyedQueue() {
+  const lasts = new Map<string, Promise<unknown>>();
+  return <T>(key: string, job: () => Promise<T>): Promise<T> => {
+    const result = Promise.allSettled([lasts.get(key)])
+      .then(job)
+      .finally((): unknown => lasts.get(key) === result && lasts.delete(key));
+    lasts.set(key, result);
+    return result;
+  };
+}
+
 export const pause = (ms: number) =>
   new Promise<void>(resolve => setTimeout(resolve, ms));
 

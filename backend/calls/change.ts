@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import type { LeaveReason, Seat, SessionEvent } from '../../core/calls/model';
 import { peopleOf, pickPresenter, seatOf } from '../../core/calls/roster';
+import { createKeyedQueue } from '../../core/serial';
 import { forbidden } from '../shared/errors';
 import { db } from '../shared/firestore';
 import { clearFrozenLayer } from './marks';
@@ -140,26 +141,31 @@ export class SessionChange {
   }
 }
 
+// Of two transactions on one session, one would be aborted and wait a second or more.
+const inTurn = createKeyedQueue();
+
 /** Every change to a session's roster, view or state goes through here, in a transaction. */
 export async function changeSession(
   sessionId: string,
   edit: (change: SessionChange) => void | Promise<void>,
 ) {
-  const { before, after } = await db().runTransaction(async transaction => {
-    const snapshot = await transaction.get(sessionRef(sessionId));
-    const change = new SessionChange(
-      sessionId,
-      sessionIn(snapshot),
-      transaction,
-    );
-    await edit(change);
-    change.settle();
-    const original = sessionIn(snapshot);
-    if (!isDeepStrictEqual(original, change.session)) {
-      transaction.set(snapshot.ref, change.session);
-    }
-    return { before: original, after: change.session };
-  });
+  const { before, after } = await inTurn(sessionId, () =>
+    db().runTransaction(async transaction => {
+      const snapshot = await transaction.get(sessionRef(sessionId));
+      const change = new SessionChange(
+        sessionId,
+        sessionIn(snapshot),
+        transaction,
+      );
+      await edit(change);
+      change.settle();
+      const original = sessionIn(snapshot);
+      if (!isDeepStrictEqual(original, change.session)) {
+        transaction.set(snapshot.ref, change.session);
+      }
+      return { before: original, after: change.session };
+    }),
+  );
   if (before.freeze && before.freeze.id !== after.freeze?.id) {
     await clearFrozenLayer(sessionId, before.freeze.id);
   }
