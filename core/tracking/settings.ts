@@ -14,7 +14,7 @@ export const BROWSER_TRACKING: TrackingSettings = {
   longSide: 320,
   framesPerSecond: 30,
   followWork: 100_000,
-  searchWork: 105_000,
+  searchWork: 180_000,
 };
 
 /** Hermes has no JIT and shares its thread with the UI, so a step does less. */

@@ -1,6 +1,8 @@
 /** Everything that a tracker knows. Plain data without shared parts, so that it can be saved. */
 import type { Size } from '../marks/space';
-import { NEVER, type Mark } from './follow/mark';
+import { readSnapshot, writeSnapshot } from './codec/snapshot';
+import type { Grain } from './follow/surroundings';
+import { createTrack, NEVER, type Mark } from './follow/mark';
 import { extentOf, type Warp } from './geometry/warp';
 import { buildPyramid, type Pyramid } from './image/pyramid';
 import type { Sketch } from './image/scan';
@@ -9,17 +11,19 @@ import { createCamera, type Camera } from './scene/camera';
 import type { History } from './scene/history';
 import type { FeatureSet } from './search/features';
 import type { Matching } from './search/match';
+
 import type { GreyFrame } from './types';
 
 /** Raise it whenever the shape of the state changes. */
-export const STATE_VERSION = 1;
+const VERSION = 2;
 
 export interface Keyframe {
   readonly id: string;
   readonly pyramid: Pyramid;
   readonly extent: Size;
   readonly thumbnail: Float32Array;
-  /** These two are made when a search first needs them. */
+  /** These three are made when first needed. */
+  readonly spots: Partial<Record<Grain, Float32Array>>;
   features: FeatureSet | null;
   sketch: Sketch | null;
   /** It has new anchors, and has not been looked up in the history since. */
@@ -28,9 +32,8 @@ export interface Keyframe {
   trace: { serial: number; warp: Warp } | null;
   /** From the keyframe to the current frame, by the scene's motion since it was last found. */
   warp: Warp | null;
-  /** When that was, and how firmly. */
+  /** When that was. */
   foundMs: number;
-  grip: number;
   searchedMs: number;
   scannedMs: number;
 }
@@ -71,16 +74,36 @@ export const createKeyframe = (id: string, frame: GreyFrame): Keyframe => ({
   }),
   extent: extentOf(frame),
   thumbnail: makeThumbnail(frame),
+  spots: {},
   features: null,
   sketch: null,
   arriving: true,
   trace: null,
   warp: null,
   foundMs: NEVER,
-  grip: 0,
+
   searchedMs: NEVER,
   scannedMs: NEVER,
 });
+
+export const saveState = (state: State) => writeSnapshot(VERSION, state);
+
+export function restoreState(bytes: Uint8Array) {
+  if (bytes[0] !== 1) {
+    return readSnapshot(VERSION, bytes) as State;
+  }
+  // Format 1 lacks all that concerns surfaces.
+  const state = readSnapshot(1, bytes) as State;
+  state.keyframes.forEach(keyframe => Object.assign(keyframe, { spots: {} }));
+  state.marks.forEach(mark => {
+    const { track } = mark;
+    mark.track = track && {
+      ...createTrack(track.patch, track.warp, NEVER),
+      ...track,
+    };
+  });
+  return state;
+}
 
 /** A keyframe and the marks that were drawn on it. */
 export interface Group {

@@ -1,6 +1,6 @@
 /** The tracker's front: keeps its state, and runs the stages of each step in order. */
 import { allow } from './budget';
-import { readSnapshot, writeSnapshot } from './codec/snapshot';
+
 import { ease } from './follow/ease';
 import { followMarks } from './follow/follow';
 import { createMark } from './follow/mark';
@@ -12,12 +12,14 @@ import { placeArrivals } from './search/arrival';
 import { scanNearby } from './search/nearby';
 import type { Round } from './search/round';
 import { searchForMarks } from './search/search';
+import { sweepForParts } from './search/sweep';
 import type { TrackingSettings } from './settings';
 import {
   createKeyframe,
   createState,
   groupMarks,
-  STATE_VERSION,
+  restoreState,
+  saveState,
   type State,
 } from './state';
 import type { GreyFrame, Placements, Tracker } from './types';
@@ -38,8 +40,12 @@ function moveMarks(state: State, settings: TrackingSettings): View | null {
   followMarks(groups, view, settings.followWork);
   const left = allow(settings.searchWork);
   placeArrivals(state.history, { groups, view, left });
-  // The two ways of searching take turns to go first, so that neither starves.
-  const searches = [scanNearby, (round: Round) => searchForMarks(state, round)];
+  // The ways of searching take turns to go first, so that none starves.
+  const searches = [
+    scanNearby,
+    sweepForParts,
+    (round: Round) => searchForMarks(state, round),
+  ];
   for (const search of view.serial % 2 ? searches : searches.reverse()) {
     search({ groups, view, left });
   }
@@ -105,7 +111,7 @@ function run(state: State, settings: TrackingSettings): Tracker {
       });
       return placements;
     },
-    save: () => writeSnapshot(STATE_VERSION, state),
+    save: () => saveState(state),
   };
 }
 
@@ -114,4 +120,4 @@ export const createTracker = (settings: TrackingSettings) =>
 
 /** Carries on from `Tracker.save`, with the same results as the tracker that saved. */
 export const restoreTracker = (bytes: Uint8Array, settings: TrackingSettings) =>
-  run(readSnapshot(STATE_VERSION, bytes) as State, settings);
+  run(restoreState(bytes), settings);

@@ -1,11 +1,12 @@
 /** Credible sightings of a mark that is in doubt, the cheapest and likeliest first. */
-import { gap, isWithin, originOf, scaleOf, shift } from '../geometry/warp';
-import type { Pyramid } from '../image/pyramid';
+import { gap, isWithin, originOf } from '../geometry/warp';
+
 import { hasLearnt } from '../patch/learn';
 import { leadingTier, locate, type Sighting } from '../patch/locate';
 import { drawOutline, lookAround } from '../patch/lookAround';
 import { cutTier } from '../patch/patch';
 import type { View } from '../scene/camera';
+import type { Keyframe } from '../state';
 import {
   EXPECTED,
   isBacked,
@@ -15,10 +16,13 @@ import {
   SAME_PLACE,
   SWERVING,
 } from './evidence';
-import { twinGapOf, type Track } from './mark';
+import { outlineOf, type Track } from './mark';
+import { mayBeTwin } from './twins';
 import { isFresh, isHeld, isMoving, nudged } from './update';
 
 const PEAKS_TRIED = 2;
+/** For a mark that has been covered for a while. */
+const STEPS_BETWEEN_SCANS = 3;
 /** With less grip, a fit that ends away from a resting mark has only slid along an edge. */
 const SLIDING_GRIP = 0.06;
 /** A resting mark this near the edge, in tracker pixels, is merely leaving the picture. */
@@ -48,21 +52,9 @@ function* fitsNearby(track: Track, view: View, first: readonly Sighting[]) {
   }
 }
 
-function mayBeTwin(
-  { warp }: Sighting,
-  track: Track,
-  keyframe: Pyramid,
-  view: View,
-) {
-  const twinGap = twinGapOf(track, keyframe) * scaleOf(track.warp);
-  return (
-    twinGap > 0 && !(isHeld(track, view) && gap(warp, track.warp) < twinGap / 2)
-  );
-}
-
 export function* candidates(
   track: Track,
-  keyframe: Pyramid,
+  keyframe: Keyframe,
   view: View,
   first: readonly Sighting[],
 ) {
@@ -74,7 +66,7 @@ export function* candidates(
       ? isBacked(sighting) || meets(sighting, fresh ? EXPECTED : RETURNING)
       : isBacked(sighting) &&
         meets(sighting, RETURNING) &&
-        !mayBeTwin(sighting, track, keyframe, view);
+        !mayBeTwin(track, keyframe, view, sighting.warp);
     const hasSlid =
       !moving &&
       sighting.grip < SLIDING_GRIP &&
@@ -84,22 +76,23 @@ export function* candidates(
       yield sighting;
     }
   }
-  if (!moving && !isWithin(originOf(expected), view.extent, -EDGE_MARGIN)) {
+  const isLeaving = !isWithin(originOf(expected), view.extent, -EDGE_MARGIN);
+  const isCovered = !fresh && isHeld(track, view);
+  if (
+    !moving &&
+    (isLeaving || (isCovered && view.serial % STEPS_BETWEEN_SCANS > 0))
+  ) {
     return;
   }
-  track.outline ??= drawOutline(
-    patch,
-    keyframe,
-    shift(patch.point.x, patch.point.y),
-  );
-  for (const guess of lookAround(track.outline, view.pyramid, expected).slice(
+  const outline = outlineOf(track, keyframe.pyramid);
+  for (const guess of lookAround(outline, view.pyramid, expected).slice(
     0,
     PEAKS_TRIED,
   )) {
     const sighting = locate(patch, 'recent', view.pyramid, guess, 0);
     if (
       meets(sighting, fresh && moving ? SWERVING : LEAPING) &&
-      !mayBeTwin(sighting, track, keyframe, view)
+      !mayBeTwin(track, keyframe, view, sighting.warp)
     ) {
       yield sighting;
     }
@@ -109,7 +102,7 @@ export function* candidates(
 /** For a part that turns so fast that only the frame before still looks like it. Learns that look. */
 export function followFromLastFrame(
   track: Track,
-  keyframe: Pyramid,
+  keyframe: Keyframe,
   view: View,
 ) {
   const { patch, before, warp: expected } = track;
@@ -126,7 +119,7 @@ export function followFromLastFrame(
     const sighting = locate(lately, 'original', view.pyramid, guess, 0);
     if (
       meets(sighting, SWERVING) &&
-      !mayBeTwin(sighting, track, keyframe, view)
+      !mayBeTwin(track, keyframe, view, sighting.warp)
     ) {
       slots.forEach((slot, index) => {
         slot.recent = tier.slots[index].original;

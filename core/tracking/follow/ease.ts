@@ -3,12 +3,15 @@
  * resting mark moves with the scene at once and takes up such corrections over a few frames.
  */
 import type { View } from '../scene/camera';
+import { STEADY_GRIP } from './evidence';
 import type { Track } from './mark';
 import { isMoving } from './update';
 
-const HALF_LIFE_MS = { loose: 120, steadilyTethered: 50 };
+const HALF_LIFE_MS = { loose: 120, steady: 50 };
 /** In tracker pixels: the most that a shown mark may trail its best known place. */
 const MAX_LAG = 3;
+/** The more grip its surface has beyond this, the less a mark may trail it. */
+const LOOSE_GRIP = 0.05;
 
 export function ease(track: Track, view: View) {
   const { lag, warp, expected } = track;
@@ -22,12 +25,15 @@ export function ease(track: Track, view: View) {
     lag.x += share * (expected.e - warp.e);
     lag.y += share * (expected.f - warp.f);
   }
-  const halfLifeMs =
-    HALF_LIFE_MS[track.tether?.steady ? 'steadilyTethered' : 'loose'];
+  const isOnSurface = track.surfaceMs === view.timeMs;
+  const maxLag =
+    MAX_LAG / Math.sqrt(1 + (isOnSurface ? track.surfaceGrip / LOOSE_GRIP : 0));
+  const isSteady = isOnSurface && track.surfaceGrip > STEADY_GRIP;
+  const halfLifeMs = HALF_LIFE_MS[isSteady ? 'steady' : 'loose'];
   const kept = isShown
     ? Math.min(
         0.5 ** (view.elapsedMs / halfLifeMs),
-        MAX_LAG / Math.hypot(lag.x, lag.y),
+        maxLag / Math.hypot(lag.x, lag.y),
       )
     : 0;
   lag.x *= kept;

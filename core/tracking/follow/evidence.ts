@@ -3,6 +3,8 @@ import { gap, scaleOf } from '../geometry/warp';
 import type { Fit } from '../patch/align';
 import type { Sighting } from '../patch/locate';
 
+import type { Patch } from '../patch/patch';
+
 type Bar = Pick<Fit, 'score' | 'core' | 'evidence'> & {
   readonly grip?: number;
 };
@@ -30,11 +32,14 @@ export const LEAPING: Bar = { ...RETURNING, score: 0.8, evidence: 5 };
 /** For a wide tier to hold a mark in place. */
 export const HOLDING: Bar = { score: 0.55, core: 0, evidence: 3, grip: 0.04 };
 
+/** A surface with less grip may slide along its edges. */
+export const STEADY_GRIP = 0.5;
 const CLEAR_SCORE = 0.8;
 /** The limit of a clear sighting's looseness, which is about ten times its error in pixels. */
 const MAX_LOOSENESS = 1;
 /** In tracker pixels. */
 export const SAME_PLACE = 2;
+export const SAME_SURFACE = 2.5;
 
 export const meets = (fit: Fit, bar: Bar) =>
   fit.score >= bar.score &&
@@ -47,6 +52,10 @@ export const isClear = (fit: Fit) =>
   fit.score >= CLEAR_SCORE &&
   meets(fit, EXPECTED) &&
   fit.spacing ** 2 * (1.02 - fit.score) < MAX_LOOSENESS ** 2 * fit.grip;
+
+/** The mark's own spot is plain, so the fit rests on whatever lies around it, at any depth. */
+export const isIndirect = (fit: Fit, { tiers }: Patch) =>
+  fit.spacing * Math.min(1, scaleOf(fit.warp)) > 1.2 * tiers[0].spacing;
 
 /** The mark's surroundings match too, and put it in the same place. */
 export const isBacked = (sighting: Sighting) =>

@@ -40,7 +40,7 @@ export function takeLesson(
   if (!original || original.score >= RECOGNISED_SCORE) {
     track.recognisedMs = timeMs;
   }
-  if (original && isClear(original) && !track.tether) {
+  if (original && isClear(original) && track.surfaceMs !== timeMs) {
     track.warp = original.warp;
   }
   if (!original && !isMoving && score >= PERFECT_SCORE) {

@@ -1,9 +1,12 @@
 /** What the tracker knows about one anchor. Plain data, so that it can be saved. */
 import { AT_REST, type Pose } from '../../marks/space';
-import type { Warp } from '../geometry/warp';
+import { shift, type Warp } from '../geometry/warp';
 import type { Pyramid } from '../image/pyramid';
-import { measureTwinGap, type Outline } from '../patch/lookAround';
+import { drawOutline, type Outline } from '../patch/lookAround';
 import type { Patch } from '../patch/patch';
+import type { Landmark } from '../surface/landmarks';
+import type { Grain } from './surroundings';
+import type { Twins } from './twins';
 import type { Anchor } from '../types';
 
 /** A time long before any frame. */
@@ -14,6 +17,8 @@ export interface Track {
   patch: Patch;
   /** Takes offsets from the patch's point into the current frame. */
   warp: Warp;
+  /** The perspective of its surface, which `warp` leaves out. */
+  slant: Pick<Warp, 'g' | 'h'>;
   /** False from a cut until the mark is found again: `warp` then tells nothing. */
   oriented: boolean;
   /** Tracker pixels a millisecond: across the picture, and against the scene. */
@@ -37,6 +42,12 @@ export interface Track {
   checkedMs: number;
   seenMs: number;
   placedMs: number;
+  /** How far it has been carried, in tracker pixels, since anything fixed its place. */
+  carried: number;
+  /** When its surface last held it, how firmly, and how far from the expected place. */
+  surfaceMs: number;
+  surfaceGrip: number;
+  slip: { x: number; y: number };
   /** When it last matched the keyframe rather than what was learnt since. */
   recognisedMs: number;
   /** When it last moved against the scene. */
@@ -44,15 +55,10 @@ export interface Track {
   learntMs: number;
   lessons: number;
   cutMs: number;
-  /** While in doubt: the whole keyframe's warp, and the mark's place on the keyframe. */
-  tether: {
-    readonly scene: Warp;
-    readonly place: Warp;
-    readonly steady: boolean;
-  } | null;
-  untetheredMs: number;
+
+  landmarks: Partial<Record<Grain, Landmark[]>>;
   outline: Outline | null;
-  twinGap: number | null;
+  twins: Twins | null;
 }
 
 export interface Mark {
@@ -75,6 +81,7 @@ export const createTrack = (
 ): Track => ({
   patch,
   warp,
+  slant: { g: 0, h: 0 },
   oriented: true,
   velocity: { x: 0, y: 0 },
   ownVelocity: { x: 0, y: 0 },
@@ -89,17 +96,24 @@ export const createTrack = (
   checkedMs: NEVER,
   seenMs: NEVER,
   placedMs: timeMs,
+  carried: 0,
+  surfaceMs: NEVER,
+  surfaceGrip: 0,
+  slip: { x: 0, y: 0 },
   recognisedMs: timeMs,
   movedMs: NEVER,
   learntMs: timeMs,
   lessons: 0,
   cutMs: timeMs,
-  tether: null,
-  untetheredMs: NEVER,
+
+  landmarks: {},
   outline: null,
-  twinGap: null,
+  twins: null,
 });
 
-/** Measured when first needed, since most marks are never in doubt. */
-export const twinGapOf = (track: Track, keyframe: Pyramid) =>
-  (track.twinGap ??= measureTwinGap(track.patch, keyframe));
+export const outlineOf = (track: Track, keyframe: Pyramid) =>
+  (track.outline ??= drawOutline(
+    track.patch,
+    keyframe,
+    shift(track.patch.point.x, track.patch.point.y),
+  ));

@@ -21,6 +21,7 @@ import type { Keyframe } from '../state';
 import type { Placement } from '../types';
 import { createTrack, NEVER, type Mark, type Track } from './mark';
 import { EXPECTED, isBacked, meets, RETURNING, SAME_PLACE } from './evidence';
+import { gainsLittle, hasSlipped, mayBeTwin, wasAlwaysThere } from './twins';
 import { recordSighting } from './update';
 
 /** A growing stroke gets a new patch at most this often. */
@@ -51,8 +52,7 @@ export function orient(
     view.timeMs,
   ));
   track.warp = track.before = local;
-  track.tether = null;
-  track.untetheredMs = NEVER;
+  track.slant = chain(shift(track.patch.point.x, track.patch.point.y), warp);
   track.oriented = true;
   track.placedMs = view.timeMs;
   return track;
@@ -81,11 +81,18 @@ export function recognise(
   if (!(isLikely ? isStrong || confirms : proves)) {
     return false;
   }
-  const track = (mark.track ??= createTrack(patch, guess, view.timeMs));
+  const track = mark.track ?? createTrack(patch, guess, view.timeMs);
+  const doubts = isLikely
+    ? [gainsLittle, hasSlipped]
+    : [gainsLittle, wasAlwaysThere, mayBeTwin];
+  if (doubts.some(doubt => doubt(track, keyframe, view, sighting.warp))) {
+    return false;
+  }
+  mark.track = track;
   for (const slot of patch.tiers.flatMap(tier => tier.slots)) {
     slot.recent = null;
   }
-  track.tether = null;
+  track.slant = chain(shift(patch.point.x, patch.point.y), warp);
   track.seenMs = NEVER;
   track.recognisedMs = view.timeMs;
   recordSighting(track, sighting, view);
@@ -110,7 +117,8 @@ export function followAnchor(mark: Mark, keyframe: Keyframe, timeMs: number) {
       track.warp,
     );
     track.cutMs = timeMs;
-    track.outline = track.twinGap = null;
+    track.landmarks = {};
+    track.outline = track.twins = null;
   }
 }
 

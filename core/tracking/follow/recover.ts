@@ -1,76 +1,57 @@
 /** The thorough look for a mark that was not clearly where it was expected. */
-import { around, gap, STILL } from '../geometry/warp';
-import type { Fit } from '../patch/align';
+import { gap } from '../geometry/warp';
 import { locate, type Sighting } from '../patch/locate';
 import type { View } from '../scene/camera';
 import type { Keyframe } from '../state';
-import { candidates, followFromLastFrame } from './candidates';
-import { CONFIRMING, HOLDING, isBacked, isCertain, meets } from './evidence';
-import { NEVER, type Track } from './mark';
-import { checkTethered, SAME_SURFACE } from './tether';
-import { isHeld, isMoving, recordMiss, recordSighting, rest } from './update';
+import { followFromLastFrame } from './candidates';
+import { bestSighting } from './choose';
+import { HOLDING, isCertain, isIndirect, meets } from './evidence';
+import { findSurface } from './hold';
+import type { Track } from './mark';
+import { settle } from './settle';
+import { isMoving, nudged, recordMiss, recordSighting, rest } from './update';
 
-/** The score that a sighting loses for each tracker pixel from the expected place. */
-const SURPRISE = 0.004;
-const SWING_PER_MS = 0.3;
-const BACKING_BONUS = 0.1;
-/** A sighting ends the look if it scores this, and nearly what the last one did. */
-const GOOD_SCORE = 0.8;
-const MAX_DROP = 0.1;
-/** A mark leaves its tethered place only for one with this share of the mismatch, or less. */
-const LEAVING_MISMATCH = 0.6;
-/** A tethered place that matches this well needs no further look. */
-const SETTLED_SCORE = 0.87;
+/** In tracker pixels: a surface fitted from this far away may turn out another. */
+const NEW_START = 1.2;
 
-/** How the patch matches where it would be at rest, if that place is known. */
-function checkAtRest(track: Track, keyframe: Keyframe, view: View) {
-  const fit = isHeld(track, view) ? checkTethered(track, keyframe, view) : null;
-  if (!fit || !track.tether) {
-    return null;
-  }
+const wasLastStep = (timeMs: number, view: View) =>
+  view.timeMs - timeMs < 1.5 * view.elapsedMs;
+
+function likeliestPlace(track: Track, view: View, glance: Sighting | null) {
+  const { patch, warp, slip } = track;
   if (isMoving(track, view)) {
-    if (
-      gap(around(track.tether.scene, track.patch.point), fit.warp) >
-      SAME_SURFACE
-    ) {
-      track.tether = null;
-      track.untetheredMs = view.timeMs;
-      return null;
-    }
-    // It only seemed to move, because something large passed by.
-    track.movedMs = NEVER;
+    const leads = glance && isCertain(glance) && !isIndirect(glance, patch);
+    return leads ? glance.warp : warp;
   }
-  return fit;
+  // While a hand passes, the scene's motion errs by about the same in every step.
+  const isSlipping =
+    wasLastStep(track.surfaceMs, view) &&
+    Math.hypot(slip.x, slip.y) > NEW_START;
+  return isSlipping ? nudged(warp, slip, 1) : warp;
 }
 
-const beats = (sighting: Sighting, atRest: Fit) =>
-  isCertain(sighting)
-    ? sighting.score >= atRest.score
-    : 1 - sighting.score < LEAVING_MISMATCH * (1 - atRest.score);
-
-function bestSighting(
+/** Without its surface, a mark has only its own patch to go by. */
+function goByPatch(
   track: Track,
   keyframe: Keyframe,
   view: View,
   first: Sighting[],
-  atRest: Fit | null,
 ) {
-  let best: Sighting | null = null;
-  let most = 0;
-  for (const sighting of candidates(track, keyframe.pyramid, view, first)) {
-    const merit =
-      sighting.score -
-      SURPRISE * gap(sighting.warp, track.warp) +
-      (isBacked(sighting) ? BACKING_BONUS : 0);
-    if (merit > most && (!atRest || beats(sighting, atRest))) {
-      best = sighting;
-      most = merit;
-    }
-    if (most >= Math.max(GOOD_SCORE, track.score - MAX_DROP)) {
-      break;
-    }
+  const moving = isMoving(track, view);
+  const best =
+    bestSighting(track, keyframe, view, first, null) ??
+    (moving && wasLastStep(track.seenMs, view)
+      ? followFromLastFrame(track, keyframe, view)
+      : null);
+  if (best) {
+    recordSighting(track, best, view);
+    return;
   }
-  return best;
+  const { context } = first[first.length - 1];
+  if (context && meets(context, HOLDING) && !moving) {
+    rest(track, context.warp, view);
+  }
+  recordMiss(track, view);
 }
 
 export function recover(
@@ -79,44 +60,21 @@ export function recover(
   view: View,
   glance: Sighting | null,
 ) {
-  const wasJustSeen = view.timeMs - track.seenMs < 1.5 * view.elapsedMs;
   track.checkedMs = view.timeMs;
-  const atRest = checkAtRest(track, keyframe, view);
-  let context: Fit | null = null;
-  if (!atRest || atRest.score < SETTLED_SCORE) {
+  const first = glance ? [glance] : [];
+  const start = likeliestPlace(track, view, glance);
+  let surface = findSurface(track, keyframe, view, start);
+  if (!surface) {
     const wide = locate(track.patch, 'recent', view.pyramid, track.warp, 2);
-    context = wide.context;
-    let best = bestSighting(
-      track,
-      keyframe,
-      view,
-      glance ? [glance, wide] : [wide],
-      atRest,
-    );
-    if (!best && wasJustSeen && isMoving(track, view)) {
-      best = followFromLastFrame(track, keyframe.pyramid, view);
-    }
-    if (best) {
-      track.tether = null;
-      recordSighting(track, best, view);
-      return;
+    first.push(wide);
+    const other = wide.context?.warp ?? track.warp;
+    if (gap(other, start) > NEW_START) {
+      surface = findSurface(track, keyframe, view, other);
     }
   }
-  const surroundings =
-    context && meets(context, HOLDING) && !isMoving(track, view)
-      ? context
-      : null;
-  // A fast swing bends the picture, so that the close surroundings know better than the whole.
-  const isSwinging = gap(view.motion, STILL) > SWING_PER_MS * view.elapsedMs;
-  const holder = isSwinging
-    ? (surroundings ?? atRest)
-    : (atRest ?? surroundings);
-  if (holder) {
-    rest(track, holder.warp, view);
-  }
-  if (atRest && meets(atRest, CONFIRMING)) {
-    recordSighting(track, atRest, view);
+  if (surface) {
+    settle(track, keyframe, view, surface, first);
   } else {
-    recordMiss(track, view);
+    goByPatch(track, keyframe, view, first);
   }
 }

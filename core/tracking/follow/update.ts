@@ -36,8 +36,13 @@ const MOVING_FOR_MS = 700;
 /** From this speed across the picture, a frame is too blurred to learn from. */
 const BLURRING_SPEED = 0.25;
 
+/** A slant that is only carried along fades, so that its errors do not add up. */
+const SLANT_KEPT = 0.998;
+
 /** How long a mark stays shown unseen, by what holds it in place. */
-const COAST_MS = { surroundings: 600, scene: 200, nothing: 30 };
+const COAST_MS = { surroundings: 600, scene: 200, cover: 45, nothing: 30 };
+/** Where the scene does not move as one, an unseen mark may not move with it: in tracker pixels. */
+const MAX_DOUBT = 5;
 
 export const isMoving = (track: Track, view: View) =>
   view.timeMs - track.movedMs < MOVING_FOR_MS;
@@ -52,6 +57,10 @@ export const isFresh = (track: Track, view: View) =>
 
 export const nudged = (warp: Warp, { x, y }: Track['velocity'], ms: number) =>
   chain(warp, shift(x * ms, y * ms));
+
+/** A place of the mark, with its surface's perspective. */
+export const inPerspective = ({ slant: { g, h } }: Track, warp: Warp) =>
+  chain({ a: 1, b: 0, c: 0, d: 1, e: 0, f: 0, g, h }, warp);
 
 function halt(velocity: Track['velocity'], share = 0) {
   velocity.x *= share;
@@ -71,13 +80,16 @@ export function predict(track: Track, view: View) {
   if (isBlind(view)) {
     track.placedMs = NEVER;
   }
-  track.tether =
-    track.tether && isHeld(track, view)
-      ? { ...track.tether, scene: chain(track.tether.scene, view.motion) }
-      : null;
+
   track.before = track.warp;
+  const carried = carry(
+    inPerspective(track, track.warp),
+    view.motion,
+    view.extent,
+  );
+  track.slant = { g: SLANT_KEPT * carried.g, h: SLANT_KEPT * carried.h };
   track.warp = track.expected = nudged(
-    around(carry(track.warp, view.motion, view.extent), CENTRE),
+    around(carried, CENTRE),
     track.ownVelocity,
     view.elapsedMs,
   );
@@ -113,7 +125,8 @@ export function recordSighting(track: Track, fit: Fit, view: View) {
   }
   track.warp = warp;
   track.score = score;
-  track.clear = !track.tether && isClear(fit);
+  track.clear = track.surfaceMs !== timeMs && isClear(fit);
+  track.carried = track.clear ? 0 : track.carried;
   track.confidence = 1;
   track.oriented = true;
   track.checkedMs = track.seenMs = track.placedMs = timeMs;
@@ -131,11 +144,23 @@ export function rest(track: Track, warp: Warp, view: View) {
 
 /** The mark itself was not seen. */
 export function recordMiss(track: Track, view: View) {
+  const isBlurred =
+    gap(track.warp, track.before) > BLURRING_SPEED * view.elapsedMs;
   let coastMs = COAST_MS.nothing;
   if (track.placedMs === view.timeMs) {
     coastMs = COAST_MS.surroundings;
   } else if (view.link === 'measured' && !isMoving(track, view)) {
-    coastMs = COAST_MS.scene;
+    // If a sharp frame shows nothing of its surroundings, what moves is probably in front of them.
+    coastMs =
+      isBlurred || track.checkedMs < view.timeMs
+        ? COAST_MS.scene
+        : COAST_MS.cover;
   }
-  track.confidence = clamp(track.confidence - view.elapsedMs / coastMs, 0, 1);
+  const doubt =
+    (gap(track.warp, track.before) * (1 - view.agreement) ** 2) / MAX_DOUBT;
+  track.confidence = clamp(
+    track.confidence - view.elapsedMs / coastMs - doubt,
+    0,
+    1,
+  );
 }

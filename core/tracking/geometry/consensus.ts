@@ -60,7 +60,8 @@ export function fitConsensus(
   for (let refit = REFITS; refit > 0; refit--) {
     for (let i = 0; i < count; i++) {
       const closeness = 1 - misfit(movements[i], best) / (refit * limit);
-      movements[i].weight = closeness > 0 ? closeness * closeness : 0;
+      movements[i].weight =
+        closeness > 0 ? votes[i] * closeness * closeness : 0;
     }
     best = fitWarp(movements, stiffness);
     spend(8 * count);

@@ -153,6 +153,17 @@ export function isPlausible({ a, b, c, d, e, f, g, h }: Warp) {
   );
 }
 
+/** Takes `share` off a warp's shear and perspective, and leaves its origin, turn and scale. */
+export function relax(m: Warp, share: number): Warp {
+  const { a, b, c, d, e, f } = around(m, CENTRE);
+  const stretch = (share * (a - d)) / 2;
+  const skew = (share * (b + c)) / 2;
+  return chain(
+    { ...STILL, g: m.g * (1 - share), h: m.h * (1 - share) },
+    affine(a - stretch, b - skew, c - skew, d + stretch, e, f),
+  );
+}
+
 /** About `share` times as much of a small movement. */
 export const partOf = (m: Warp, share: number): Warp => ({
   a: 1 + (m.a - 1) * share,

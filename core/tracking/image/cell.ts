@@ -45,6 +45,24 @@ const SLOPE_NOISE = 0.3;
 /** Less than this is rounding, not texture. */
 const MIN_CONTRAST = 0.8;
 
+const GLARE = 215;
+/** The correlation that counts as a full match. */
+export const FULL_MATCH = 0.85;
+
+/** A compared cell that is bright and lost most of its contrast is under glare, and tells nothing. */
+export const isWashedOut = (cell: Cell) =>
+  cell.seenMean >= GLARE &&
+  cell.match <= FULL_MATCH &&
+  cell.seenContrast <= cell.contrast / 2;
+
+/** The squared contrast of compression's patterns, and the sureness of a glare's soft rim. */
+const ARTEFACTS = 9;
+const SOFT = 0.08;
+
+/** From 0 to 1: how likely a cell shows the surface itself, and so moves with it. */
+export const worthOf = ({ contrast, xx, yy }: Cell) =>
+  1 / ((1 + ARTEFACTS / (contrast * contrast)) * (1 + (SOFT / (xx + yy)) ** 2));
+
 export const createCell = (
   x: number,
   y: number,
@@ -118,13 +136,14 @@ export function cutCell(cell: Cell, values: Float32Array | Uint8Array, start: nu
     tv -= t; xv -= x; yv -= y;
   }
   tv += (half + 1) * t; xv += (half + 1) * x; yv += (half + 1) * y;
+  cell.mean = t / CELL_AREA;
   const energy = tt - (t * t) / CELL_AREA - RAMP * (tu * tu + tv * tv);
   if (energy < CELL_AREA * MIN_CONTRAST * MIN_CONTRAST) {
     return;
   }
   const { slopeX: sx, slopeY: sy } = cell;
   cell.contrast = Math.sqrt(energy / CELL_AREA);
-  cell.mean = t / CELL_AREA; cell.rampX = RAMP * tu; cell.rampY = RAMP * tv;
+  cell.rampX = RAMP * tu; cell.rampY = RAMP * tv;
   sx.mean = x / CELL_AREA; sx.rampX = RAMP * xu; sx.rampY = RAMP * xv;
   sy.mean = y / CELL_AREA; sy.rampX = RAMP * yu; sy.rampY = RAMP * yv;
   sx.gain = (xt - sx.mean * t - sx.rampX * tu - sx.rampY * tv) / energy;
@@ -184,7 +203,7 @@ export function compareCell(cell: Cell, level: Level, grid: Warp) {
   const seenMean = sum / CELL_AREA;
   const energy = squares - sum * seenMean - RAMP * (withU * withU + withV * withV);
   const seenContrast = Math.sqrt(energy / CELL_AREA + 0.01);
-  const norm = CELL_AREA * cell.contrast * seenContrast;
+  const norm = CELL_AREA * cell.contrast * seenContrast || Infinity;
   const covariance = withValue - sum * cell.mean - withU * cell.rampX - withV * cell.rampY;
   const pullX = (sum * sx.mean + withU * sx.rampX + withV * sx.rampY + covariance * sx.gain - withX) / norm;
   const pullY = (sum * sy.mean + withU * sy.rampX + withV * sy.rampY + covariance * sy.gain - withY) / norm;

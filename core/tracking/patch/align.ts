@@ -2,7 +2,14 @@
 import { spend } from '../budget';
 import { firmnessOf, fitWarp, misfit, type Stiffness } from '../geometry/fit';
 import { chain, gridOf, scaleOf, type Warp } from '../geometry/warp';
-import { CELL, CELL_AREA, compareCell, type Cell } from '../image/cell';
+import {
+  CELL,
+  CELL_AREA,
+  compareCell,
+  FULL_MATCH,
+  isWashedOut,
+  type Cell,
+} from '../image/cell';
 import { levelFor, type Level, type Pyramid } from '../image/pyramid';
 import { MIN_GRIP, textureOf, type Tier } from './patch';
 
@@ -23,11 +30,8 @@ export interface Fit {
   readonly grip: number;
 }
 
-/** Correlations that count as no match and as a full one. */
+/** The correlation that counts as no match. */
 const CHANCE_MATCH = 0.45;
-const FULL_MATCH = 0.85;
-/** A cell this bright that lost most of its contrast is under glare, and tells nothing. */
-const GLARE = 215;
 /** A cell's say falls with its mismatch; this much is assumed even of a perfect one. */
 const MISMATCH_FLOOR = 0.3;
 const MAX_EXTRA_GAIN = 1.3;
@@ -67,11 +71,7 @@ export function readCell(cell: Cell, level: Level, grid: Warp) {
     return false;
   }
   spend(CELL_AREA + 15);
-  return (
-    cell.seenMean < GLARE ||
-    cell.match > FULL_MATCH ||
-    cell.seenContrast > cell.contrast / 2
-  );
+  return !isWashedOut(cell);
 }
 
 /** A cell that gained far more contrast than the others has a foreign edge in it. */

@@ -16,7 +16,7 @@ const MIN_FINER_TEXTURE = 1.5;
 const MIN_CONTEXT_SCORE = 0.5;
 const MIN_CONTEXT_EVIDENCE = 2.5;
 
-const isResolved = (tier: Tier, pyramid: Pyramid, warp: Warp) =>
+export const isResolved = (tier: Tier, pyramid: Pyramid, warp: Warp) =>
   tier.spacing * scaleOf(warp) * pyramid[0].scale >= MIN_PIXELS_PER_SAMPLE;
 
 /** The index of the finest tier that can fix the mark's place at this size. */

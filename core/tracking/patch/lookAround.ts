@@ -15,7 +15,7 @@ const SIDE = TIER_RADIUS + 2;
 /** These three are in the outline's samples. */
 const FOCUS = 4;
 const REACH = 14;
-const TWIN_REACH = 24;
+export const WIDE_REACH = 24;
 const MIN_SCORE = 0.4;
 /** A place that scores this share of the patch's own score could be mistaken for it. */
 const TWIN_SHARE = 0.75;
@@ -51,19 +51,19 @@ export const lookAround = (
   outline: Outline,
   pyramid: Pyramid,
   guess: Warp,
+  reach = REACH,
 ): Warp[] =>
-  peaksOf(outline, pyramid, guess, REACH)
+  peaksOf(outline, pyramid, guess, reach)
     .filter(peak => peak.score >= MIN_SCORE)
     .map(peak => ontoPeak(guess, peak, outline.spacing));
 
-/** How far the nearest look-alike is on the keyframe, such as the next screw in a row; 0 if none. */
-export function measureTwinGap(patch: Patch, keyframe: Pyramid) {
+/** The look-alikes near a patch on its keyframe, such as the next screw in a row, best first. */
+export function findTwins(patch: Patch, keyframe: Pyramid) {
   const home = shift(patch.point.x, patch.point.y);
   const outline = drawOutline(patch, keyframe, home);
-  const peaks = peaksOf(outline, keyframe, home, TWIN_REACH);
-  const gaps = peaks
+  const peaks = peaksOf(outline, keyframe, home, WIDE_REACH);
+  return peaks
     .filter(peak => peak.score >= TWIN_SHARE * peaks[0].score)
-    .map(peak => Math.hypot(peak.x, peak.y))
-    .filter(samples => samples > 1.5);
-  return gaps.length > 0 ? Math.min(...gaps) * outline.spacing : 0;
+    .filter(peak => Math.hypot(peak.x, peak.y) > 1.5)
+    .map(peak => ontoPeak(home, peak, outline.spacing));
 }

@@ -8,6 +8,8 @@ import {
   compareCell,
   createCell,
   cutCell,
+  worthOf,
+  type Cell,
 } from '../image/cell';
 import type { Level } from '../image/pyramid';
 
@@ -16,6 +18,8 @@ export interface Flow {
   readonly movements: Movement[];
   /** The cells that have texture and should be in view, found or not. */
   readonly expected: number;
+  /** The sum of their votes. */
+  readonly votes: number;
 }
 
 const MAX_STEPS = 4;
@@ -30,21 +34,31 @@ const FOOTPRINT = CELL + 2;
 /** Places tried each way in a region, in search of a corner. */
 const PLACES = 3;
 
-const cell = createCell(0, 0);
+/** A region with nothing stronger is searched closely, since one screw may be all that it has. */
+const PLAIN = 600;
+/** In pixels: places this close together miss nothing. */
+const CLOSE_STEP = 4;
+/** A sixth of the squared frequency, in radians a pixel, that decides a typical cell's place. */
+const OVERSHOOT = 0.2;
+
+const probe = createCell(0, 0);
 
 /** The first pixel of the cell in a region whose middle looks most like a corner. */
 function bestPlace(
   level: Level,
   left: number,
   top: number,
-  stepX: number,
-  stepY: number,
-) {
+  spanX: number,
+  spanY: number,
+  places = PLACES,
+): number {
   const { pixels, width } = level;
+  const stepX = spanX / places;
+  const stepY = spanY / places;
   let best = 0;
   let most = -1;
-  for (let row = 0.5; row < PLACES; row++) {
-    for (let column = 0.5; column < PLACES; column++) {
+  for (let row = 0.5; row < places; row++) {
+    for (let column = 0.5; column < places; column++) {
       const start =
         ((top + row * stepY) | 0) * width + ((left + column * stepX) | 0);
       const upper = start + width + 1;
@@ -60,11 +74,19 @@ function bestPlace(
       }
     }
   }
-  return best;
+  spend(places * places);
+  return most < PLAIN && stepX > CLOSE_STEP
+    ? bestPlace(level, left, top, spanX, spanY, 2 * places + 1)
+    : best;
 }
 
 /** Null if the cell is not there; undefined if it is out of view. */
-function followCell(to: Level, local: Warp, spacing: number) {
+export function followCell(
+  cell: Cell,
+  to: Level,
+  local: Warp,
+  spacing: number,
+) {
   const a = local.a * spacing;
   const b = local.b * spacing;
   const c = local.c * spacing;
@@ -103,8 +125,17 @@ function followCell(to: Level, local: Warp, spacing: number) {
     xx: xx / sum,
     xy: xy / sum,
     yy: yy / sum,
-    weight: 1,
+    weight: worthOf(cell),
   };
+}
+
+/**
+ * Interpolation shifts fine detail less than it should, so a cell near a whole pixel is
+ * found too far from it. From frame to frame of a slow pan, that would add up.
+ */
+function overshoot(at: number, centre: number, scale: number) {
+  const part = (at * scale + centre + 0.5) % 1;
+  return (OVERSHOOT * part * (1 - part) * (1 - 2 * part)) / scale;
 }
 
 /** Follows about `count` cells, each starting from where `guess` puts it. */
@@ -117,8 +148,9 @@ export function measureFlow(
   const { width, height, scale } = from;
   const movements: Movement[] = [];
   let expected = 0;
+  let votes = 0;
   if (Math.min(width, height) <= FOOTPRINT) {
-    return { movements, expected };
+    return { movements, expected, votes };
   }
   const columns = Math.round(Math.sqrt((count * width) / height));
   const rows = Math.round(count / columns);
@@ -131,24 +163,37 @@ export function measureFlow(
         from,
         1 + column * spanX,
         1 + row * spanY,
-        spanX / PLACES,
-        spanY / PLACES,
+        spanX,
+        spanY,
       );
-      cutCell(cell, from.pixels, start, width);
-      if (cell.contrast < MIN_CONTRAST) {
+      cutCell(probe, from.pixels, start, width);
+      if (probe.contrast < MIN_CONTRAST) {
         continue;
       }
       const point = trackerPoint(
         ((start % width) + half - from.centreX) / scale,
         (((start / width) | 0) + half - from.centreY) / scale,
       );
-      const movement = followCell(to, around(guess, point), 1 / scale);
-      expected += movement === undefined ? 0 : 1;
+      const movement = followCell(probe, to, around(guess, point), 1 / scale);
+      if (movement !== undefined) {
+        expected++;
+        votes += worthOf(probe);
+      }
       if (movement) {
+        movement.dx -= overshoot(
+          movement.x + movement.dx,
+          to.centreX,
+          to.scale,
+        );
+        movement.dy -= overshoot(
+          movement.y + movement.dy,
+          to.centreY,
+          to.scale,
+        );
         movements.push(movement);
       }
     }
   }
-  spend(rows * columns * 2 * CELL_AREA);
-  return { movements, expected };
+  spend(rows * columns * 1.75 * CELL_AREA);
+  return { movements, expected, votes };
 }

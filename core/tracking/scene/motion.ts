@@ -34,7 +34,7 @@ const SCAN_PEAKS = 2;
 const SKETCH_SHARE = 0.9;
 const QUARTER_TURNS = [affine(0, 1, -1, 0, 0, 0), affine(0, -1, 1, 0, 0, 0)];
 /** Perspective is trusted this far beyond the picture's edge, in tracker pixels. */
-const TRUSTED_MARGIN = 40;
+const TRUSTED_MARGIN = 240;
 
 const isUpright = ([{ width, height }]: Pyramid) => height > width;
 
@@ -115,7 +115,7 @@ export function measureMotion(
 export function carry(local: Warp, motion: Warp, extent: Size): Warp {
   if (isWithin(originOf(local), extent, TRUSTED_MARGIN)) {
     const moved = chain(local, motion);
-    if (isPlausible(moved)) {
+    if (isPlausible(around(moved, CENTRE))) {
       return moved;
     }
   }

@@ -36,8 +36,8 @@ const WARM_UP: readonly Stage[] = [
 ];
 /** In samples. */
 const TOLERANCE = 0.38;
-/** Fewer cells, or a smaller share of them, can agree by chance. */
-const MIN_AGREEING = 4;
+/** This many cells, or this share of them, can agree by chance. Of few cells, most must agree. */
+const CHANCE_COUNT = 1.3;
 const MIN_SHARE = 0.25;
 /** Over a whole frame the errors in the directions of edges mostly cancel. */
 const FALSE_GRIP = 0.015;
@@ -54,16 +54,18 @@ export function register(
   for (const { spacing, cells, stiffness } of stages) {
     const source = levelFor(from, spacing);
     const target = levelFor(to, scaleOf(warp) / source.scale);
-    const { movements, expected } = measureFlow(source, target, warp, cells);
+    const { movements, votes } = measureFlow(source, target, warp, cells);
+    const cast = movements.map(({ weight }) => weight);
     const correction = fitConsensus(
       movements,
       TOLERANCE / target.scale,
       stiffness,
     );
-    const agreeing = movements.filter(({ weight }) => weight > 0).length;
-    if (agreeing >= Math.max(MIN_AGREEING, MIN_SHARE * expected)) {
+    const ayes = cast.filter((_, index) => movements[index].weight > 0);
+    const share = ayes.reduce((sum, vote) => sum + vote, 0) / votes;
+    if (share >= Math.max(MIN_SHARE, CHANCE_COUNT / ayes.length)) {
       warp = chain(warp, correction);
-      shares += agreeing / expected;
+      shares += share;
       grip = Math.max(grip, firmnessOf(movements, FALSE_GRIP).grip);
     }
   }
@@ -71,7 +73,7 @@ export function register(
 }
 
 /** For a guess that is at most a few pixels off. */
-export const registerClose = (from: Pyramid, to: Pyramid, guess: Warp) =>
+const registerClose = (from: Pyramid, to: Pyramid, guess: Warp) =>
   register(from, to, guess, STAGES.slice(1));
 
 /** For views that lie far apart in time, such as a keyframe and the current frame. */

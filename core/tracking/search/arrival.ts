@@ -3,9 +3,10 @@ import type { Allowance } from '../budget';
 import { takeGlance } from '../follow/follow';
 import { orient } from '../follow/place';
 import { recover } from '../follow/recover';
-import { chain, isWithin, originOf } from '../geometry/warp';
+import { chain, isWithin, originOf, STILL } from '../geometry/warp';
 import { buildPyramid } from '../image/pyramid';
 import { likeness } from '../image/thumbnail';
+import { sameView } from '../quality';
 import type { View } from '../scene/camera';
 import {
   latest,
@@ -35,6 +36,9 @@ function findOrigin(keyframe: Keyframe, history: History): Keyframe['trace'] {
     return null;
   }
   const origin = history[merits.indexOf(most)];
+  if (sameView(keyframe.pyramid[0], origin)) {
+    return { serial: origin.serial, warp: STILL };
+  }
   const found = measureMotion(keyframe.pyramid, buildPyramid(origin));
   return found && found.agreement >= MIN_AGREEMENT
     ? { serial: origin.serial, warp: found.warp }

@@ -1,9 +1,11 @@
 /** Turns a keyframe's matches into sightings of its marks. Nothing is shown on matches alone. */
 import { distance } from '../../marks/space';
 
-import { NEVER, twinGapOf, type Mark } from '../follow/mark';
+import { SAME_SURFACE } from '../follow/evidence';
+import { NEVER, type Mark, type Track } from '../follow/mark';
 import { orient, pointOf, recognise } from '../follow/place';
-import { SAME_SURFACE } from '../follow/tether';
+
+import { hasSlipped, wasAlwaysThere } from '../follow/twins';
 import { isMoving } from '../follow/update';
 import { around, chain, gap, isPlausible, type Warp } from '../geometry/warp';
 import type { View } from '../scene/camera';
@@ -23,6 +25,8 @@ const MIN_AGREEMENT = 0.4;
 const PART_RADIUS = 36;
 /** How far a part that was never seen to move may have been taken unnoticed. */
 const MAX_UNSEEN_MOVE = 80;
+/** No part is turned by more than a right angle in less time than this. */
+const TURNING_MS = 500;
 /** Marks that get their try even if the matching used up the step's work. */
 const ALWAYS_TRIED = 3;
 
@@ -43,11 +47,16 @@ export function tryScene(
   if (agreement < MIN_AGREEMENT || grip < MIN_GRIP || !isPlausible(warp)) {
     return false;
   }
+  const slips = ({ track }: Mark) =>
+    track && hasSlipped(track, keyframe, view, around(warp, track.patch.point));
+  if (marks.slice(0, ALWAYS_TRIED).some(slips)) {
+    return false;
+  }
   if (keyframe.warp) {
     shareBearings(groups, keyframe.warp, warp, view);
   }
   keyframe.warp = warp;
-  keyframe.grip = grip;
+
   keyframe.foundMs = view.timeMs;
   sought(marks, view).forEach((mark, index) => {
     if (
@@ -65,16 +74,46 @@ export function tryScene(
     if (!mark.track) {
       keyframe.arriving = true;
       keyframe.trace = { serial: view.serial, warp };
-    } else if (isMissing(mark) && !isMoving(mark.track, view)) {
+    } else if (
+      isMissing(mark) &&
+      !isMoving(mark.track, view) &&
+      mark.track.surfaceMs !== view.timeMs
+    ) {
       const agrees =
         gap(around(warp, pointOf(mark, keyframe)), mark.track.warp) <
         SAME_SURFACE;
-      if (agrees ? !mark.track.tether : mark.track.confidence === 0) {
+      if (agrees || mark.track.confidence === 0) {
         orient(mark, keyframe, warp, view);
       }
     }
   });
   return true;
+}
+
+/** Machines have many identical parts: a match where this one cannot have got to is another. */
+function isAnotherPart(
+  track: Track,
+  keyframe: Keyframe,
+  view: View,
+  place: Warp,
+) {
+  if (!track.oriented) {
+    return false;
+  }
+  const { a, b, c, d } = track.warp;
+  const isTurnedAround =
+    a * place.a + b * place.b + c * place.c + d * place.d < 0;
+  if (isTurnedAround && view.timeMs - track.seenMs < TURNING_MS) {
+    return true;
+  }
+  const moved = gap(place, track.warp);
+  if (track.confidence === 1 && moved > PART_RADIUS) {
+    return true;
+  }
+  return (
+    track.movedMs === NEVER &&
+    (moved > MAX_UNSEEN_MOVE || wasAlwaysThere(track, keyframe, view, place))
+  );
 }
 
 /** For a part that moved by itself, or is much nearer than the rest. */
@@ -95,14 +134,10 @@ function findPart(
   const warp = chain(cluster.warp, motion);
   const isLikely = cluster.members.length >= MIN_MEMBERS;
   const { track } = mark;
-  // Machines have many identical parts: a match far from where this one stays is another.
-  const staysElsewhere =
-    track?.oriented &&
-    track.movedMs === NEVER &&
-    gap(around(warp, point), track.warp) > MAX_UNSEEN_MOVE;
   if (
-    !staysElsewhere &&
-    (isLikely || (track && twinGapOf(track, keyframe.pyramid) === 0))
+    track
+      ? !isAnotherPart(track, keyframe, view, around(warp, point))
+      : isLikely
   ) {
     recognise(mark, keyframe, warp, view, isLikely);
   }

@@ -1,4 +1,5 @@
 /** Decides which keyframe to search for next. */
+import { STEADY_GRIP } from '../follow/evidence';
 import { NEVER, type Mark } from '../follow/mark';
 import { isWithin, originOf } from '../geometry/warp';
 import { likeness } from '../image/thumbnail';
@@ -16,10 +17,11 @@ const IDLE_INTERVAL_MS = 700;
 /** Followed on too little grip, or on what was learnt alone, so that it may have drifted. */
 export const isAdrift = ({ track }: Mark, view: View) =>
   track !== null &&
-  !track.tether &&
-  (!track.firm ||
-    (track.learntMs > track.recognisedMs &&
-      view.timeMs - track.recognisedMs > MAX_INTERVAL_MS));
+  (track.surfaceMs === view.timeMs
+    ? track.surfaceGrip < STEADY_GRIP
+    : !track.firm ||
+      (track.learntMs > track.recognisedMs &&
+        view.timeMs - track.recognisedMs > MAX_INTERVAL_MS));
 
 export const isMissing = ({ track }: Mark) => !track || track.confidence < 1;
 

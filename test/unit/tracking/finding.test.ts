@@ -1,7 +1,7 @@
 import { shoot } from '../../../bench/tracking/film';
 import { PHONE_TRACKING } from '../../../core/tracking';
 import { allow } from '../../../core/tracking/budget';
-import { HOME, marked, paint, SPOT, Studio } from './studio';
+import { HOME, marked, paint, partAt, pointAt, SPOT, Studio } from './studio';
 
 test('a mark out of view points the way, and returns with its part', () => {
   const studio = marked();
@@ -11,6 +11,20 @@ test('a mark out of view points the way, and returns with its part', () => {
   expect(studio.shownAt('a').x).toBeCloseTo(SPOT.x, 1);
   studio.moveTo({ ...HOME, span: 750, roll: 0.2 }, 15);
   expect(studio.errorOf('a')).toBeLessThan(1);
+});
+
+test('a small part that is snatched away is found where it is put down', () => {
+  const studio = new Studio();
+  studio.effect = partAt(60);
+  studio.draw('a', pointAt(60));
+  for (const middle of [62, 65, 69, 74, 250]) {
+    studio.effect = partAt(middle);
+    studio.step();
+  }
+  expect(studio.placements.a.state).toBe('lost');
+  studio.wait(30);
+  expect(studio.placements.a.state).toBe('tracked');
+  expect(studio.shownAt('a').x).toBeCloseTo(pointAt(250).x, 2);
 });
 
 test('a keyframe that comes two seconds late is traced to a part that has left the view', () => {

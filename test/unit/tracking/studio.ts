@@ -26,6 +26,24 @@ export const paint = (brightnessAt, { width, height } = LANDSCAPE) => {
 export const retouch = (frame, change) =>
   paint((x, y, at) => change(frame.pixels[at], x, y), frame);
 
+/** A pattern unlike anything on the machine. */
+export const cloth = (x, y) =>
+  120 +
+  45 * Math.sin(x / 2.3 + 2 * Math.sin(y / 5)) +
+  45 * Math.sin(y / 2.9 + 2 * Math.cos(x / 7));
+
+/** An effect that shows a small round part in each of these columns, and the middle of one. */
+export const partAt =
+  (...middles) =>
+  frame =>
+    retouch(frame, (value, x, y) => {
+      const middle = middles.find(
+        at => (x - at) ** 2 + (y - 135) ** 2 < 16 ** 2,
+      );
+      return middle === undefined ? value : cloth(x - middle, y);
+    });
+export const pointAt = middle => ({ x: (middle + 0.5) / 320, y: 135.5 / 180 });
+
 /** In pixels of the frame. */
 export const pixelsBetween = (a, b, { width, height } = LANDSCAPE) =>
   Math.hypot((a.x - b.x) * width, (a.y - b.y) * height);

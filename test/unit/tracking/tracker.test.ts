@@ -5,6 +5,10 @@ import {
   PHONE_TRACKING,
   restoreTracker,
 } from '../../../core/tracking';
+import {
+  readSnapshot,
+  writeSnapshot,
+} from '../../../core/tracking/codec/snapshot';
 import { HOME, marked, paint, SPOT, Studio } from './studio';
 
 test('a tracker that is saved and restored at every step gives the same results', () => {
@@ -28,6 +32,27 @@ test('a tracker that is saved and restored at every step gives the same results'
     );
   });
   expect(restored).toEqual(film(() => {}));
+});
+
+test('state in format 1, which knew no surfaces, still opens', () => {
+  const studio = marked();
+  const state = readSnapshot(2, studio.tracker.save());
+  delete state.keyframes.get('a').spots;
+  for (const key of [
+    'slant',
+    'carried',
+    'surfaceMs',
+    'surfaceGrip',
+    'slip',
+    'landmarks',
+    'twins',
+  ]) {
+    delete state.marks.get('a').track[key];
+  }
+  studio.tracker = restoreTracker(writeSnapshot(1, state), PHONE_TRACKING);
+  studio.aim = { ...HOME, roll: 2 };
+  studio.wait(15);
+  expect(studio.errorOf('a')).toBeLessThan(1);
 });
 
 test('damaged or unknown saved state is refused', () => {
