@@ -60,7 +60,7 @@ const ANY_SLANT: Stiffness = {
   perspective: 2e5,
 };
 const PULL = 1000;
-/** Each is as strong as a sighting that is good to three pixels. */
+/** Each is as strong as a sighting that is good to two or three pixels. */
 const PULLS = [0, PULL].map((dx): Movement => ({
   x: 0,
   y: 0,
@@ -69,7 +69,7 @@ const PULLS = [0, PULL].map((dx): Movement => ({
   xx: 1,
   xy: 0,
   yy: 1,
-  weight: 0.007,
+  weight: 0.014,
 }));
 /** After a change this large, in samples, landmarks that were out of reach get another try. */
 const LARGE_CHANGE = 0.35;
