@@ -19,6 +19,18 @@ const PLATFORM = {
   message:
     'Only entry points import platform/. Use the device that they hand in.',
 };
+const VIEWS = ['screens', 'components'];
+// The three exceptions touch no data: they give the device, a notice and iOS's turn to present.
+const SERVICES = {
+  group: [
+    '**/services/*',
+    '!**/services/environment',
+    '!**/services/notices',
+    '!**/services/modals',
+  ],
+  message: 'Screens and components reach services through a domain hook.',
+  allowTypeImports: true,
+};
 const ICONS = {
   name: 'lucide-react-native',
   message: "Import icons singly: 'lucide-react-native/icons/pen'.",
@@ -58,6 +70,7 @@ module.exports = {
         [`src/${layer}/**`],
         PLATFORM,
         upward([...LAYERS.slice(0, index), 'backend']),
+        ...(VIEWS.includes(layer) ? [SERVICES] : []),
       ),
     ),
     restrict(['src/platform/**'], upward(['navigation', 'screens', 'backend'])),

@@ -1,7 +1,6 @@
 import {
   useEffect,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
   type ReactNode,
@@ -10,9 +9,8 @@ import {
 import { View } from 'react-native';
 import type { Item } from '../../../core/media/model';
 import { FILL } from '../../constants/theme';
-import { useSameFile } from '../../hooks/media/useAddress';
+import { useGrants } from '../../hooks/media/useAddress';
 import { device } from '../../services/environment';
-import { grantsFor } from '../../services/media/downloads';
 import type { PlayerHandle } from '../../types/files';
 import { describeError, isUnreachable } from '../../utils/errors';
 import { ViewerStatus } from '../MediaViewer/ViewerStatus';
@@ -41,8 +39,7 @@ export function VideoSurface({
   children,
 }: Props) {
   const { PlayerView } = device().viewers;
-  const file = useSameFile(item);
-  const grant = useMemo(() => grantsFor(file), [file]);
+  const grant = useGrants(item);
   const player = useRef<PlayerHandle>(null);
   const position = useRef(0);
   const [waiting, setWaiting] = useState(true);

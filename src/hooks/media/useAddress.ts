@@ -1,6 +1,12 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from 'react';
 import type { Item, MediaPart } from '../../../core/media/model';
-import { addressOf } from '../../services/media/downloads';
+import { addressOf, grantsFor } from '../../services/media/downloads';
 import { useLoaded } from '../useLoaded';
 import { useOnline } from '../useStore';
 
@@ -11,6 +17,12 @@ export function useSameFile(item: Item) {
     setFirst(item);
   }
   return first.id === item.id ? first : item;
+}
+
+/** Supplies a player with a current grant for an item. */
+export function useGrants(item: Item) {
+  const file = useSameFile(item);
+  return useMemo(() => grantsFor(file), [file]);
 }
 
 /** Downloads an item's file and gives its local address. A failure is tried again when the network returns. */
