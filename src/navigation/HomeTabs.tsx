@@ -10,14 +10,13 @@ import GalleryScreen from '../screens/Home/Gallery/GalleryScreen';
 import ManualsScreen from '../screens/Home/Manuals/ManualsScreen';
 import ProfileScreen from '../screens/Home/Profile/ProfileScreen';
 import type { TabParams } from '../types/navigation';
-import { STACK_DEFAULTS } from './StackContainer';
 import { createTabNavigator } from './TabNavigator';
 
 const Tabs = createTabNavigator<TabParams>();
 
 export function HomeTabs() {
   return (
-    <Tabs.Navigator screenLayout={STACK_DEFAULTS.screenLayout}>
+    <Tabs.Navigator>
       <Tabs.Screen
         name="Calls"
         component={CallsScreen}

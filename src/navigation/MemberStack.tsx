@@ -84,7 +84,7 @@ function useLinks() {
   );
 }
 
-export default function MemberStack() {
+export function MemberStack() {
   const links = useLinks();
   useOfflineManuals();
   useDeletions();

@@ -5,7 +5,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import { Suspense, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { LoadingPage } from '../components/Page/LoadingPage';
 import { usePalette } from '../hooks/usePalette';
@@ -16,12 +16,9 @@ export type StackLinks<Params extends ParamListBase> = Omit<
   'prefixes'
 >;
 
-/** Shared by the three stacks. Screens draw their own headers, and may be loaded lazily. */
+/** Shared by the three stacks. Screens draw their own headers. */
 export const STACK_DEFAULTS = {
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }: { children: ReactElement }) => (
-    <Suspense fallback={<LoadingPage />}>{children}</Suspense>
-  ),
 };
 
 const PAGE_TITLE = {

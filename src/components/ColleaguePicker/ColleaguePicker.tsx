@@ -5,9 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { ROLE_NAMES } from '../../../core/accounts/model';
 import { usePeopleSearch } from '../../hooks/accounts/usePeopleSearch';
 import { useMember } from '../../hooks/useAccount';
-import { usePalette } from '../../hooks/usePalette';
+import { usePalette, useStyles } from '../../hooks/usePalette';
 import { Avatar } from '../Avatar/Avatar';
 import { ListRow } from '../ListRow/ListRow';
+import { listRowStyles } from '../ListRow/ListRow.styles';
 import { SheetList } from '../SheetList/SheetList';
 import { Tappable } from '../Tappable/Tappable';
 import { SearchField } from '../TextField/SearchField';
@@ -34,6 +35,7 @@ export function ColleaguePicker({
   footer,
 }: Props) {
   const palette = usePalette();
+  const { target } = useStyles(listRowStyles);
   const me = useMember();
   const [search, setSearch] = useState('');
   const found = usePeopleSearch(search, true);
@@ -68,6 +70,7 @@ export function ColleaguePicker({
             role={chosenIds ? 'checkbox' : 'button'}
             aria-checked={chosen}
             onPress={() => onPick(id)}
+            style={target}
           >
             <ListRow
               bare

@@ -1,8 +1,11 @@
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useTask } from '../../hooks/useTask';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { ErrorText } from '../ErrorText/ErrorText';
 import { Sheet } from '../Sheet/Sheet';
+import { styles } from './ConfirmSheet.styles';
 
 interface Props {
   title: string;
@@ -21,6 +24,7 @@ export function ConfirmSheet({
   onConfirm,
   onClose,
 }: Props) {
+  const { across } = useLayout();
   const confirm = useTask(async () => {
     await onConfirm();
     onClose();
@@ -29,13 +33,21 @@ export function ConfirmSheet({
     <Sheet title={title} onClose={onClose}>
       <AppText color="secondary">{message}</AppText>
       <ErrorText message={confirm.error} />
-      <Button
-        kind="danger"
-        label={confirmLabel}
-        busy={confirm.busy}
-        onPress={confirm.run}
-      />
-      <Button kind="neutral" label="Cancel" onPress={onClose} />
+      <View style={[styles.answers, across && styles.across]}>
+        <Button
+          kind="danger"
+          label={confirmLabel}
+          busy={confirm.busy}
+          onPress={confirm.run}
+          style={styles.answer}
+        />
+        <Button
+          kind="neutral"
+          label="Cancel"
+          onPress={onClose}
+          style={styles.answer}
+        />
+      </View>
     </Sheet>
   );
 }

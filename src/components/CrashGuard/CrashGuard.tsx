@@ -2,6 +2,18 @@ import { Component, type ReactNode } from 'react';
 import { failure } from '../EmptyState/EmptyState';
 import { MessagePage } from '../Page/MessagePage';
 
+export function ScreenFailure({ retry }: { retry(): void }) {
+  return (
+    <MessagePage
+      {...failure(
+        'This screen did not open',
+        'Check your connection. If it happens again, close the app and open it again.',
+        retry,
+      )}
+    />
+  );
+}
+
 /** Shows a way on in place of a blank screen when rendering fails. */
 export class CrashGuard extends Component<{ children: ReactNode }> {
   override state = { crashed: false };
@@ -14,14 +26,6 @@ export class CrashGuard extends Component<{ children: ReactNode }> {
     if (!this.state.crashed) {
       return this.props.children;
     }
-    return (
-      <MessagePage
-        {...failure(
-          'This screen did not open',
-          'Check your connection. If it happens again, close the app and open it again.',
-          () => this.setState({ crashed: false }),
-        )}
-      />
-    );
+    return <ScreenFailure retry={() => this.setState({ crashed: false })} />;
   }
 }

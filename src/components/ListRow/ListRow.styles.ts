@@ -10,6 +10,9 @@ export const listRowStyles = (palette: Palette) =>
       backgroundColor: palette.surface,
       boxShadow: `0 2px 8px ${palette.shadow}`,
     },
+    // Gives the hover and the focus ring room, without moving the row.
+    target: { margin: -4, padding: 4, borderRadius: RADIUS.dialog },
+    current: { boxShadow: `0 0 0 2px ${palette.link}` },
     striped: { borderLeftWidth: 4 },
     words: { flex: 1, gap: 2 },
   });

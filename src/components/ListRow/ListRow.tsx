@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import type { ColorName } from '../../constants/theme';
 import { usePalette, useStyles } from '../../hooks/usePalette';
 import { AppText } from '../AppText/AppText';
@@ -14,6 +14,8 @@ interface Props {
   /** A row that can be pressed shows a chevron, unless this is given or null. */
   trailing?: ReactNode;
   stripe?: ColorName;
+  /** It is the one that is open beside the list. */
+  current?: boolean;
   /** Without a card of its own, for use inside a card or a sheet. */
   bare?: boolean;
   onPress?(): void;
@@ -25,6 +27,7 @@ export function ListRow({
   leading,
   trailing,
   stripe,
+  current,
   bare,
   onPress,
 }: Props) {
@@ -32,18 +35,21 @@ export function ListRow({
   const styles = useStyles(listRowStyles);
   const style = [
     styles.row,
-    !bare && styles.card,
+    bare ? onPress && styles.target : styles.card,
+    current && styles.current,
     stripe && [styles.striped, { borderLeftColor: palette[stripe] }],
   ];
+  // Only a row that opens to show the rest is cut short, and large text gets more lines.
+  const lines = onPress && Math.ceil(2 * PixelRatio.getFontScale());
   const content = (
     <>
       {leading}
       <View style={styles.words}>
-        <AppText variant="row" numberOfLines={2}>
+        <AppText variant="row" numberOfLines={lines}>
           {title}
         </AppText>
         {!!detail && (
-          <AppText variant="meta" color="secondary" numberOfLines={2}>
+          <AppText variant="meta" color="secondary" numberOfLines={lines}>
             {detail}
           </AppText>
         )}

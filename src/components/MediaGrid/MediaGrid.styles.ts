@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
   row: { ...COLUMN, paddingBottom: GAP },
   day: { paddingTop: 14, paddingBottom: SPACE.row },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  showAll: { width: '100%' },
   foot: { ...COLUMN, paddingTop: SPACE.row, paddingBottom: SPACE.section },
   // The chips scroll from edge to edge, past the gutter.
   strip: { marginHorizontal: -SPACE.gutter, flexGrow: 0 },

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { Item } from '../../../core/media/model';
+import { Button } from '../Button/Button';
 import { MediaTile } from '../MediaTile/MediaTile';
 import { gridFor, styles } from './MediaGrid.styles';
 
 const PHONE_COLUMN = 320;
+const ROWS_AT_FIRST = 4;
 
-/** A few tiles, sized to fill their rows. */
+/** Tiles sized to fill their rows. Beyond the first few rows, they load when asked for. */
 export function TileSet({
   items,
   onPress,
@@ -15,7 +17,9 @@ export function TileSet({
   onPress(item: Item): void;
 }) {
   const [width, setWidth] = useState(PHONE_COLUMN);
-  const { size } = gridFor(width);
+  const [whole, setWhole] = useState(false);
+  const { columns, size } = gridFor(width);
+  const shown = whole ? items : items.slice(0, columns * ROWS_AT_FIRST);
   return (
     <View
       style={styles.tiles}
@@ -23,9 +27,17 @@ export function TileSet({
         setWidth(last => layout.width || last)
       }
     >
-      {items.map(item => (
+      {shown.map(item => (
         <MediaTile key={item.id} item={item} size={size} onPress={onPress} />
       ))}
+      {shown.length < items.length && (
+        <Button
+          kind="link"
+          label={`Show all ${items.length}`}
+          onPress={() => setWhole(true)}
+          style={styles.showAll}
+        />
+      )}
     </View>
   );
 }

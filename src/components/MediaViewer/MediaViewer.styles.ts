@@ -11,7 +11,6 @@ import {
 export const viewerStyles = (palette: Palette) =>
   StyleSheet.create({
     viewer: { flex: 1, overflow: 'hidden', backgroundColor: palette.matte },
-    whole: { ...FILL },
     middle: {
       ...FILL,
       ...CENTER,

@@ -29,7 +29,11 @@ export const messageStyles = (palette: Palette) =>
       backgroundColor: palette.surface,
       boxShadow: `0 1px 4px ${palette.shadow}`,
     },
-    onSurface: { backgroundColor: palette.background },
+    onSurface: {
+      borderWidth: 1,
+      borderColor: palette.divider,
+      backgroundColor: palette.background,
+    },
     own: { borderBottomRightRadius: TAIL, backgroundColor: palette.primary },
     link: { textDecorationLine: 'underline' },
     note: { ...ROW, gap: 8 },

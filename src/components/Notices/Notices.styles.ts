@@ -14,7 +14,7 @@ export const noticeStyles = (palette: Palette) =>
       borderRadius: RADIUS.card,
       borderWidth: 1,
       borderColor: palette.border,
-      backgroundColor: palette.overlay,
+      backgroundColor: palette.matte,
     },
     failed: { borderColor: palette.danger, backgroundColor: palette.danger },
   });

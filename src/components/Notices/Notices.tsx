@@ -5,8 +5,8 @@ import { useStyles } from '../../hooks/usePalette';
 import { AppText } from '../AppText/AppText';
 import { noticeStyles } from './Notices.styles';
 
-/** Below the header, so that a notice covers no button. */
-const TOP_OFFSET = 76;
+/** Below a call's header and its first labels, so that a notice hides neither Leave nor REC. */
+const TOP_OFFSET = 112;
 
 function Notice({
   text,

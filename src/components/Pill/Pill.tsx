@@ -22,6 +22,7 @@ export function Pill({ label, tone = 'grey', icon: Icon }: Props) {
       <AppText
         variant="tag"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         style={[styles.label, { color: ink }]}
       >
         {label}

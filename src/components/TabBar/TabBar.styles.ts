@@ -20,7 +20,7 @@ export const tabBarStyles = (palette: Palette) =>
     logo: { alignItems: 'center', paddingVertical: 28 },
     tab: { ...CENTER, gap: 4, height: 70, borderRadius: RADIUS.row },
     inBar: { flex: 1 },
-    low: { flexDirection: 'row', gap: 10, height: TARGET },
+    low: { flexDirection: 'row', gap: 14, height: TARGET },
     icon: {
       paddingVertical: 4,
       paddingHorizontal: 16,

@@ -4,7 +4,7 @@ import { RADIUS, ROW, type Palette } from '../../constants/theme';
 export const uploadListStyles = (palette: Palette) =>
   StyleSheet.create({
     list: {
-      gap: 10,
+      gap: 16,
       padding: 12,
       borderWidth: 1,
       borderColor: palette.divider,

@@ -200,4 +200,3 @@ export function useManualEditor(id: string, opened: Edit) {
     stepActions,
   };
 }
-export type ManualEditor = ReturnType<typeof useManualEditor>;

@@ -1,4 +1,3 @@
-import type { User } from '../../../core/accounts/model';
 import type { Session } from '../../../core/calls/model';
 import { tookPart } from '../../../core/chat/model';
 import { mayManage, type Item } from '../../../core/media/model';
@@ -8,6 +7,7 @@ import {
   shareWithOrganisation,
 } from '../../services/media/items';
 import { notify } from '../../services/notices';
+import { useNames } from '../chat/useNames';
 import { useMember } from '../useAccount';
 import { useDocument } from '../useDocument';
 
@@ -15,13 +15,13 @@ import { useDocument } from '../useDocument';
 export function useItemDetails(item: Item) {
   const member = useMember();
   const { id, ownerId, sessionId } = item;
-  const owner = useDocument<User>(`users/${ownerId}`);
+  const names = useNames([ownerId]);
   const session = useDocument<Session>(
     sessionId && `sessions/${sessionId}`,
   ).value;
   const manages = mayManage(member, item);
   return {
-    ownerName: owner.value?.displayName ?? (owner.error ? member.orgName : ''),
+    ownerName: names[ownerId],
     session,
     manages,
     mayTag: manages || (!!session && tookPart(session, member.id)),

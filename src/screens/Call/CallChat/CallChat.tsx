@@ -30,7 +30,12 @@ function Frame({
       {children}
     </Sheet>
   ) : (
-    <View role="region" aria-label="Chat" style={styles.panel}>
+    <View
+      role="region"
+      aria-label="Chat"
+      aria-busy={!chat.started}
+      style={styles.panel}
+    >
       <AppText role="heading" variant="section" style={styles.heading}>
         Chat
       </AppText>

@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 export const styles = StyleSheet.create({
   heading: { marginTop: 8 },
   actions: { gap: 12 },
-  actionsWide: { flexDirection: 'row', alignItems: 'flex-start', gap: 16 },
-  half: { flex: 1, gap: 6 },
+  actionsAcross: { flexDirection: 'row', alignItems: 'flex-start', gap: 16 },
+  third: { flex: 1, gap: 6 },
 });

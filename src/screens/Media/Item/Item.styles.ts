@@ -1,17 +1,5 @@
 import { StyleSheet } from 'react-native';
-import {
-  RADIUS,
-  ROW,
-  SPACE,
-  TARGET,
-  type Palette,
-} from '../../../constants/theme';
-
-const STEP = {
-  position: 'absolute',
-  top: '50%',
-  marginTop: -TARGET / 2,
-} as const;
+import { RADIUS, ROW, SPACE, type Palette } from '../../../constants/theme';
 
 export const itemStyles = (palette: Palette) =>
   StyleSheet.create({
@@ -23,11 +11,13 @@ export const itemStyles = (palette: Palette) =>
       marginHorizontal: 10,
       borderRadius: RADIUS.card,
     },
-    previous: { ...STEP, left: 8 },
-    next: { ...STEP, right: 8 },
+    // In the corners, where they cover neither the subject nor a message.
+    previous: { position: 'absolute', bottom: 10, left: 10 },
+    next: { position: 'absolute', bottom: 10, right: 10 },
     below: { flexGrow: 0, maxHeight: '40%' },
-    beside: { flexGrow: 0, width: 320 },
+    beside: { flexGrow: 0, width: 360 },
     panel: {
+      width: 320,
       marginRight: 10,
       paddingTop: 8,
       borderRadius: RADIUS.card,

@@ -15,10 +15,12 @@ export function Reconnecting() {
     <View style={styles.veil}>
       <View role="alert" style={styles.reconnecting}>
         <ActivityIndicator aria-hidden color={palette.link} />
-        <AppText variant="title">Reconnecting</AppText>
-        <AppText color="secondary" centered>
-          Marks that you draw now are sent when you are back.
-        </AppText>
+        <View style={styles.shrink}>
+          <AppText variant="section">Reconnecting</AppText>
+          <AppText variant="meta">
+            Marks that you draw now are sent when you are back.
+          </AppText>
+        </View>
       </View>
     </View>
   );

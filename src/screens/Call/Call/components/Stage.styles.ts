@@ -48,21 +48,24 @@ export const stageStyles = (palette: Palette) =>
     veil: {
       ...FILL,
       alignItems: 'center',
-      // The middle stays free for drawing.
+      // The middle stays free for drawing, and the bottom for the colours and the shutter.
       justifyContent: 'flex-end',
       padding: 12,
+      paddingBottom: 84,
       backgroundColor: palette.shadow,
       pointerEvents: 'none',
     },
     reconnecting: {
-      alignItems: 'center',
-      gap: 4,
-      maxWidth: 280,
-      padding: 14,
+      ...ROW,
+      gap: 14,
+      maxWidth: '100%',
+      paddingHorizontal: 16,
+      paddingVertical: 12,
       borderRadius: RADIUS.card,
       backgroundColor: palette.overlay,
     },
 
+    shrink: { flexShrink: 1 },
     pointer: {
       position: 'absolute',
       alignItems: 'center',

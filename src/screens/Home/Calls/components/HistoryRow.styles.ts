@@ -2,6 +2,13 @@ import { StyleSheet } from 'react-native';
 import { ROW } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  counts: { ...ROW, gap: 10 },
+  counts: {
+    ...ROW,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    maxWidth: '40%',
+    columnGap: 10,
+    rowGap: 4,
+  },
   count: { ...ROW, gap: 4 },
 });

@@ -12,12 +12,12 @@ import { SelfAssistanceRow } from './SelfAssistanceRow';
 
 export function StartActions() {
   const navigation = useNavigation<MemberNavigation>();
-  const { wide } = useLayout();
+  const { across } = useLayout();
   const start = useNewSession('call');
 
   return (
-    <View style={wide ? styles.actionsWide : styles.actions}>
-      <View style={wide ? styles.half : styles.actions}>
+    <View style={across ? styles.actionsAcross : styles.actions}>
+      <View style={across ? styles.third : styles.actions}>
         <Button
           label="New call"
           icon={Video}
@@ -26,10 +26,10 @@ export function StartActions() {
         />
         <ErrorText message={start.error} />
       </View>
-      <View style={wide && styles.half}>
+      <View style={across && styles.third}>
         <JoinWithCode onFound={call => navigation.navigate('Room', call)} />
       </View>
-      <View style={wide && styles.half}>
+      <View style={across && styles.third}>
         <SelfAssistanceRow />
       </View>
     </View>

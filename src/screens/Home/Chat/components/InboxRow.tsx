@@ -47,7 +47,7 @@ export function InboxRow({ chat, unread, isOpen, onPress }: Props) {
   const title = useChatTitle(chat);
   return (
     <ListRow
-      stripe={isOpen ? 'primary' : 'surface'}
+      current={isOpen}
       leading={<ChatAvatar chat={chat} title={title} />}
       title={title}
       detail={usePreview(chat)}

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { MAX_STEPS } from '../../../../../core/manuals/limits';
 import { ActionBar } from '../../../../components/ActionBar/ActionBar';
@@ -21,12 +21,16 @@ import type { MemberNavigation } from '../../../../types/navigation';
 import { styles } from '../EditManual.styles';
 import { StepCard } from './StepCard';
 
+const STEPS_AT_FIRST = 4;
+
 export function Editor({ id, opened }: { id: string; opened: Edit }) {
   const navigation = useNavigation<MemberNavigation>();
   const editor = useManualEditor(id, opened);
   const { base, draft, notice, ending } = editor;
   const [asking, setAsking] = useState<'discard' | 'delete'>();
   const scroller = useRef<ScrollView>(null);
+  // A long manual shows its top before the rest is built.
+  const built = useDeferredValue(Infinity, STEPS_AT_FIRST);
   const stopAsking = () => setAsking(undefined);
 
   usePreventRemove(editor.changed, () => setAsking('discard'));
@@ -81,7 +85,7 @@ export function Editor({ id, opened }: { id: string; opened: Edit }) {
         <View style={styles.steps}>
           <NoNetworkBanner consequence="Your changes stay on this device until you can save." />
           {!!notice && <Banner icon={Info} text={notice} />}
-          {draft.steps.map((step, index) => (
+          {draft.steps.slice(0, built).map((step, index) => (
             <StepCard
               key={step.id}
               step={step}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -27,7 +28,7 @@ import { useLayout } from '../../../../hooks/useLayout';
 import { useStyles } from '../../../../hooks/usePalette';
 import type { MemberNavigation } from '../../../../types/navigation';
 import { available } from '../../../../utils/controls';
-import { fileSize } from '../../../../utils/media';
+import { fileSize, kindName } from '../../../../utils/media';
 import { itemStyles } from '../Item.styles';
 
 const facts = ({ width, height, sizeBytes }: Item) =>
@@ -95,8 +96,14 @@ export function ItemDetails({
       />
       <ListRow
         bare
-        leading={<Avatar name={ownerName} />}
-        title={ownerName}
+        leading={
+          ownerName ? (
+            <Avatar name={ownerName} />
+          ) : (
+            <IconTile icon={Info} tone="grey" />
+          )
+        }
+        title={ownerName ?? kindName(item)}
         detail={facts(item)}
         trailing={
           measurementMm !== null && (
