@@ -1,30 +1,45 @@
-// `npm run screenshots -- DIR [TOUR...]` captures every screen at phone and PC size, light and dark.
+// `npm run screenshots -- DIR [TOUR...] [SIZE...]` captures every screen and state, light and dark.
+// The sizes are `phone` and `pc` unless others are named: `small` or `landscape`.
 import path from 'node:path';
 import { openBrowserBench } from '../bench/support/browser';
 import { SetupProblem } from '../dev/stack/prerequisites';
 import { fail, shutDown } from '../dev/stack/shutdown';
-import { openApp } from './support/browser/app';
+import { openApp, SCREENS } from './support/browser/app';
 import { newTeam } from './support/people';
 import { TOURS } from './support/tour';
-import { inLooks, LOOKS } from './support/tour/look';
+import { createGuide, type Look } from './support/tour/guide';
 
-async function main([folder, ...chosen]: string[]) {
-  if (!folder) {
-    throw new SetupProblem('Name a folder: npm run screenshots -- DIR');
+async function main([folder, ...names]: string[]) {
+  const known = Object.keys({ ...TOURS, ...SCREENS });
+  if (!folder || names.some(name => !known.includes(name))) {
+    throw new SetupProblem(
+      `Name a folder, and then any of: ${known.join(', ')}`,
+    );
   }
+  function chosen(from: object, usual: string[]) {
+    const named = names.filter(name => name in from);
+    return named.length > 0 ? named : usual;
+  }
+  const looks = chosen(SCREENS, ['phone', 'pc']).flatMap(
+    size =>
+      [
+        [size, 'light'],
+        [size, 'dark'],
+      ] as Look[],
+  );
   const { browser } = await openBrowserBench();
-  for (const tour of chosen.length > 0 ? chosen : Object.keys(TOURS)) {
-    await TOURS[tour]({
-      team: await newTeam(),
-      open: options => openApp(browser, options),
-      async stop(page, name, shows) {
-        await inLooks(page, shows, LOOKS, look =>
-          page.screenshot({ path: path.join(folder, `${name}.${look}.png`) }),
-        );
-        console.log(name);
-      },
-    });
+  for (const tour of chosen(TOURS, Object.keys(TOURS))) {
+    await TOURS[tour](
+      createGuide({
+        team: await newTeam(),
+        open: options => openApp(browser, options),
+        looks: () => looks,
+        inspect: (page, title) =>
+          page.screenshot({ path: path.join(folder, `${title}.png`) }),
+      }),
+    );
     await Promise.all(browser.contexts().map(context => context.close()));
+    console.log(tour);
   }
   await shutDown(0);
 }
