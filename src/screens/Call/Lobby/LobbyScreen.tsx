@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import * as z from 'zod';
 import type { CallPreview } from '../../../../core/calls/api';
@@ -19,17 +19,18 @@ import { useWatched } from '../../../hooks/useWatched';
 import type { LocalMedia } from '../../../services/call/localMedia';
 import { peopleCount } from '../../../utils/format';
 import { InputProblems } from '../Devices/InputProblems';
-import { InviteSheet } from '../Invite/InviteSheet';
 import { CameraPreview } from './components/CameraPreview';
 import { lobbyStyles } from './Lobby.styles';
 
 const lobbyForm = z.object({ title: titleField });
 
-interface Props {
+export interface LobbyProps {
   preview: CallPreview;
   media: LocalMedia;
   onJoin(title?: string): Promise<void>;
   onBack(): void;
+  /** Members hand it in, so that guests never download it. */
+  InviteSheet?: ComponentType<{ sessionId: string; onClose(): void }>;
   /** Shown once the camera and the microphone have been tried. */
   children?: ReactNode;
 }
@@ -39,8 +40,9 @@ export function LobbyScreen({
   media,
   onJoin,
   onBack,
+  InviteSheet,
   children,
-}: Props) {
+}: LobbyProps) {
   const styles = useStyles(lobbyStyles);
   const { wide, short } = useLayout();
   const { ready, cameraProblem } = useWatched(media.state);
@@ -118,7 +120,7 @@ export function LobbyScreen({
           />
         </View>
       </View>
-      {inviting && (
+      {inviting && InviteSheet && (
         <InviteSheet
           sessionId={preview.sessionId}
           onClose={() => setInviting(false)}

@@ -4,6 +4,7 @@ import { notify } from '../../../services/notices';
 import type { CallEnding } from '../../../types/call';
 import type { MemberScreenProps } from '../../../types/navigation';
 import { SelfCheck } from '../../Self/Check/SelfCheck';
+import { InviteSheet } from '../Invite/InviteSheet';
 import { Room } from '../Room/Room';
 
 const loadCall = () =>
@@ -39,6 +40,7 @@ export default function MemberRoomScreen({
       loadCall={loadCall}
       onBack={navigation.goBack}
       SelfCheck={SelfCheck}
+      InviteSheet={InviteSheet}
       onOver={setEnding}
     />
   );

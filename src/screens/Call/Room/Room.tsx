@@ -8,9 +8,9 @@ import { useRoom } from '../../../hooks/call/useRoom';
 import { useLoaded } from '../../../hooks/useLoaded';
 import type { LocalMedia } from '../../../services/call/localMedia';
 import type { CallEnding } from '../../../types/call';
-import { LobbyScreen } from '../Lobby/LobbyScreen';
+import { LobbyScreen, type LobbyProps } from '../Lobby/LobbyScreen';
 
-interface Props {
+interface Props extends Pick<LobbyProps, 'InviteSheet'> {
   sessionId: string;
   token?: string;
   /** Gives the call screen for this kind of user. It loads while they are in the Lobby. */
@@ -28,6 +28,7 @@ function LobbyOrCall({
   preview,
   loadCall,
   SelfCheck,
+  InviteSheet,
   onBack,
   media,
   call,
@@ -51,6 +52,7 @@ function LobbyOrCall({
       media={media}
       onJoin={title => join(media, title)}
       onBack={onBack}
+      InviteSheet={InviteSheet}
     >
       {SelfCheck && preview.kind === 'self' && (
         <SelfCheck sessionId={preview.sessionId} media={media} />
