@@ -9,19 +9,17 @@ import { fitPicture } from '../../../core/marks/space';
 const SIZE = { width: 160, height: 90 };
 
 const place = fc.integer({ min: -20, max: 120 }).map(value => value / 100);
-const tick = fc
-  .tuple(place, place)
-  .map(([x, y]) =>
-    shapeOf(
-      {
-        type: 'stroke',
-        points: [x, y, x + 0.1, y + 0.15],
-        color: '#22D3EE',
-        width: 7,
-      },
-      fitPicture(SIZE, SIZE),
-    ),
-  );
+const tick = fc.tuple(place, place).map(([x, y]) =>
+  shapeOf(
+    {
+      type: 'stroke',
+      points: [x, y, x + 0.1, y + 0.15],
+      color: '#22D3EE',
+      width: 7,
+    },
+    fitPicture(SIZE, SIZE),
+  ),
+);
 
 function burned(patches) {
   const picture = blackPicture(SIZE);
