@@ -41,7 +41,8 @@ const initialState: Board = {
   undo: { live: [], frozen: [] },
 };
 
-function settle(board: Board, mark: Mark) {
+/** `newer` is how many of one's marks on its layer were drawn after it. */
+function settle(board: Board, mark: Mark, newer = 0) {
   const isNew = !board.marks[mark.id] || mark.id in board.unconfirmed;
   if (!isNew || board.deleted[mark.id]) {
     return;
@@ -49,9 +50,9 @@ function settle(board: Board, mark: Mark) {
   board.marks[mark.id] = mark;
   delete board.unconfirmed[mark.id];
   if (mark.authorId === board.uid) {
-    board.undo[layerOf(mark)] = [...board.undo[layerOf(mark)], mark.id].slice(
-      -UNDO_DEPTH,
-    );
+    const stack = board.undo[layerOf(mark)];
+    stack.splice(Math.max(0, stack.length - newer), 0, mark.id);
+    board.undo[layerOf(mark)] = stack.slice(-UNDO_DEPTH);
   }
 }
 
@@ -114,8 +115,15 @@ export const boardSlice = createSlice({
     markRefused: (board, { payload }: PayloadAction<string>) =>
       remove(board, payload),
     marksStored(board, { payload }: PayloadAction<WithId<Annotation>[]>) {
+      // One's own marks that are new here date from before this join.
+      const newer = {
+        live: board.undo.live.length,
+        frozen: board.undo.frozen.length,
+      };
       payload.forEach(mark =>
-        mark.deleted ? bury(board, mark.id) : settle(board, mark),
+        mark.deleted
+          ? bury(board, mark.id)
+          : settle(board, mark, newer[layerOf(mark)]),
       );
     },
     marksHidden(

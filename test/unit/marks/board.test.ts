@@ -180,3 +180,11 @@ test('a channel message cannot name its author, and a malformed one is dropped',
     { seed: 5 },
   );
 });
+
+test('after a rejoin, undo starts with what was drawn before the stored marks came', () => {
+  const state = after(
+    markFinished(mark('new')),
+    marksStored([mark('oldest'), mark('old'), mark('new')]),
+  );
+  expect(undoOrder(state, 'live')).toEqual(['new', 'old', 'oldest']);
+});
