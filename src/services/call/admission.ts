@@ -1,6 +1,7 @@
 import { waitForPendingWrites } from 'firebase/firestore';
 import { v4 as uuid } from 'uuid';
 import type { CallPreview } from '../../../core/calls/api';
+import { RECONNECT_LIMIT_MS } from '../../../core/calls/limits';
 import type { Session } from '../../../core/calls/model';
 import { peopleOf, rosterAfterJoin } from '../../../core/calls/roster';
 import {
@@ -25,7 +26,6 @@ export interface JoinRequest {
   token?: string;
 }
 
-const LAST_WRITES_MS = 3000;
 /** Offers name this device's addresses, which change as it moves between networks. */
 const OFFERS_KEEP_MS = 30_000;
 
@@ -130,7 +130,7 @@ export function prepareAhead(request: JoinRequest, media: LocalMedia) {
 export async function giveUpSeat(seat: CallSeat) {
   await Promise.race([
     Promise.allSettled([waitForPendingWrites(db())]),
-    pause(LAST_WRITES_MS),
+    pause(RECONNECT_LIMIT_MS),
   ]);
   await Promise.allSettled([askCalls('leave', seat)]);
 }
