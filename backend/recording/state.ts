@@ -43,6 +43,8 @@ export interface Recording {
   carryKey: string | null;
   /** When it was asked for, or last gained a part. */
   progressAt: number;
+  /** When its last chance began, if that is later. */
+  stalledAt?: number;
 }
 
 export const newLease = (): Lease => ({

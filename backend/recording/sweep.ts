@@ -2,11 +2,13 @@ import type { RecordingKey } from '../../core/recording/api';
 import { logFailure } from '../shared/errors';
 import { pagesOf } from '../shared/firestore';
 import type { Crew } from './jobs';
-import { changeInCall, dropLegs, RECORDINGS } from './records';
+import { changeInCall, dropLegs, RECORDINGS, workFolder } from './records';
 import type { Lease, Recording } from './state';
 
 /** How long a recording may go without progress, before it has begun and after. */
-const PATIENCE_MS = { starting: 90_000, started: 15 * 60_000 };
+const PATIENCE_MS = { starting: 90_000, started: 10 * 60_000 };
+/** An outage also stops progress. So one that has begun then gets this long, with the functions and the store running. */
+const LAST_CHANCE_MS = 5 * 60_000;
 
 const hasRunOut = (lease: Lease | null) => !!lease && lease.until < Date.now();
 
@@ -15,17 +17,36 @@ const isStuck = ({ outcome, startedAt, progressAt }: Recording) =>
   Date.now() - progressAt >
     PATIENCE_MS[startedAt === null ? 'starting' : 'started'];
 
-const rescue = (crew: Crew, key: RecordingKey) =>
-  changeInCall(crew, key, (recording, change) => {
+function judgeStuck(recording: Recording, storeAnswers: boolean) {
+  const { startedAt, progressAt, stalledAt = 0 } = recording;
+  if (startedAt !== null && (!storeAnswers || stalledAt < progressAt)) {
+    recording.stalledAt = storeAnswers ? Date.now() : 0;
+  } else if (Date.now() - stalledAt > LAST_CHANCE_MS) {
+    recording.outcome = 'failed';
+  }
+}
+
+async function rescue(crew: Crew, key: RecordingKey, stuck: boolean) {
+  const storeAnswers =
+    stuck &&
+    (await crew.ports
+      .blobs()
+      .list(workFolder(key.recordingId))
+      .then(
+        () => true,
+        () => false,
+      ));
+  await changeInCall(crew, key, (recording, change) => {
     recording.recorderDown ||= hasRunOut(recording.legs[0]);
     dropLegs(recording, change, recording.legs.filter(hasRunOut));
     if (hasRunOut(recording.finisher)) {
       recording.finisher = null;
     }
     if (isStuck(recording)) {
-      recording.outcome = 'failed';
+      judgeStuck(recording, storeAnswers);
     }
   });
+}
 
 /** Replaces work that went silent and that the queue did not run again, and fails what is stuck. */
 export async function sweepRecordings(crew: Crew) {
@@ -35,8 +56,9 @@ export async function sweepRecordings(crew: Crew) {
         const recording = stored.data() as Recording;
         const { sessionId, legs, finisher } = recording;
         const key = { sessionId, recordingId: stored.id };
-        if (isStuck(recording) || [...legs, finisher].some(hasRunOut)) {
-          await rescue(crew, key).catch(
+        const stuck = isStuck(recording);
+        if (stuck || [...legs, finisher].some(hasRunOut)) {
+          await rescue(crew, key, stuck).catch(
             logFailure('A recording could not be swept', key),
           );
         }

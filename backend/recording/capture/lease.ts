@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
+import { pause } from '../../../core/serial';
 import type { SessionChange } from '../../calls/change';
 import { sessionPart, type StoredSession } from '../../calls/sessions';
 import type { Crew, Job } from '../jobs';
@@ -13,8 +14,12 @@ import {
 } from '../records';
 import type { Segment } from '../segment';
 import type { Plan } from '../settings';
-import { LEASE_MS, newLeg, type Recording } from '../state';
+import { LEASE_MS, newLeg, RENEW_EVERY_MS, type Recording } from '../state';
 import type { RecorderSeat } from './capture';
+
+/** How long a segment waits in memory for a store that is down. */
+const STORE_PATIENCE_MS = 5 * 60_000;
+const STORE_AGAIN_MS = 1000;
 
 /** A leg's seat, and all that it writes. Once it has lost its lease, it changes nothing in the call. */
 export class LegLease {
@@ -113,7 +118,7 @@ export class LegLease {
     const { from, to } = segment;
     const { recordingId } = this.job;
     const blobs = this.crew.ports.blobs();
-    const key = await storeValue(blobs, recordingId, segment);
+    const key = await this.upload(segment);
     const listed = await changeRecording(this.crew, this.job, ({ waiting }) => {
       waiting.push({ from, to, key });
     });
@@ -128,6 +133,21 @@ export class LegLease {
       dropLegs(recording, change, [recording.legs[own]]);
       recording.recorderDown ||= recording.legs.length === 0;
     });
+  }
+
+  private async upload(segment: Segment) {
+    const blobs = this.crew.ports.blobs();
+    for (let waitMs = STORE_AGAIN_MS; ; waitMs *= 2) {
+      try {
+        return await storeValue(blobs, this.job.recordingId, segment);
+      } catch (error) {
+        if (Date.now() > segment.to + STORE_PATIENCE_MS) {
+          throw error;
+        }
+      }
+      await this.renew();
+      await pause(Math.min(waitMs, RENEW_EVERY_MS));
+    }
   }
 
   /** `own` is this leg's place among the recording's legs. */

@@ -1,3 +1,4 @@
+import { removeUnpublished } from '../../media/items';
 import { logFailure } from '../../shared/errors';
 import { db } from '../../shared/firestore';
 import type { Crew, Job } from '../jobs';
@@ -89,6 +90,7 @@ async function work(job: Job, crew: Crew, earlierTries: number) {
     } else {
       if (step) {
         await crew.ports.blobs().removeFolder(workFolder(recordingId));
+        await removeUnpublished(crew.ports.blobs(), recordingId);
         await db().recursiveDelete(recordingRef(recordingId));
       }
       return;

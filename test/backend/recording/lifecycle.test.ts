@@ -159,18 +159,64 @@ test('a recorder that cannot be queued, or that hears nobody, is a failure', asy
   expect(await states()).toEqual(['failed', 'failed']);
 });
 
-test('a recording that makes no progress fails, and does not process for ever', async () => {
-  const { crew, leg, ...call } = await recordedCall();
+/** A stopped recording, and a way to sweep it after some minutes without progress. */
+async function stalledCall() {
+  const call = await recordedCall();
   await call.end();
-  await leg.close();
-  await changeRecording(crew, leg.job, recording => {
-    recording.finisher.until = 0;
-    recording.progressAt -= 16 * 60_000;
-  });
-  await sweepRecordings(crew);
+  await call.leg.close();
+  async function sweepAfter(minutes: number) {
+    await changeRecording(call.crew, call.leg.job, recording => {
+      recording.finisher.until = 0;
+      recording.progressAt -= minutes * 60_000;
+      recording.stalledAt &&= recording.stalledAt - minutes * 60_000;
+    });
+    await sweepRecordings(call.crew);
+  }
+  return { ...call, sweepAfter };
+}
+
+const storeDown = () => Promise.reject(new Error('Store down'));
+
+test('a recording that makes no progress fails, and does not process for ever', async () => {
+  const call = await stalledCall();
+  const halfPublished = `media/${call.leg.job.recordingId}/`;
+  await blobs.write(
+    `${halfPublished}original`,
+    Buffer.from('MP4'),
+    'video/mp4',
+  );
+  await call.sweepAfter(10);
+  await call.sweepAfter(5);
   await call.finish();
   expect(await call.states()).toEqual(['failed']);
+  expect(await blobs.list(halfPublished)).toEqual([]);
   await call.expectCleared();
+});
+
+test('a long outage of the store or the functions does not fail a recording', async () => {
+  const { crew, ...call } = await stalledCall();
+  crew.ports.blobs = () => ({ list: storeDown });
+  await call.sweepAfter(60);
+  await call.sweepAfter(60);
+  crew.ports.blobs = () => blobs;
+  await call.sweepAfter(60);
+  await call.finish();
+  expect(await call.item()).toMatchObject({ durationMs: 1000 });
+});
+
+test('a segment waits for a store that is down, though not for ever', async () => {
+  const { crew, leg, from, ...call } = await recordedCall();
+  const write = jest.fn(blobs.write).mockImplementationOnce(storeDown);
+  crew.ports.blobs = () => ({ ...blobs, write });
+  await leg.store(gapSegment({ from: from + 1000, to: from + 2000 }));
+  write.mockImplementationOnce(storeDown);
+  await expect(leg.store(gapSegment({ from: 0, to: 1 }))).rejects.toThrow(
+    'Store down',
+  );
+  await call.end();
+  await leg.close();
+  await call.finish();
+  expect(await call.item()).toMatchObject({ durationMs: 2000 });
 });
 
 test.each([
