@@ -10,6 +10,7 @@ import {
 import { pipeline } from 'node:stream/promises';
 import { SECRET_HEADER } from '../../backend/media/blobs';
 import { originOf } from '../addresses';
+import { isStopped } from '../stack/outage';
 import type { Stack } from '../stack/stack';
 import type { StandIn } from '../stack/standIns';
 import { pathOf, storeFile, typeOf } from './diskStore';
@@ -62,11 +63,25 @@ function rangeOf(header: string | undefined, size: number) {
   return to ? { start: Math.max(0, size - Number(to)), end: size - 1 } : null;
 }
 
+function failIfStopped(stack: Stack) {
+  if (isStopped(stack, 'store')) {
+    throw new Error('The store is stopped.');
+  }
+}
+
+async function* bodyOf(stack: Stack, request: IncomingMessage) {
+  for await (const chunk of request) {
+    failIfStopped(stack);
+    yield chunk;
+  }
+}
+
 async function handle(
   stack: Stack,
   request: IncomingMessage,
   response: ServerResponse,
 ) {
+  failIfStopped(stack);
   response.setHeaders(COMMON_HEADERS);
   if (request.method === 'OPTIONS') {
     return answer(response, 200);
@@ -84,7 +99,7 @@ async function handle(
       stack,
       key,
       String(request.headers['content-type']),
-      draft => pipeline(request, createWriteStream(draft)),
+      draft => pipeline(bodyOf(stack, request), createWriteStream(draft)),
     );
     return answer(response, 200);
   }

@@ -1,10 +1,12 @@
 // The dev entry point of the Cloud Functions: the real domains, with local stand-ins.
 import { statSync } from 'node:fs';
+import type { ServerResponse } from 'node:http';
 import { initializeApp } from 'firebase-admin/app';
 import { onRequest } from 'firebase-functions/https';
 import { mountDomains } from '../../backend/mount';
 import { PROJECT_ID } from '../addresses';
 import { deviceItems } from '../deviceStore/function';
+import { stoppable } from '../stack/outage';
 import { currentStack, SERVICE_ACCOUNT } from '../stack/stack';
 import { noteWorker } from '../stack/workers';
 import { localPorts } from './ports';
@@ -19,7 +21,7 @@ if (process.env.FUNCTION_TARGET) {
 const { functions, sweep } = mountDomains(localPorts);
 const builtAt = statSync(__filename).mtimeMs;
 
-export default {
+const all = {
   ...functions,
   deviceItems: deviceItems(localPorts),
   /** Tells which build is loaded, and at /sweep runs the sweep. */
@@ -30,3 +32,7 @@ export default {
     response.json({ builtAt });
   }),
 };
+
+export default stoppable('functions', all, (_, response: ServerResponse) =>
+  response.writeHead(503).end(),
+);

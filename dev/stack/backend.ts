@@ -19,12 +19,14 @@ export const buildBackend = (stack: Stack) =>
     process.versions.node.split('.')[0],
   );
 
+/** Starts a worker for a function, unless one is idle. */
+export const wake = (stack: Stack, name: string) =>
+  fetch(functionUrl(stack, name), { method: 'OPTIONS' });
+
 export const warmUp = (stack: Stack) =>
   Promise.all([
     runSweep(),
-    ...Array.from({ length: WARM_CALL_WORKERS }, () =>
-      fetch(functionUrl(stack, 'calls'), { method: 'OPTIONS' }),
-    ),
+    ...Array.from({ length: WARM_CALL_WORKERS }, () => wake(stack, 'calls')),
   ]);
 
 /** Starts the emulators and the stand-ins, with no data. They stop when this process does. */

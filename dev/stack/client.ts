@@ -33,6 +33,20 @@ export async function serveLiveClient(stack: Stack) {
   await server.warmupRequest('/main.ts');
 }
 
+/** Builds the index.html in `root` beside the built client, which serves it at the path given. */
+export async function buildPage(stack: Stack, root: string) {
+  const { build } = await import('vite');
+  const base = `/${path.basename(root)}/`;
+  const outDir = path.join(stack.folder, 'client', base);
+  await build({
+    ...configFor(stack),
+    root,
+    base,
+    build: { outDir, minify: false, reportCompressedSize: false },
+  });
+  return `${base}index.html`;
+}
+
 /** Serves an optimised build, as tests and benchmarks need. */
 export async function serveBuiltClient(stack: Stack) {
   const { build, preview } = await import('vite');

@@ -8,7 +8,7 @@ import {
 import path from 'node:path';
 import type { Stack } from './stack';
 
-function listOf({ folder }: Stack, functionName: string) {
+function listOf({ folder }: Stack, functionName = '') {
   const list = path.join(folder, 'workers', functionName);
   mkdirSync(list, { recursive: true });
   return list;
@@ -36,3 +36,6 @@ export function workersOf(stack: Stack, functionName: string) {
     })
     .map(Number);
 }
+
+export const everyWorker = (stack: Stack) =>
+  readdirSync(listOf(stack)).flatMap(name => workersOf(stack, name));

@@ -19,7 +19,11 @@ export const DOMAINS = readdirSync(CORE).filter(domain =>
 );
 
 const nested = (depth: number) => (depth ? { deeper: nested(depth - 1) } : {});
-const OVERSIZED = ['a'.repeat(300_000), Array(50_000).fill('a'), nested(300)];
+export const OVERSIZED = [
+  'a'.repeat(300_000),
+  Array(50_000).fill('a'),
+  nested(300),
+];
 const ODD = [
   '',
   'nothing-here',

@@ -4,6 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 export async function until<T>(
   check: () => T | Promise<T>,
   limitMs = 30_000,
+  everyMs = 50,
 ): Promise<NonNullable<T>> {
   const deadline = Date.now() + limitMs;
   let cause;
@@ -16,7 +17,7 @@ export async function until<T>(
     } catch (error) {
       cause = error;
     }
-    await delay(50);
+    await delay(everyMs);
   } while (Date.now() < deadline);
   throw new Error(`Still not true after ${limitMs} ms: ${check}`, { cause });
 }
