@@ -7,6 +7,7 @@ import type {
 import { originOf } from '../../../dev/addresses';
 import { PASSWORD } from '../../../dev/logins';
 import { currentStack } from '../../../dev/stack/stack';
+import { removeDeadListeners } from './listenStream';
 
 export const SCREENS = {
   phone: {
@@ -122,6 +123,7 @@ export async function openApp(
     });
   await setNetwork();
 
+  await removeDeadListeners(page);
   await prepare?.(page);
   await page.goto(path);
   return Object.assign(page, { setNetwork, devTools: session, problems });
