@@ -79,6 +79,8 @@ export function useListOf<T>(
     const pages = watch.current;
     if (paused && pages) {
       pages.stop();
+      // It may not be empty any more when it shows again.
+      setListing(kept => (kept?.items.length ? kept : undefined));
       return () => (watch.current === pages ? pages.resume?.() : undefined);
     }
   }, [paused]);

@@ -37,7 +37,8 @@ export function OwnDeletion() {
           bare
           leading={<IconTile icon={UserX} tone="red" />}
           title="Request data deletion"
-          onPress={() => setAsking(true)}
+          // Not before it is known that there is none already.
+          onPress={request === null ? () => setAsking(true) : undefined}
         />
       )}
       <ErrorText message={error} />
