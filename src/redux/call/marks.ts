@@ -3,7 +3,7 @@ import type { Mark } from '../../../core/marks/model';
 import { askCalls } from '../../services/call/entry';
 import {
   deleteOwnMark,
-  isMarkStored,
+  readMark,
   saveMark,
 } from '../../services/marks/annotations';
 import { Problem } from '../../utils/errors';
@@ -11,11 +11,34 @@ import {
   markFinished,
   markRefused,
   marksHidden,
+  marksStored,
   marksUnhidden,
   nextToUndo,
 } from '../slices/board';
 import type { Thunk } from '../store';
 import type { LiveCall } from './joinCall';
+
+/**
+ * What became of a mark whose write was refused. A write that is sent again after a cut is refused because
+ * the first one arrived, and while it waited, it kept the mark's deletion from the listener.
+ */
+const lookUp =
+  (
+    { seat }: LiveCall,
+    id: string,
+  ): Thunk<Promise<'deleted' | 'missing' | 'standing'>> =>
+  dispatch =>
+    readMark(seat.sessionId, id).then(
+      stored => {
+        if (stored?.deleted) {
+          dispatch(marksStored([stored]));
+          return 'deleted';
+        }
+        return stored ? 'standing' : 'missing';
+      },
+      // Without a seat it cannot be read, and gets the benefit of the doubt.
+      () => 'standing',
+    );
 
 /** Stores a finished mark. While offline the write waits, and its id makes it arrive once. */
 export const storeMark =
@@ -41,8 +64,7 @@ export const storeMark =
       );
     } else {
       await saveMark(sessionId, mark).catch(async () => {
-        // A write that is sent again after a cut is refused because the first one arrived.
-        if (!(await isMarkStored(sessionId, mark.id))) {
+        if ((await dispatch(lookUp(call, mark.id))) === 'missing') {
           withdraw(mark.freezeId ? undefined : 'That mark could not be saved.');
         }
       });
@@ -71,7 +93,11 @@ export const eraseMarks =
     async function deleteOwn({ id, freezeId }: Mark) {
       // A mark on a new freeze is written only once the freeze stands, and its deletion after that.
       if (!freezeId || (await call.freezer.stands(freezeId))) {
-        await deleteOwnMark(sessionId, id).catch(restore([id]));
+        await deleteOwnMark(sessionId, id).catch(async error => {
+          if ((await dispatch(lookUp(call, id))) === 'standing') {
+            restore([id])(error);
+          }
+        });
       }
     }
     const markIds = ids.filter(id => marks[id].authorId !== uid);

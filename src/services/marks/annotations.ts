@@ -1,5 +1,4 @@
 import {
-  getDocFromServer,
   limit,
   onSnapshot,
   serverTimestamp,
@@ -22,6 +21,7 @@ import {
   dataOf,
   docAt,
   readWhenOnline,
+  watchDocument,
   type OnError,
 } from '../documents';
 
@@ -47,12 +47,19 @@ export function saveMark(sessionId: string, { id, ...mark }: Mark) {
   return setDoc(markAt(sessionId, id), annotation);
 }
 
-/** If the server cannot be asked, the mark gets the benefit of the doubt. */
-export const isMarkStored = (sessionId: string, id: string) =>
-  getDocFromServer(markAt(sessionId, id)).then(
-    found => found.exists(),
-    () => true,
-  );
+/** A mark as the server has it, once the server can be reached. */
+export const readMark = (sessionId: string, id: string) =>
+  new Promise<WithId<Annotation> | null>((resolve, reject) => {
+    const stop = watchDocument<Annotation>(
+      markAt(sessionId, id).path,
+      found => {
+        stop();
+        resolve(found);
+      },
+      reject,
+      { fresh: true },
+    );
+  });
 
 export const deleteOwnMark = (sessionId: string, id: string) =>
   updateDoc(markAt(sessionId, id), {
@@ -97,13 +104,14 @@ export function watchMarks(
       ),
       snapshot => {
         onMarks(confirmedIn(snapshot));
-        const times: number[] = snapshot.docs.flatMap(
-          doc => doc.get('changedAt')?.toMillis() ?? [],
-        );
-        const newest = Math.max(...times);
+        const times = (field: keyof Annotation): number[] =>
+          snapshot.docs.flatMap(doc => doc.get(field)?.toMillis() ?? []);
+        // Not by `changedAt`: one's own deletion shows here before the changes that precede it.
+        const newest = Math.max(...times('createdAt'));
         if (
           !snapshot.metadata.fromCache &&
-          times.filter(time => time < newest - OVERLAP_MS).length >= STALE_LIMIT
+          times('changedAt').filter(time => time < newest - OVERLAP_MS)
+            .length >= STALE_LIMIT
         ) {
           watchChanges(newest);
         }
