@@ -1,8 +1,9 @@
+import { addConversation } from '../../../dev/sample/conversations';
 import { addFile } from '../../../dev/sample/items';
 import { seedUsage } from '../../../dev/sample/usage';
 import { field, openTab, SCREENS, type App } from '../browser/app';
 import { newEmail } from '../people';
-import { choose, tap, type Guide } from './guide';
+import { choose, tap, visit, type Guide } from './guide';
 
 async function members({ team, stop, sheet }: Guide, page: App) {
   await stop(page, 'members', 'Rafael Eze');
@@ -22,6 +23,10 @@ async function members({ team, stop, sheet }: Guide, page: App) {
   await tap(page, 'Close');
 
   await choose(page, 'Active');
+  await tap(page, /^Anna Dahl/);
+  await page.getByRole('radio', { name: /^Expert/ }).click();
+  await sheet(page, 'Save role', 'member-step-down', 'Give up the role');
+  await tap(page, 'Close');
   await tap(page, /^Rafael Eze/);
   await stop(page, 'member', 'Save role');
   await tap(page, 'Deactivate');
@@ -58,7 +63,19 @@ async function deletion({ team, stop, sheet }: Guide, page: App) {
   await tap(page, /^Rafael Eze/);
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await stop(page, 'deletion-requests', 'Opened:');
-  await sheet(page, /Review$/, 'deletion-review', 'What will go');
+  await tap(page, /Review$/);
+  await stop(page, 'deletion-review', 'What will go');
+  const chatId = await addConversation(team.orgId, [team.admin, team.expert], {
+    lines: [
+      { from: team.admin, text: 'Is the pump running again?' },
+      { from: team.expert, text: 'Yes.' },
+    ],
+  });
+  await tap(page, 'Delete their data');
+  await choose(page, 'Done');
+  await stop(page, 'deletion-done', 'Deleted user');
+  await visit(page, `/chat/${chatId}`);
+  await stop(page, 'conversation-deleted-user', 'This message was deleted');
 }
 
 export async function administration(guide: Guide) {

@@ -9,7 +9,7 @@ import {
   pressControl,
   startCall,
 } from '../browser/call';
-import { videoSize } from '../browser/links';
+import { shapedLink, videoSize } from '../browser/links';
 import { addText, aimCamera, drag, marks } from '../browser/marks';
 import { ringAround } from '../browser/pixels';
 import { createCall, guestInCall, join, stored } from '../calls';
@@ -170,6 +170,14 @@ export async function inCall({ open, team, stop, sheet }: Guide) {
   await stop(worker, 'call', ['Turn this to off', /^REC /]);
   await sheet(worker, [/^More/, /^Chat/], 'call-chat', 'Checking the teeth');
 
+  await pressControl(expert, 'Point');
+  await stop(worker, 'call-pointer', worker.getByTestId('pointer'), () =>
+    drag(expert, [0.5, 0.4]),
+  );
+  await worker.setNetwork(shapedLink(150));
+  await stop(worker, 'call-weak', 'Weak connection');
+  await worker.setNetwork();
+
   await shareDocument(expert);
   await until(async () => {
     const { width, height } = await videoSize(worker);
@@ -179,6 +187,10 @@ export async function inCall({ open, team, stop, sheet }: Guide) {
   await stop(worker, 'call-screen-share', 'Rafael Eze’s screen');
   await worker.setNetwork(CUT);
   await stop(worker, 'call-reconnecting', 'Reconnecting');
+  await tap(worker, 'Snapshot', 'Leave', 'Leave call');
+  await openTab(worker, 'Gallery');
+  await stop(worker, 'gallery-unsent', button(worker, /^Cancel /));
+  await sheet(worker, /^Cancel /, 'discard-unsent', 'no other copy');
 }
 
 export async function selfAssistance({ open, team, stop, sheet }: Guide) {
@@ -213,6 +225,8 @@ export async function selfAssistance({ open, team, stop, sheet }: Guide) {
 
   await drag(page, [0.4, 0.4], [0.7, 0.4]);
   await waitFor(page, page.locator('[aria-label="Undo"]:enabled'));
+  await aimCamera(page, { x: 1200 }, 2500);
+  await stop(page, 'marks-beyond-edge', page.getByLabel(/^Turn left/));
   // Beyond the machine, the scene is black.
   await aimCamera(page, { x: 9000 });
   await stop(page, 'marks-out-of-sight', 'not in sight');

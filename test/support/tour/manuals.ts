@@ -1,6 +1,8 @@
 import { seedManuals } from '../../../dev/sample/manuals';
 import { field } from '../browser/app';
 import { pictures } from '../browser/gallery';
+import { stored } from '../calls';
+import { signedIn } from '../people';
 import { tap, waitFor, type Guide } from './guide';
 
 export async function manuals({ open, team, stop, sheet }: Guide) {
@@ -29,6 +31,13 @@ export async function manuals({ open, team, stop, sheet }: Guide) {
   await stop(page, 'edit-manual', 'Add step');
   await sheet(page, 'Remove step 1', 'remove-step', 'when you save');
   await sheet(page, 'Delete manual', 'delete-manual', 'Delete for everyone');
+  await page.getByRole('textbox').nth(1).fill('Stop the line first.');
+  const id = page.url().split('/').at(-2);
+  const theirs = await stored(`manuals/${id}`);
+  theirs.steps[0].text = 'Lock out the line first.';
+  await (await signedIn(team.admin)).ask('manuals', 'save', { ...theirs, id });
+  await tap(page, /^(Save|Publish)/);
+  await stop(page, 'edit-manual-clash', 'You both changed this step');
   await tap(page, 'Move step 1 down', 'Back');
   await stop(page, 'discard-changes', 'Discard your changes?');
   await tap(page, 'Discard changes');
