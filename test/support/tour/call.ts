@@ -179,10 +179,7 @@ export async function inCall({ open, team, stop, sheet }: Guide) {
   await worker.setNetwork();
 
   await shareDocument(expert);
-  await until(async () => {
-    const { width, height } = await videoSize(worker);
-    return width > height;
-  });
+  await until(async () => (await videoSize(worker)).width === 640);
   await expectPicture(worker);
   await stop(worker, 'call-screen-share', 'Rafael Eze’s screen');
   await worker.setNetwork(CUT);
