@@ -34,7 +34,9 @@ export function MessageList({ thread, ...look }: MessageListProps) {
   const [farBack, setFarBack] = useState(false);
   const [newest] = thread.items;
   const justWritten = newest?.status === 'sending' && newest.id;
-  const status = <ListStatus list={thread} empty={EMPTY} />;
+  // A spinner out of sight would still have the screen drawn 60 times a second.
+  const hasMore = thread.hasMore && farBack;
+  const status = <ListStatus list={{ ...thread, hasMore }} empty={EMPTY} />;
 
   useEffect(() => {
     if (justWritten && offset.current > 0) {
