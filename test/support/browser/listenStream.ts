@@ -86,6 +86,7 @@ async function removeListeners({ targets, url, opening, lastPost }: Stream) {
  * so every cut would slow it for good. This removes them, in place of the page's own goodbye.
  */
 export function removeDeadListeners(page: Page) {
-  watchListeners(page, old => removeListeners(old).catch(console.error));
+  // The last pages close as the emulator stops.
+  watchListeners(page, old => Promise.allSettled([removeListeners(old)]));
   return page.addInitScript('navigator.sendBeacon = () => true');
 }
