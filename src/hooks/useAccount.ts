@@ -4,6 +4,14 @@ import { useSelect } from './useStore';
 
 export const useAccount = () => useSelect(state => state.account);
 
+export function useOwnName() {
+  const account = useAccount();
+  if (account.status === 'guest') {
+    return account.guest.name;
+  }
+  return account.status === 'member' ? account.member.displayName : '';
+}
+
 export const MemberContext = createContext<Member | null>(null);
 
 /** The signed-in member, on the screens that only members reach. */

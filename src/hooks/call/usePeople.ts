@@ -4,6 +4,7 @@ import { peopleOf } from '../../../core/calls/roster';
 import type { LinkState } from '../../../core/peer/link';
 import type { Track } from '../../../core/peer/rtc';
 import { statusOf } from '../../services/call/localMedia';
+import { useOwnName } from '../useAccount';
 import { useSelect } from '../useStore';
 import { useWatched } from '../useWatched';
 import { useCall, useSession } from './useCall';
@@ -31,6 +32,7 @@ export function usePeople(): Person[] {
   const participants = useSelect(state => state.call.participants);
   const peers = useWatched(mesh.peers);
   const local = useWatched(media.state);
+  const ownName = useOwnName();
 
   return useMemo(
     () =>
@@ -53,7 +55,7 @@ export function usePeople(): Person[] {
         return {
           ...status,
           uid,
-          name: participants[uid]?.name ?? '',
+          name: participants[uid]?.name ?? (isMe ? ownName : ''),
           platform,
           isMe,
           isGuest: standing === 'guest',
@@ -71,6 +73,6 @@ export function usePeople(): Person[] {
           mirrored: isMe && !sharingScreen && !!local.camera?.mirrored,
         };
       }),
-    [session, participants, peers, local, mine.uid],
+    [session, participants, peers, local, mine.uid, ownName],
   );
 }

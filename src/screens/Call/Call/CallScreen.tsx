@@ -103,9 +103,6 @@ export function CallScreen({
   const close = () => setSheet(undefined);
   const showPeople = () => setSheet('people');
   const chat = useCallChat();
-  const chatView = kind === 'call' && (
-    <CallChat chat={chat} ThreadView={ThreadView} />
-  );
 
   // The back button asks first, as Leave does.
   usePreventRemove(true, () => setSheet('leave'));
@@ -161,7 +158,7 @@ export function CallScreen({
     />
   );
 
-  // The stage keeps its place in the tree in every layout, so turning the phone loses nothing.
+  // The stage and the chat keep their places in the tree in every layout, so turning the phone loses nothing.
   return (
     <View style={[styles.screen, short && styles.across]}>
       {wide ? (
@@ -183,15 +180,14 @@ export function CallScreen({
           </Stage>
           {toolbar}
         </View>
-        {wide && kind === 'call' && (
-          <View style={styles.side}>
-            <Tiles onPress={showPeople} />
-            {prompt}
-            {chatView}
+        {kind === 'call' && (
+          <View style={wide && styles.side}>
+            {wide && <Tiles onPress={showPeople} />}
+            {wide && prompt}
+            <CallChat chat={chat} ThreadView={ThreadView} />
           </View>
         )}
       </View>
-      {!wide && chatView}
 
       {sheet === 'leave' &&
         (kind === 'self' ? (

@@ -10,6 +10,7 @@ export const snapshotStyles = (palette: Palette) =>
     },
     // Above the shutter, and clear of the middle of the picture.
     corner: { position: 'absolute', right: 10, bottom: 86 },
+    raised: { bottom: 140 },
     saved: {
       ...ROW,
       gap: 10,

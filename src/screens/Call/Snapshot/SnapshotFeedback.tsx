@@ -59,15 +59,18 @@ function Saved({ still, upload, onPress }: Snapshot & { onPress(): void }) {
 /** The flash, and for a few seconds a small offer to tag the snapshot. Neither stops anyone drawing. */
 export function SnapshotFeedback({
   shutter: { presses, latest },
+  raised,
 }: {
   shutter: Shutter;
+  /** Clear of the measuring panel. */
+  raised: boolean;
 }) {
   const styles = useStyles(snapshotStyles);
   const [tagging, setTagging] = useState<Upload>();
   return (
     <>
       {presses > 0 && <Flash key={presses} />}
-      <View aria-live="polite" style={styles.corner}>
+      <View aria-live="polite" style={[styles.corner, raised && styles.raised]}>
         {latest && (
           <Saved
             key={latest.upload.request.key}

@@ -61,7 +61,7 @@ function OwnOrganisationCall() {
                 onClose={measure.close}
               />
             )}
-            <SnapshotFeedback shutter={shutter} />
+            <SnapshotFeedback shutter={shutter} raised={!!measure.measurer} />
           </>
         }
       />
