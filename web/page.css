@@ -17,6 +17,13 @@ body,
   overflow: hidden;
 }
 
+/* A new message lays out only its own list. */
+[role='log'] > :first-child {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}
+
 @media (hover: hover) {
   /* A wash that shows on any fill, light or dark. */
   :is(button, [role='tab'], [role='checkbox']):not(
