@@ -13,7 +13,7 @@ import type { CallSeat } from '../../types/call';
 import { buildQuery, docAt, type OnError } from '../documents';
 
 /** An offer or an answer leaves at once. Candidates that miss it wait this long for more. */
-const GATHER_MS = 100;
+const GATHER_MS = 50;
 /** A join waits no longer than this for its offers. */
 const OPENING_LIMIT_MS = 400;
 
