@@ -54,7 +54,7 @@ async function analytics({ team, stop }: Guide, page: App) {
   await stop(page, 'list-failed', 'This did not load');
 }
 
-async function deletion({ team, stop, sheet }: Guide, page: App) {
+async function deletion({ team, stop }: Guide, page: App) {
   await openTab(page, 'Deletion requests');
   await stop(page, 'deletion-requests-empty', 'No open requests');
   await addFile(team.expert, Buffer.from('6 bar'), { name: 'Handover.txt' });
