@@ -5,7 +5,14 @@ import { locate, type Sighting } from '../patch/locate';
 import { isBlind, type View } from '../scene/camera';
 import { carry } from '../scene/motion';
 import type { Group, Keyframe } from '../state';
-import { EXPECTED, isCertain, isIndirect, meets, SAME_PLACE } from './evidence';
+import {
+  EXPECTED,
+  isBacked,
+  isCertain,
+  isIndirect,
+  meets,
+  SAME_PLACE,
+} from './evidence';
 import { NEVER, type Track } from './mark';
 import { recover } from './recover';
 import {
@@ -44,6 +51,7 @@ const UNSURPRISING_GAP = 0.7;
 
 /** After a step this short, in tracker pixels, the finest tier can do without a wider one. */
 const CALM_GAP = 3;
+const STEPS_BETWEEN_WIDE_LOOKS = 3;
 
 const isCredible = (glance: Sighting, track: Track) =>
   isCertain(glance) &&
@@ -62,12 +70,17 @@ export function takeGlance(track: Track, view: View) {
     gap(sighting.warp, track.warp) < UNSURPRISING_GAP * Math.sqrt(steps);
   const isCalm =
     track.clear &&
+    view.serial % STEPS_BETWEEN_WIDE_LOOKS > 0 &&
     !isMoving(track, view) &&
     gap(track.warp, track.before) < CALM_GAP;
   const close = isCalm ? look(0) : null;
   const glance = close && isEnough(close) ? close : look(1);
   if (isEnough(glance)) {
-    recordSighting(track, glance, view);
+    // The finest tier fixes a place well, but a shape poorly: beside a round knob, strokes would tilt.
+    const wider = isBacked(glance) ? glance.context : null;
+    const shape = glance === close ? track.warp : (wider ?? glance).warp;
+    const warp = { ...shape, e: glance.warp.e, f: glance.warp.f };
+    recordSighting(track, { ...glance, warp }, view);
   }
   return glance;
 }
