@@ -201,3 +201,18 @@ test('200 marks in view all follow the scene', () => {
   expect(Math.max(...errors)).toBeLessThan(2);
   expect(errors.filter(error => error < 1).length).toBeGreaterThanOrEqual(180);
 });
+
+test('a stroke beside a round knob neither tilts nor stretches while the camera pans', () => {
+  const studio = new Studio();
+  const start = { ...HOME, x: 790, y: 850, span: 1000 };
+  Object.assign(studio, { aim: start, size: { width: 180, height: 320 } });
+  studio.draw('stroke', { x: 0.7, y: 0.537 }, 0.056);
+  const warping = [];
+  for (const aim of [{ x: 800, y: 790 }, start]) {
+    studio.moveTo(aim, 45, () => {
+      const [a, b] = studio.placements.stroke.pose;
+      warping.push(Math.hypot(a - 1, (b * 320) / 180));
+    });
+  }
+  expect(Math.max(...warping)).toBeLessThan(0.04);
+});
