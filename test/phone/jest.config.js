@@ -17,7 +17,7 @@ const asPlatform = platform => ({
     '\\.(m?js|tsx?)$': '<rootDir>/test/phone/harness/transform.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@[^/]+/)?[^/]*react-native|@react-navigation|@noble|uuid|nanoid|standard-navigation)',
+    '/node_modules/(?!(@[^/]+/)?[^/]*react-native|@react-navigation|@firebase/firestore/|@noble|uuid|nanoid|standard-navigation)',
   ],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

@@ -5,7 +5,7 @@ import { signOut } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
 import { Platform } from 'react-native';
 import { admin } from '../../../dev/stack/admin';
-import { reconnectNow } from '../../../src/services/network';
+import { endListening } from '../native/requests';
 import { resetPhone } from '../native/system';
 import { environment, tidyUp } from './app';
 
@@ -13,21 +13,9 @@ configure({ asyncUtilTimeout: 25_000 });
 
 const problems: string[] = [];
 
-// The emulator now and then garbles a gRPC stream, and the library then waits a minute:
-// https://github.com/firebase/firebase-tools/issues/8654
-const GARBLED_STREAM = /Received message larger than max[^]*maximum backoff/;
-
-function noteProblem(...parts: unknown[]) {
-  problems.push(format(...parts).slice(0, 1500));
-  if (GARBLED_STREAM.test(problems.slice(-2).join())) {
-    problems.splice(-2);
-    void reconnectNow();
-  }
-}
-
 beforeAll(() => {
   expect(Platform.OS).toBe(global.PLATFORM);
-  console.error = noteProblem;
+  console.error = (...parts) => problems.push(format(...parts).slice(0, 1500));
 });
 
 beforeEach(() => {
@@ -45,6 +33,10 @@ afterEach(async () => {
   expect([...new Set(problems.splice(0))]).toEqual([]);
 });
 
-afterAll(() =>
-  Promise.all([terminate(environment.firebase.db), admin().db.terminate()]),
-);
+afterAll(async () => {
+  await Promise.all([
+    terminate(environment.firebase.db),
+    admin().db.terminate(),
+  ]);
+  await endListening();
+});

@@ -1,8 +1,8 @@
 const reactNativeResolver = require('@react-native/jest-preset/jest/resolver');
 
-// Firestore's phone build needs the phone's own networking. Redux's is a bundler's ES module.
+// Their other builds are ES modules for bundlers. Only Auth and Firestore have one for phones.
 const BUILT_FOR_NODE =
-  /^(firebase|@firebase\/(?!auth$)|@reduxjs|react-redux|immer)/;
+  /^(firebase|@firebase\/(?!(auth|firestore)$)|@reduxjs|react-redux|immer)/;
 // The tests' own server libraries.
 const IN_NODE_LIBRARY = /node_modules.(@?google|firebase-admin|gaxios)/;
 

@@ -7,7 +7,7 @@ import type {
 import { originOf } from '../../../dev/addresses';
 import { PASSWORD } from '../../../dev/logins';
 import { currentStack } from '../../../dev/stack/stack';
-import { removeDeadListeners } from './listenStream';
+import { removeDeadListeners } from './listeners';
 
 export const SCREENS = {
   phone: {

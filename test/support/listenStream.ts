@@ -1,9 +1,8 @@
-// Follows a page's Firestore listeners by the WebChannel requests that add and remove them.
-import type { Page } from '@playwright/test';
-import { originOf, PROJECT_ID } from '../../../dev/addresses';
-import { currentStack } from '../../../dev/stack/stack';
+// Follows a client's Firestore listeners by the WebChannel requests that add and remove them.
+import { originOf, PROJECT_ID } from '../../dev/addresses';
+import { currentStack } from '../../dev/stack/stack';
 
-interface Stream {
+export interface Stream {
   targets: Set<number>;
   url: URL;
   /** The answer to its first request, which holds its id. */
@@ -11,27 +10,33 @@ interface Stream {
   lastPost: { number: number; form: URLSearchParams };
 }
 
-/** Gives the way to count the open listeners. `onReplaced` gets each stream that the page has given up. */
-export function watchListeners(page: Page, onReplaced?: (old: Stream) => void) {
-  let stream: Stream;
-  page.on('request', request => {
-    const url = new URL(request.url());
-    if (!url.pathname.includes('/Listen/') || !request.postData()) {
+/** `onEnded` gets each stream that the client has given up. */
+export function followListenStream(onEnded?: (old: Stream) => void) {
+  let stream: Stream | undefined;
+
+  function end() {
+    if (stream) {
+      onEnded?.(stream);
+    }
+    stream = undefined;
+  }
+
+  function noteRequest(
+    url: URL,
+    body: string | null | undefined,
+    answer: () => Promise<string | undefined>,
+  ) {
+    if (!url.pathname.includes('/Listen/') || !body) {
       return;
     }
-    const form = new URLSearchParams(request.postData());
+    const form = new URLSearchParams(body);
     const lastPost = { number: Number(url.searchParams.get('RID')), form };
     if (url.searchParams.has('SID')) {
       stream.lastPost = lastPost;
     } else {
-      if (stream) {
-        onReplaced?.(stream);
-      }
+      end();
       // A stream that was cut before it opened has no id, and no listeners.
-      const opening = request
-        .response()
-        .then(response => response?.text())
-        .catch(() => undefined);
+      const opening = answer().catch(() => undefined);
       stream = { targets: new Set(), url, opening, lastPost };
     }
     for (const text of [...form.values()].filter(value => value[0] === '{')) {
@@ -41,12 +46,21 @@ export function watchListeners(page: Page, onReplaced?: (old: Stream) => void) {
         stream.targets.add(addTarget.targetId);
       }
     }
-  });
-  page.on('close', () => stream && onReplaced?.(stream));
-  return () => stream.targets.size;
+  }
+
+  return { noteRequest, end, countListeners: () => stream.targets.size };
 }
 
-async function removeListeners({ targets, url, opening, lastPost }: Stream) {
+/**
+ * The emulator keeps the listeners of a stream that has ended, and runs them all again on each write,
+ * so every cut would slow it for good. This removes them, in place of the client's own goodbye.
+ */
+export async function removeListeners({
+  targets,
+  url,
+  opening,
+  lastPost,
+}: Stream) {
   const id = (await opening)?.match(/"c",("[^"]+")/)?.[1];
   if (!id) {
     return;
@@ -59,7 +73,7 @@ async function removeListeners({ targets, url, opening, lastPost }: Stream) {
     );
     const reply = await response.text();
     if (!response.ok) {
-      console.error(
+      console.warn(
         `Dead listeners stay in the emulator: ${response.status} ${reply}`,
       );
     }
@@ -79,14 +93,4 @@ async function removeListeners({ targets, url, opening, lastPost }: Stream) {
       ]),
     ]),
   );
-}
-
-/**
- * The emulator keeps the listeners of a stream that has ended, and runs them all again on each write,
- * so every cut would slow it for good. This removes them, in place of the page's own goodbye.
- */
-export function removeDeadListeners(page: Page) {
-  // The last pages close as the emulator stops.
-  watchListeners(page, old => Promise.allSettled([removeListeners(old)]));
-  return page.addInitScript('navigator.sendBeacon = () => true');
 }
