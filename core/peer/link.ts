@@ -144,6 +144,7 @@ export class Link {
     if (this.state !== 'connected') {
       return;
     }
+    Object.values(this.pipes).forEach(pipe => pipe.askAgainIfUngreeted());
     const report = await this.connection?.getStats().catch(this.report);
     if (!report || meter !== this.meter) {
       return;

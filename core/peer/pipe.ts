@@ -37,16 +37,26 @@ export class Pipe {
       this.onOpen();
     };
     const greet = () => {
-      if (!madeHere && !this.greeted && channel.readyState === 'open') {
+      if (channel.readyState === 'open') {
         channel.send(GREETING);
         opened();
       }
     };
+    const onGreeting = madeHere ? opened : greet;
     channel.binaryType = 'arraybuffer';
     channel.onmessage = ({ data }) =>
-      data === GREETING ? opened() : this.onData(data);
-    channel.onopen = greet;
-    greet();
+      data === GREETING ? onGreeting() : this.onData(data);
+    if (!madeHere) {
+      channel.onopen = greet;
+      greet();
+    }
+  }
+
+  /** Chromium now and then drops what is sent just as it hands over a channel. */
+  askAgainIfUngreeted() {
+    if (!this.greeted && this.channel?.readyState === 'open') {
+      this.channel.send(GREETING);
+    }
   }
 
   /** Says whether it was sent. */
