@@ -98,16 +98,29 @@ export class HealthMeter {
     this.followTraffic(sample);
     this.followGrade(warm ? this.grade(load) : 'good');
 
-    const lately = this.within(SPEAKING_HOLD_MS, this.samples);
     return {
       quality: this.quality,
       estimate: sample.estimate,
       capacity: this.capacity,
       // A collapse shows in the estimate before it shows in the round trip.
       carried: Math.min(this.carried, 2 * sample.estimate),
-      theySpeak: lately.some(each => each.theirLevel > SPEAKING_LEVEL),
-      iSpeak: lately.some(each => each.myLevel > SPEAKING_LEVEL),
+      theySpeak: this.hasSpeech('theirEnergy'),
+      iSpeak: this.hasSpeech('myEnergy'),
     };
+  }
+
+  private hasSpeech(energy: 'theirEnergy' | 'myEnergy') {
+    const levels = this.samples.slice(1).map((sample, index) => {
+      const before = this.samples[index];
+      const seconds = (sample.at - before.at) / 1000;
+      return {
+        at: sample.at,
+        level: Math.sqrt((sample[energy] - before[energy]) / seconds),
+      };
+    });
+    return this.within(SPEAKING_HOLD_MS, levels).some(
+      ({ level }) => level > SPEAKING_LEVEL,
+    );
   }
 
   private within<T extends { at: number }>(spanMs: number, entries: T[]) {

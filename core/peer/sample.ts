@@ -9,7 +9,10 @@ export interface Sample {
   bytesSent: number;
   packetsReceived: number;
   packetsLost: number;
-  theirLevel: number;
+  /** Squared sound levels times their seconds. Unlike a level, these miss nothing between two reports. */
+  theirEnergy: number;
+  myEnergy: number;
+  /** At this moment, from 0 to 1. */
   myLevel: number;
 }
 
@@ -33,7 +36,8 @@ export function readSample(stats: Stat[], at: number): Sample {
     bytesSent: sum(path, 'bytesSent'),
     packetsReceived: sum(inbound, 'packetsReceived'),
     packetsLost: sum(inbound, 'packetsLost'),
-    theirLevel: sum(inbound, 'audioLevel'),
+    theirEnergy: sum(inbound, 'totalAudioEnergy'),
+    myEnergy: sum(ofType('media-source'), 'totalAudioEnergy'),
     myLevel: sum(ofType('media-source'), 'audioLevel'),
   };
 }

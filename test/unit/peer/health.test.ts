@@ -17,7 +17,13 @@ const NARROW = { estimate: 140_000, sending: 125_000 };
 /** Gives a function that feeds one meter some seconds of a link, and returns each verdict. */
 function newLink() {
   const meter = new HealthMeter();
-  const counts = { at: 0, bytesSent: 0, packetsReceived: 0, packetsLost: 0 };
+  const counts = {
+    at: 0,
+    bytesSent: 0,
+    packetsReceived: 0,
+    packetsLost: 0,
+    theirEnergy: 0,
+  };
   return (seconds: number, conditions: Partial<typeof GOOD> = {}) =>
     Array.from({ length: (1000 * seconds) / STEP_MS }, () => {
       const now = { ...GOOD, ...conditions };
@@ -25,8 +31,9 @@ function newLink() {
       counts.bytesSent += (now.sending * STEP_MS) / 8000;
       counts.packetsReceived += now.received;
       counts.packetsLost += now.lost;
+      counts.theirEnergy += (now.level ** 2 * STEP_MS) / 1000;
       return meter.read(
-        { ...now, ...counts, theirLevel: now.level, myLevel: 0 },
+        { ...now, ...counts, myEnergy: 0, myLevel: 0 },
         now.load,
       );
     });
@@ -116,8 +123,14 @@ test('a low capacity is forgotten once the link is no longer filled', () => {
 
 test('speaking lasts over a pause between words', () => {
   const run = newLink();
-  const verdicts = [...run(0.5, { level: 0.2 }), ...run(1.5)];
+  const verdicts = [
+    ...run(1, { level: 0.02 }),
+    ...run(0.5, { level: 0.2 }),
+    ...run(1.5),
+  ];
   expect(verdicts.map(each => each.theySpeak)).toEqual([
+    false,
+    false,
     true,
     true,
     true,
