@@ -45,8 +45,8 @@ export interface Device {
 
   /** Keys pressed outside text fields and dialogs, such as `p` or `mod+z`. The listener says whether it used one. */
   watchKeys?(listener: (key: string) => boolean): Unsubscribe;
-  /** A pressed pointer's moves over a view as they happen, where gestures tell them only with the next frame. */
-  watchEarlyMoves?(view: View, listener: (to: ViewPoint) => void): Unsubscribe;
+  /** Keeps the drags over a view from the browser, and tells their moves at once, where gestures wait for the next frame. */
+  claimDrags?(view: View, onMove?: (to: ViewPoint) => void): Unsubscribe;
   /** The mouse wheel or a trackpad's pinch over a view. */
   watchWheel?(
     view: View,

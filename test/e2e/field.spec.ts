@@ -40,19 +40,24 @@ const expectOnAll = (pages: Page[], text: string) =>
 const expectLinks = (page: Page, count: number) =>
   expect.poll(async () => (await linkStats(page)).length).toBe(count);
 
+/** As quick as a fling, however busy the computer is. */
 async function swipe(page: Page, from: number[], to: number[]) {
   const input = await page.context().newCDPSession(page);
   const middle = from.map((share, axis) => (share + to[axis]) / 2);
   const places = await onScreen(page, from, middle, to);
+  const start = Date.now();
+  const atFrame = (frame: number) => (start + 16 * frame) / 1000;
   for (const [index, [x, y]] of places.entries()) {
     await input.send('Input.dispatchTouchEvent', {
       type: index === 0 ? 'touchStart' : 'touchMove',
       touchPoints: [{ x, y }],
+      timestamp: atFrame(index),
     });
   }
   await input.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
+    timestamp: atFrame(places.length),
   });
 }
 

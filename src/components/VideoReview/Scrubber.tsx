@@ -4,10 +4,14 @@ import { clamp } from '../../../core/marks/space';
 import type { TimelinePoint } from '../../../core/recording/timeline';
 import type { Playback } from '../../hooks/recording/usePlayback';
 import { usePalette, useStyles } from '../../hooks/usePalette';
+import { device } from '../../services/environment';
 import { stopwatch } from '../../utils/format';
 import { AppText } from '../AppText/AppText';
 import { POINT_LOOKS } from './PointList';
 import { reviewStyles } from './VideoReview.styles';
+
+const claimDrags = (view: View | null) =>
+  view ? device().claimDrags?.(view) : undefined;
 
 /** The position, the timeline with its ticks, and the length. Put it in a row. */
 export function Scrubber({
@@ -32,6 +36,7 @@ export function Scrubber({
         {stopwatch(positionMs)}
       </AppText>
       <View
+        ref={claimDrags}
         accessible
         role="slider"
         aria-label="Position"

@@ -37,7 +37,7 @@ export function useTouches(
   useEffect(
     () =>
       view.current
-        ? device().watchEarlyMoves?.(view.current, to => drag.current?.move(to))
+        ? device().claimDrags?.(view.current, to => drag.current?.move(to))
         : undefined,
     [view],
   );

@@ -5,7 +5,7 @@ import { captureScreen, createCameras, microphones } from './capture';
 import { files } from './files';
 import { viewers } from './files/viewers';
 import { frames } from './frames';
-import { watchEarlyMoves, watchKeys, watchWheel } from './input';
+import { claimDrags, watchKeys, watchWheel } from './input';
 import { createKeyStore } from './keyStore';
 import { keepAwake, shareText, watchOnline } from './page';
 import { playVoice } from './players';
@@ -46,7 +46,7 @@ export function createBrowserDevice(platform = detectPlatform()): Device {
     viewers,
     ringer: createRinger(platform === 'pc'),
     haptic: () => navigator.vibrate?.(HAPTIC_MS),
-    watchEarlyMoves,
+    claimDrags,
     watchWheel,
     ...(platform === 'pc'
       ? { captureScreen, watchKeys }

@@ -13,13 +13,13 @@ function placeOf({ clientX, clientY, currentTarget }: MouseEvent) {
   return viewPoint(clientX - left, clientY - top);
 }
 
+const isInField = ({ target }: Event) =>
+  target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+
 export const watchKeys: Device['watchKeys'] = listener =>
   listen<KeyboardEvent>(window, ['keydown'], event => {
-    const typing =
-      event.target instanceof HTMLInputElement ||
-      event.target instanceof HTMLTextAreaElement;
     if (
-      typing ||
+      isInField(event) ||
       event.repeat ||
       event.altKey ||
       document.querySelector('[aria-modal]')
@@ -35,18 +35,24 @@ export const watchKeys: Device['watchKeys'] = listener =>
     }
   });
 
-export const watchEarlyMoves: Device['watchEarlyMoves'] = (view, listener) => {
+export const claimDrags: Device['claimDrags'] = (view, onMove) => {
+  const element = view as unknown as HTMLElement;
   let dueAt = 0;
-  return listen<PointerEvent>(
-    view as unknown as HTMLElement,
-    ['pointerrawupdate'],
-    event => {
+  const stops = [
+    listen<PointerEvent>(element, ['pointerrawupdate'], event => {
       if (event.isPrimary && event.buttons && event.timeStamp >= dueAt) {
         dueAt = event.timeStamp + EARLY_MOVE_GAP_MS;
-        listener(placeOf(event));
+        onMove?.(placeOf(event));
       }
-    },
-  );
+    }),
+    // Chromium would take a quick stroke for a fling, and spend the next tap on stopping it.
+    listen(
+      element,
+      ['touchmove'],
+      event => isInField(event) || event.preventDefault(),
+    ),
+  ];
+  return () => stops.forEach(stop => stop());
 };
 
 export const watchWheel: Device['watchWheel'] = (view, listener) =>
