@@ -24,9 +24,12 @@ export const queries = {
       ['to', '==', joinId],
     ],
   }),
-  standingMarks: (sessionId: string) => ({
+  standingMarks: (sessionId: string, madeBefore: Date) => ({
     path: `sessions/${sessionId}/annotations`,
-    where: [['deleted', '==', false]],
+    where: [
+      ['deleted', '==', false],
+      ['createdAt', '<', madeBefore],
+    ],
     orderBy: ['createdAt', 'desc'],
   }),
   marksChangedSince: (sessionId: string, since: Date) => ({

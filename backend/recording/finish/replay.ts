@@ -26,7 +26,9 @@ export async function storedReplay(
   span: Span,
 ): Promise<Replay> {
   // In this order, a mark that is erased between the two reads is in the second.
-  const standing = await buildQuery(queries.standingMarks(sessionId))
+  const standing = await buildQuery(
+    queries.standingMarks(sessionId, new Date(span.from)),
+  )
     .limit(MAX_MARKS)
     .get();
   const changed = await buildQuery(

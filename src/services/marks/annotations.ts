@@ -27,7 +27,7 @@ import {
 
 /** Server stamps can be a little out of order, so each window reaches back this far. */
 const OVERLAP_MS = 5000;
-/** The window moves on once it holds this many changes that it no longer needs. */
+/** The window moves on once at least this many of its changes, and half of them, are stale. Each move reads the rest again. */
 const STALE_LIMIT = 8;
 
 const markAt = (sessionId: string, id: string) =>
@@ -108,10 +108,12 @@ export function watchMarks(
           snapshot.docs.flatMap(doc => doc.get(field)?.toMillis() ?? []);
         // Not by `changedAt`: one's own deletion shows here before the changes that precede it.
         const newest = Math.max(...times('createdAt'));
+        const stale = times('changedAt').filter(
+          time => time < newest - OVERLAP_MS,
+        );
         if (
           !snapshot.metadata.fromCache &&
-          times('changedAt').filter(time => time < newest - OVERLAP_MS)
-            .length >= STALE_LIMIT
+          stale.length >= Math.max(STALE_LIMIT, snapshot.size / 2)
         ) {
           watchChanges(newest);
         }
@@ -120,8 +122,12 @@ export function watchMarks(
     );
   }
 
+  // With a query for each join, the library builds on no result that it remembers from the last.
   stop = readWhenOnline(
-    buildQuery(queries.standingMarks(sessionId), limit(MAX_MARKS)),
+    buildQuery(
+      queries.standingMarks(sessionId, new Date(since)),
+      limit(MAX_MARKS),
+    ),
     docs => {
       onMarks(readMarks(docs).reverse());
       watchChanges(since);
