@@ -10,6 +10,11 @@ import {
 } from './blobs';
 
 const PARALLEL_DELETES = 20;
+/**
+ * The library would wait for ever for a silent store. Its three tries must end within a recorder's lease,
+ * but a store can take long to copy or close a large file.
+ */
+const SILENCE_LIMIT_MS = { usual: 10_000, largeFile: 120_000 };
 
 export const readStoreSettings = (source: Record<string, unknown>) =>
   readSettings(
@@ -29,19 +34,29 @@ async function connect(settings: StoreSettings) {
     import('@aws-sdk/client-s3'),
     import('@aws-sdk/s3-request-presigner'),
   ]);
-  const client = new sdk.S3({
-    endpoint: settings.S3_URL,
-    region: settings.S3_REGION,
-    credentials: {
-      accessKeyId: settings.S3_ACCESS_KEY,
-      secretAccessKey: settings.S3_SECRET_KEY,
-    },
-    forcePathStyle: true,
-    // The default checksums are an extension that many servers lack.
-    requestChecksumCalculation: 'WHEN_REQUIRED',
-    responseChecksumValidation: 'WHEN_REQUIRED',
-  });
-  return { sdk, client, getSignedUrl };
+  const waiting = (socketTimeout: number) =>
+    new sdk.S3({
+      endpoint: settings.S3_URL,
+      region: settings.S3_REGION,
+      credentials: {
+        accessKeyId: settings.S3_ACCESS_KEY,
+        secretAccessKey: settings.S3_SECRET_KEY,
+      },
+      forcePathStyle: true,
+      // The default checksums are an extension that many servers lack.
+      requestChecksumCalculation: 'WHEN_REQUIRED',
+      responseChecksumValidation: 'WHEN_REQUIRED',
+      requestHandler: {
+        connectionTimeout: SILENCE_LIMIT_MS.usual,
+        socketTimeout,
+      },
+    });
+  return {
+    sdk,
+    getSignedUrl,
+    client: waiting(SILENCE_LIMIT_MS.usual),
+    patientClient: waiting(SILENCE_LIMIT_MS.largeFile),
+  };
 }
 
 /** A bucket on any server that speaks the S3 protocol. */
@@ -116,23 +131,30 @@ export function createS3Store(settings: StoreSettings): BlobStore {
       if ('stream' in content) {
         content.stream.once('error', error => broken.abort(error));
       }
-      const { client } = await connected();
-      const body =
-        'stream' in content
-          ? { Body: content.stream, ContentLength: content.sizeBytes }
-          : { Body: content };
-      await client.putObject(
-        { Bucket, Key, ContentType, ...body },
-        { abortSignal: broken.signal },
-      );
+      const { client, patientClient } = await connected();
+      const place = { Bucket, Key, ContentType };
+      await ('stream' in content
+        ? patientClient.putObject(
+            {
+              ...place,
+              Body: content.stream,
+              ContentLength: content.sizeBytes,
+            },
+            { abortSignal: broken.signal },
+          )
+        : client.putObject({ ...place, Body: content }));
     },
     async read(Key) {
       const { client } = await connected();
       return (await client.getObject({ Bucket, Key })).Body as Readable;
     },
     async copy(from, Key) {
-      const { client } = await connected();
-      await client.copyObject({ Bucket, Key, CopySource: `${Bucket}/${from}` });
+      const { patientClient } = await connected();
+      await patientClient.copyObject({
+        Bucket,
+        Key,
+        CopySource: `${Bucket}/${from}`,
+      });
     },
     list,
     async removeFolder(folder) {

@@ -7,8 +7,11 @@ import type { Lease, Recording } from './state';
 
 /** How long a recording may go without progress, before it has begun and after. */
 const PATIENCE_MS = { starting: 90_000, started: 10 * 60_000 };
-/** An outage also stops progress. So one that has begun then gets this long, with the functions and the store running. */
-const LAST_CHANCE_MS = 5 * 60_000;
+/**
+ * An outage also stops progress. So one that has begun then gets this long, with the functions and the store running.
+ * Failing deletes its footage, so the operator first gets time to mend a full store or a broken deployment.
+ */
+const LAST_CHANCE_MS = { empty: 5 * 60_000, withFootage: 24 * 60 * 60_000 };
 
 const hasRunOut = (lease: Lease | null) => !!lease && lease.until < Date.now();
 
@@ -18,10 +21,18 @@ const isStuck = ({ outcome, startedAt, progressAt }: Recording) =>
     PATIENCE_MS[startedAt === null ? 'starting' : 'started'];
 
 function judgeStuck(recording: Recording, storeAnswers: boolean) {
-  const { startedAt, progressAt, stalledAt = 0 } = recording;
+  const {
+    startedAt,
+    progressAt,
+    stalledAt = 0,
+    partCount,
+    waiting,
+  } = recording;
+  const lastChanceMs =
+    LAST_CHANCE_MS[partCount + waiting.length > 0 ? 'withFootage' : 'empty'];
   if (startedAt !== null && (!storeAnswers || stalledAt < progressAt)) {
     recording.stalledAt = storeAnswers ? Date.now() : 0;
-  } else if (Date.now() - stalledAt > LAST_CHANCE_MS) {
+  } else if (Date.now() - stalledAt > lastChanceMs) {
     recording.outcome = 'failed';
   }
 }

@@ -65,6 +65,10 @@ async function addPart(
       finisher: handOn ? null : recording.finisher,
     } satisfies Partial<Recording>);
   });
+  // It was discarded and cleared away while this part was made.
+  if (!after) {
+    await blobs.removeFolder(workFolder(recordingId));
+  }
   const spent = after?.carryKey === carryKey ? [key, before.carryKey] : [];
   await Promise.all(spent.map(used => used && removePiece(blobs, used)));
   return after;

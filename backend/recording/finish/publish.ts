@@ -16,7 +16,7 @@ import {
 import { listedWith, type Recording } from '../state';
 import type { Chunk } from './mp4';
 import { wrapParts, type Carry } from './part';
-import { timelineOf } from './timeline';
+import { timelineOf, withoutDeletedAuthors } from './timeline';
 
 const READ_AHEAD = 6;
 
@@ -94,11 +94,12 @@ export async function publish(
     if (!recording || recording.outcome) {
       return false;
     }
+    const current = await withoutDeletedAuthors(timeline, transaction);
     // Tags can still arrive while the file is being stored.
     draft.tags = recording.tags;
     recording.outcome = 'ready';
     transaction.set(recordingRef(id), recording);
-    transaction.set(itemRef(id).collection('timeline').doc('call'), timeline);
+    transaction.set(itemRef(id).collection('timeline').doc('call'), current);
     transaction.update(call.ref, {
       recordings: listedWith(sessionIn(call).recordings, id, recording),
     });

@@ -1,7 +1,8 @@
-import type { Timestamp } from 'firebase-admin/firestore';
+import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import { MAX_MOMENTS } from '../../../core/recording/limits';
 import type { CallMoment, Timeline } from '../../../core/recording/model';
 import { queries } from '../../../core/recording/queries';
+import { userRef } from '../../accounts/users';
 import { pagesOf } from '../../shared/firestore';
 import type { Span } from '../segment';
 
@@ -37,4 +38,21 @@ export async function timelineOf(
     .slice(0, MAX_MOMENTS);
   const authorIds = new Set(moments.flatMap(({ authorId }) => authorId ?? []));
   return { moments, authorIds: [...authorIds] };
+}
+
+/** A deletion that runs before the timeline is stored would not find the notes in it. */
+export async function withoutDeletedAuthors(
+  { moments, authorIds }: Timeline,
+  transaction: Transaction,
+): Promise<Timeline> {
+  const authors = await Promise.all(
+    authorIds.map(uid => transaction.get(userRef(uid))),
+  );
+  const kept = authors.filter(user => !user.get('deleted')).map(({ id }) => id);
+  return {
+    moments: moments.filter(
+      ({ authorId }) => !authorId || kept.includes(authorId),
+    ),
+    authorIds: kept,
+  };
 }

@@ -186,7 +186,9 @@ test('a recording that makes no progress fails, and does not process for ever', 
     'video/mp4',
   );
   await call.sweepAfter(10);
-  await call.sweepAfter(5);
+  await call.sweepAfter(23 * 60);
+  expect(await call.states()).toEqual(['processing']);
+  await call.sweepAfter(60);
   await call.finish();
   expect(await call.states()).toEqual(['failed']);
   expect(await blobs.list(halfPublished)).toEqual([]);
@@ -217,6 +219,58 @@ test('a segment waits for a store that is down, though not for ever', async () =
   await leg.close();
   await call.finish();
   expect(await call.item()).toMatchObject({ durationMs: 2000 });
+});
+
+/** Runs `happen` just before the first write to the store whose key starts so. */
+function interrupt(crew, prefix: string, happen: () => Promise<unknown>) {
+  let happened;
+  crew.ports.blobs = () => ({
+    ...blobs,
+    async write(key, ...rest) {
+      await (key.startsWith(prefix) && (happened ??= happen()));
+      return blobs.write(key, ...rest);
+    },
+  });
+}
+
+test('a part that is finished after its recording was cleared away is not kept', async () => {
+  const { crew, leg, ...call } = await recordedCall();
+  interrupt(crew, 'recordings/', async () => {
+    await discardRecording(crew, leg.job);
+    await leg.close();
+    await call.finish();
+  });
+  await call.finish();
+  await call.expectCleared();
+});
+
+test('the timeline leaves out the notes of someone who is deleted while the video is stored', async () => {
+  const { crew, leg, from, member, sessionId, ...call } = await recordedCall();
+  const leaverId = randomUUID();
+  for (const authorId of [member.id, leaverId]) {
+    await sessionRef(sessionId)
+      .collection('annotations')
+      .add({
+        type: 'text',
+        text: 'Check this',
+        authorId,
+        createdAt: new Date(from + 500),
+        deleted: true,
+        deletedAt: new Date(0),
+      });
+  }
+  await call.end();
+  await leg.close();
+  interrupt(crew, 'media/', () =>
+    admin().db.doc(`users/${leaverId}`).set({ deleted: true }),
+  );
+  await call.finish();
+  expect(
+    await stored(`media/${leg.job.recordingId}/timeline/call`),
+  ).toMatchObject({
+    moments: [{ authorId: member.id }],
+    authorIds: [member.id],
+  });
 });
 
 test.each([
