@@ -21,9 +21,10 @@ const TOO_MANY = 'Too many invitations. Try again in an hour.';
 
 async function inviteOne(
   invitee: Invitee,
-  { orgId, displayName }: Member,
+  admin: Member,
   ports: Ports,
 ): Promise<InviteOutcome> {
+  const { orgId } = admin;
   // A member of another organisation is invited like anyone, or the answer would give them away.
   const user = await userAt(invitee.email);
   if (user?.orgId === orgId) {
@@ -38,7 +39,7 @@ async function inviteOne(
       ports.appUrl(),
       orgId,
       invitee,
-      displayName,
+      admin,
     );
     await ports.mail().send(mail);
     return 'invited';

@@ -1,10 +1,9 @@
-import { getAuth } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
 import { DELETED_USER } from '../../core/accounts/model';
 import { forgetRinging } from '../ringing/rings';
 import { invitationRef } from './invitations';
 import { voidLinksOf } from './links';
-import { readUser, userRef } from './users';
+import { readUser, removeSignIn, userRef } from './users';
 
 /** Removes a user's sign-in, name and address, and leaves a document that reads "Deleted user". Safe to repeat. */
 export async function forgetAccount(uid: string) {
@@ -12,11 +11,7 @@ export async function forgetAccount(uid: string) {
   if (!user) {
     return;
   }
-  // Unlike deleteUser, this counts a missing account as deleted.
-  const { errors } = await getAuth().deleteUsers([uid]);
-  if (errors.length > 0) {
-    throw errors[0].error;
-  }
+  await removeSignIn(uid);
   await Promise.all([
     forgetRinging(user),
     voidLinksOf(uid),

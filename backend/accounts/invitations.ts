@@ -3,12 +3,17 @@ import type { Invitee } from '../../core/accounts/api';
 import type { Invitation } from '../../core/accounts/model';
 import { findableBy, type Findable } from '../../core/accounts/search';
 import { composeMail } from '../delivery/mail';
+import type { Member } from '../shared/caller';
 import { db, hashedId } from '../shared/firestore';
 import { invitationLetter } from './letters';
 import { drawLink, linkAddress, linkRef } from './links';
 import { organisationName } from './users';
 
-type StoredInvitation = Invitation<Timestamp> & Findable & { linkId: string };
+export interface StoredInvitation extends Invitation<Timestamp>, Findable {
+  linkId: string;
+  /** The admin who sent it. The operator's have none. */
+  inviterId?: string;
+}
 
 export const invitationById = (id: string) => db().doc(`invitations/${id}`);
 
@@ -21,7 +26,7 @@ export async function issueInvitation(
   appUrl: string,
   orgId: string,
   invitee: Invitee,
-  inviterName?: string,
+  inviter?: Member,
 ) {
   const { email, name, role } = invitee;
   const ref = invitationRef(orgId, email);
@@ -31,6 +36,7 @@ export async function issueInvitation(
     ...findableBy(name, email),
     orgId,
     linkId,
+    ...(inviter && { inviterId: inviter.id }),
     invitedAt: Timestamp.now(),
     expiresAt: link.expiresAt,
   };
@@ -47,7 +53,7 @@ export async function issueInvitation(
     address,
     mail: composeMail(
       email,
-      invitationLetter(address, orgName, role, inviterName),
+      invitationLetter(address, orgName, role, inviter?.displayName),
     ),
   };
 }

@@ -27,12 +27,16 @@ export async function keepAnAdmin(transaction: Transaction, member: Member) {
   }
 }
 
-/** Takes someone out of every live call, and changes the codes and links that they know. */
+/** Takes someone out of every call, and changes the codes and links that they know. */
 export async function dropFromCalls(uid: string) {
-  for await (const calls of pagesOf(queries.liveCallsOf(uid))) {
-    for (const { id } of calls) {
-      await changeSession(id, change => expel(change, uid));
+  const ids = new Set<string>();
+  for (const query of [queries.liveCallsOf, queries.openCallsHostedBy]) {
+    for await (const calls of pagesOf(query(uid))) {
+      calls.forEach(({ id }) => ids.add(id));
     }
+  }
+  for (const id of ids) {
+    await changeSession(id, change => expel(change, uid));
   }
 }
 
@@ -44,9 +48,7 @@ export async function changeMember(
 ) {
   const member = await db().runTransaction(async transaction => {
     const before = userIn(await transaction.get(userRef(uid)));
-    // Once a deletion has begun, only its own deactivation is let through.
-    const gone = !before?.email || (before.deleted && changes.active !== false);
-    if (gone || before.orgId !== orgId) {
+    if (!before?.email || before.deleted || before.orgId !== orgId) {
       throw missing('That person is not a member of your organisation.');
     }
     const { role = before.role, active = before.active } = changes;

@@ -8,7 +8,7 @@ import type { Member } from '../shared/caller';
 import type { Handlers } from '../shared/domain';
 import { notNow } from '../shared/errors';
 import { hashedId } from '../shared/firestore';
-import { invitationById } from './invitations';
+import { invitationById, type StoredInvitation } from './invitations';
 import { deadLink, linkIn, linkRef, redeemLink, voidLinksOf } from './links';
 import { organisationName, syncSignIn, userAt, userIn, userRef } from './users';
 
@@ -18,6 +18,23 @@ async function activeUser(uid: string, transaction: Transaction) {
     throw deadLink('unknown');
   }
   return user;
+}
+
+/** An admin on their way out could otherwise invite themselves back in. */
+async function requireInviter(
+  { inviterId, role }: StoredInvitation,
+  transaction: Transaction,
+) {
+  const inviter =
+    inviterId && userIn(await transaction.get(userRef(inviterId)));
+  if (
+    inviter &&
+    (!inviter.active || (role === 'admin' && inviter.role !== 'admin'))
+  ) {
+    throw notNow(
+      'The person who invited you is no longer an admin. Ask for a new invitation.',
+    );
+  }
 }
 
 /** The token carries no claims, since those would outlive a change of role. */
@@ -66,7 +83,9 @@ export const linkHandlers = {
       if (!stored.exists) {
         throw deadLink('unknown');
       }
-      const { orgId, email, role } = stored.data() as Invitation;
+      const invitation = stored.data() as StoredInvitation;
+      const { orgId, email, role } = invitation;
+      await requireInviter(invitation, transaction);
       if (await userAt(email, transaction)) {
         throw notNow(
           'This address has an account in another organisation. Ask for an invitation to a different address.',

@@ -29,12 +29,20 @@ export async function userAt(email: string, transaction?: Transaction) {
 export const organisationName = async (orgId: string): Promise<string> =>
   (await organisationRef(orgId).get()).get('name');
 
+/** Safe to repeat. Firebase's bulk deletion allows only one request a second. */
+export const removeSignIn = (uid: string) =>
+  getAuth()
+    .deleteUser(uid)
+    .catch((error: { code?: string }) => {
+      if (error.code !== 'auth/user-not-found') {
+        throw error;
+      }
+    });
+
 /** Through the public API key anyone can register an address, or move their own sign-in to it. */
 async function releaseAddress({ uid }: UserRecord) {
   const email = (await readUser(uid))?.email;
-  await (email
-    ? getAuth().updateUser(uid, { email })
-    : getAuth().deleteUser(uid));
+  await (email ? getAuth().updateUser(uid, { email }) : removeSignIn(uid));
 }
 
 /** Makes Firebase Authentication agree with a user document. Safe to repeat. */

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { HOST_AWAITED_MS } from '../../core/calls/limits';
 import type { LeaveReason, Seat, SessionEvent } from '../../core/calls/model';
 import { peopleOf, pickPresenter, seatOf } from '../../core/calls/roster';
 import { createKeyedQueue } from '../../core/serial';
@@ -20,6 +21,20 @@ export function requireSeat(session: StoredSession, uid: string) {
     throw forbidden('You are not in this call.');
   }
   return seat;
+}
+
+/** A host who has left, or does not come, hands over to the member who has been there longest. */
+export function rightfulHost({
+  hostId,
+  roster,
+  attendeeIds,
+  startedAt,
+}: StoredSession) {
+  const isAwaited =
+    !attendeeIds.includes(hostId) &&
+    Date.now() - startedAt.toMillis() < HOST_AWAITED_MS;
+  const heir = peopleOf(roster).find(seat => seat.standing === 'member');
+  return !heir || isAwaited || seatOf(roster, hostId) ? hostId : heir.uid;
 }
 
 /** One change to a session. Edit `session`; what follows from the roster is worked out afterwards. */
@@ -121,13 +136,7 @@ export class SessionChange {
         ]),
       ];
     }
-    // A host who is still in the Lobby keeps the call.
-    const hostLeft =
-      session.attendeeIds.includes(session.hostId) &&
-      !session.presentIds.includes(session.hostId);
-    if (hostLeft && members.length > 0) {
-      session.hostId = members[0].uid;
-    }
+    session.hostId = rightfulHost(session);
     const guestsAlone = people.length > 0 && members.length === 0;
     session.guestsAloneSince = guestsAlone
       ? (session.guestsAloneSince ?? this.now)

@@ -1,16 +1,17 @@
-import { getAuth } from 'firebase-admin/auth';
 import type { Timestamp } from 'firebase-admin/firestore';
 import {
   GUESTS_ALONE_LIMIT_MS,
+  GUESTS_EARLY_LIMIT_MS,
   SILENCE_LIMIT_MS,
   UNUSED_LIMIT_MS,
 } from '../../core/calls/limits';
 import { queries } from '../../core/calls/queries';
 import type { QuerySpec } from '../../core/query';
 import { unfinishedRecordings } from '../../core/recording/model';
+import { removeSignIn } from '../accounts/users';
 import { logFailure } from '../shared/errors';
 import { db, pagesOf } from '../shared/firestore';
-import { changeSession } from './change';
+import { changeSession, rightfulHost } from './change';
 import { inviteRef, readInvite, retireInvite } from './invites';
 import { clearFrozenLayer } from './marks';
 import {
@@ -33,12 +34,21 @@ const SHORT_LIVED = [
 const olderThan = (time: Timestamp | null, limitMs: number) =>
   !!time && Date.now() - time.toMillis() > limitMs;
 
-async function dropTheSilent(
-  sessionId: string,
-  { roster, guestsAloneSince }: StoredSession,
-) {
+function guestsHaveWaited({
+  guestsAloneSince,
+  memberIds,
+  attendeeIds,
+}: StoredSession) {
+  const memberCame = memberIds.some(uid => attendeeIds.includes(uid));
+  return olderThan(
+    guestsAloneSince,
+    memberCame ? GUESTS_ALONE_LIMIT_MS : GUESTS_EARLY_LIMIT_MS,
+  );
+}
+
+async function tendLive(sessionId: string, session: StoredSession) {
   const heartbeats = await db().getAll(
-    ...Object.keys(roster).map(joinId =>
+    ...Object.keys(session.roster).map(joinId =>
       sessionPart(sessionId, 'heartbeats', joinId),
     ),
   );
@@ -47,7 +57,8 @@ async function dropTheSilent(
   );
   if (
     silent.length === 0 &&
-    !olderThan(guestsAloneSince, GUESTS_ALONE_LIMIT_MS)
+    !guestsHaveWaited(session) &&
+    rightfulHost(session) === session.hostId
   ) {
     return;
   }
@@ -55,7 +66,7 @@ async function dropTheSilent(
     silent
       .filter(({ id }) => id in change.session.roster)
       .forEach(({ id }) => change.unseat(id, 'lost'));
-    if (olderThan(change.session.guestsAloneSince, GUESTS_ALONE_LIMIT_MS)) {
+    if (guestsHaveWaited(change.session)) {
       change.end();
     }
   });
@@ -75,11 +86,8 @@ async function cleanUp(sessionId: string, session: StoredSession) {
   for await (const guests of pagesOf({
     path: `sessions/${sessionId}/guests`,
   })) {
-    const { errors } = await getAuth().deleteUsers(
-      guests.map(guest => guest.id),
-    );
-    if (errors.length > 0) {
-      throw errors[0].error;
+    for (const guest of guests) {
+      await removeSignIn(guest.id);
     }
   }
   await clearFrozenLayer(sessionId);
@@ -114,7 +122,7 @@ async function forEachSession(
 }
 
 export async function sweepCalls() {
-  await forEachSession(queries.live(), dropTheSilent);
+  await forEachSession(queries.live(), tendLive);
   await forEachSession(
     queries.unusedSince(new Date(Date.now() - UNUSED_LIMIT_MS)),
     expire,

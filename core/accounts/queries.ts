@@ -37,4 +37,11 @@ export const queries = {
       ['attendeeIds', 'array-contains', uid],
     ],
   }),
+  openCallsHostedBy: (uid: string) => ({
+    path: 'sessions',
+    where: [
+      ['state', 'in', ['waiting', 'live']],
+      ['hostId', '==', uid],
+    ],
+  }),
 } satisfies Queries;

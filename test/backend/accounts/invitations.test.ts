@@ -5,6 +5,7 @@ import { nextMessage, sentTo } from '../../support/outbox';
 import {
   anonymous,
   newEmail,
+  newMember,
   newTeam,
   signedIn,
   stranger,
@@ -49,6 +50,28 @@ test('an invitation makes one member, with the role that the admin chose', async
     'has been used',
   );
   expect((await signedIn({ email }, password)).uid).toBe(omar.uid);
+});
+
+test.each([
+  ['deactivated', { active: false }, 'worker'],
+  ['demoted', { role: 'expert' }, 'admin'],
+])('a %s admin’s invitation must be sent again', async (_, changes, role) => {
+  const leaver = await newMember(team.orgId, 'Lena Leaver', 'admin');
+  const email = newEmail('omar');
+  const sentBy = async sender =>
+    (
+      await nextMessage(email, () =>
+        sender.ask('accounts', 'invite', {
+          invitees: [{ email, name: '', role }],
+        }),
+      )
+    ).token;
+  const token = await sentBy(await signedIn(leaver));
+  await anna.ask('accounts', 'changeMember', { uid: leaver.id, ...changes });
+  await expect(accept(token)).rejects.toThrow('no longer an admin');
+
+  await accept(await sentBy(anna));
+  expect((await signedIn({ email }, password)).claims.role).toBe(role);
 });
 
 test('an account that someone registered with the address is replaced, not adopted', async () => {

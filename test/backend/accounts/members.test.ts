@@ -1,6 +1,6 @@
 import { forgetAccount } from '../../../backend/accounts/forget';
 import { changeMember, LAST_ADMIN } from '../../../backend/accounts/members';
-import { join, startCall, stored } from '../../support/calls';
+import { createCall, join, startCall, stored } from '../../support/calls';
 import { anonymous, newTeam, signedIn } from '../../support/people';
 
 let team, anna;
@@ -82,6 +82,14 @@ test('a deactivated host loses their seat, their sign-in and the code, until rea
   await change(team.worker, { active: true });
   const { session } = await join(await signedIn(team.worker), sessionId);
   expect(session.presentIds).toContain(farah.uid);
+});
+
+test('a deactivated host loses the link of a call that they never joined', async () => {
+  const { token } = await createCall(await signedIn(team.worker));
+  await change(team.worker, { active: false });
+  await expect(anonymous().ask('calls', 'find', { token })).rejects.toThrow(
+    'Code not valid',
+  );
 });
 
 test('a deleted user cannot be reactivated', async () => {

@@ -192,6 +192,22 @@ test('the sweep drops those who vanish, ends the call after the last, and cleans
   });
 });
 
+test('guests wait for a host who is late, and a member takes over from one who does not come', async () => {
+  call = await createCall(host);
+  sessionId = call.sessionId;
+  const backdate = changes =>
+    admin().db.doc(`sessions/${sessionId}`).update(changes);
+  await guestInCall(call);
+  await backdate({ guestsAloneSince: ago(10 * 60) });
+  await runSweep();
+  await join(member, sessionId, { token: call.token });
+  expect(await session()).toMatchObject({ state: 'live', hostId: host.uid });
+
+  await backdate({ startedAt: ago(5 * 60 + 1) });
+  await runSweep();
+  expect((await session()).hostId).toBe(member.uid);
+});
+
 test('the sweep ends a call of guests after two minutes, and an unused one after a day', async () => {
   await ask(host, 'leave', { joinId: call.joinId });
   await ask(member, 'leave', { joinId: memberSeat.joinId });
