@@ -42,6 +42,10 @@ export interface Device {
   ringer: Ringer;
   /** Opens the system's share sheet. Cancelling it is no failure. */
   shareText?(text: string): Promise<void>;
+  /** Removes a modal that iOS kept on the screen, because it closed under a picker or the share sheet. */
+  dismissStrayModal?(): Promise<void>;
+  /** Takes over the system's Back button. */
+  catchBack?(listener: () => void): Unsubscribe;
 
   /** Keys pressed outside text fields and dialogs, such as `p` or `mod+z`. The listener says whether it used one. */
   watchKeys?(listener: (key: string) => boolean): Unsubscribe;

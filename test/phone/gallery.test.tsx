@@ -21,6 +21,7 @@ import {
   screen,
   waitFor,
   within,
+  signOut,
 } from './harness/app';
 import {
   drag,
@@ -76,9 +77,7 @@ test('a snapshot is tagged, found in its session, annotated, and gone from the p
   await find(/^Annotated photo: .*, pump$/);
   await until(() => !screen.queryByLabelText('Uploads'));
 
-  await openTab('Profile');
-  await press('Sign out');
-  await press('Sign out');
+  await signOut();
   await until(async () => (await filesOnPhone()).length === 0);
 });
 

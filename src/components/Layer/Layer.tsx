@@ -9,7 +9,7 @@ import {
 import { Keyboard, Modal, Platform, View, type ModalProps } from 'react-native';
 import { FILL } from '../../constants/theme';
 import { useInFront } from '../../hooks/useInFront';
-import { DISMISSAL_MS, modals } from '../../services/modals';
+import { presentInTurn } from '../../services/modals';
 
 type Lift = (content: ReactNode) => void;
 
@@ -44,17 +44,7 @@ function Lifted({ lift, children }: { lift: Lift; children: ReactNode }) {
 
 function ModalInTurn({ children, ...props }: ModalProps) {
   const [visible, setVisible] = useState(false);
-  useEffect(() => {
-    const waitMs = modals.closedAt + DISMISSAL_MS - Date.now();
-    const timer = setTimeout(() => setVisible(true), Math.max(0, waitMs));
-    setVisible(waitMs <= 0);
-    modals.open++;
-    return () => {
-      clearTimeout(timer);
-      modals.open--;
-      modals.closedAt = Date.now();
-    };
-  }, []);
+  useEffect(() => presentInTurn(() => setVisible(true)), []);
   return (
     <Modal {...props} visible={visible}>
       <Pile>{children}</Pile>
@@ -63,7 +53,7 @@ function ModalInTurn({ children, ...props }: ModalProps) {
 }
 
 /**
- * iOS can drop a modal that opens as another closes, and leaves the outer one frozen
+ * iOS drops a modal that opens before another is gone, and leaves the outer one frozen
  * on the screen when two close together. So they take turns, and nested ones share one.
  */
 function IosLayer(props: ModalProps) {

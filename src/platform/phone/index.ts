@@ -9,8 +9,9 @@ import { viewers } from './files/viewers';
 import { frames } from './frames';
 import { keyStore } from './keyStore';
 import { ringer } from './ringer';
+import NativeModals from './specs/NativeModalsIOS';
 import NativeSurfaces from './specs/NativeSurfacesIOS';
-import { watchOnline } from './system';
+import { catchBack, watchOnline } from './system';
 import { VideoView } from './VideoView';
 
 /** The abilities of the installed app. */
@@ -30,6 +31,8 @@ export function createPhoneDevice(): Device {
     watchOnline,
     keyStore,
     ringer,
+    catchBack,
+    dismissStrayModal: async () => NativeModals?.dismissStray(),
     haptic: () => Haptics.trigger('impactMedium'),
     async shareText(message) {
       await Share.share({ message });

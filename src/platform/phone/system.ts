@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import type { Unsubscribe } from '../../../core/fields';
 
 // By default the library asks a Google host whether the internet can be reached.
@@ -13,6 +13,14 @@ export function watchOnline(listener: (online: boolean) => void): Unsubscribe {
     online = isConnected !== false;
     listener(online);
   });
+}
+
+export function catchBack(listener: () => void): Unsubscribe {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    listener();
+    return true;
+  });
+  return () => subscription.remove();
 }
 
 /** Another app is in front, or the phone is locked. */

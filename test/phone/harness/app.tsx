@@ -56,3 +56,10 @@ export const fill = async (label: string, text: string) =>
 
 export const expectText = async (text: string | RegExp) =>
   expect(await screen.findAllByText(text)).not.toHaveLength(0);
+
+export async function signOut() {
+  await openTab('Profile');
+  await press('Sign out');
+  await expectText('Sign out?');
+  await press('Sign out');
+}

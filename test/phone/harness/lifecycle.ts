@@ -1,6 +1,6 @@
 import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { signOut } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
 import { Platform } from 'react-native';
@@ -25,7 +25,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await Promise.all(tidyUp.splice(0).map(step => step()));
   await signOut(environment.firebase.auth);
   await AsyncStorage.clear();

@@ -31,6 +31,8 @@ export const phone = {
     appStates.emit(state);
   },
   openLink: (url: string) => links.emit({ url }),
+  /** Only Android has this button. */
+  pressBack: () => DeviceEventEmitter.emit('hardwareBackPress'),
 };
 
 const network = () => ({
@@ -99,6 +101,7 @@ export const modules = {
   ActionSheetManager: {
     showShareActionSheetWithOptions: jest.fn((_, __, done) => done(true)),
   },
+  ...(global.PLATFORM === 'ios' && { ModalsIOS: spies('dismissStray') }),
   ...(global.PLATFORM === 'android' && {
     CallServiceAndroid: { start: jest.fn(async () => null) },
     HeadlessJsTaskSupport: spies('notifyTaskFinished'),
