@@ -6,6 +6,7 @@ import {
   expectPicture,
   giveGuestName,
   joinFromLobby,
+  leaveCall,
 } from '../support/browser/call';
 import { expect, test } from '../support/browser/fixtures';
 import { startCall, stored } from '../support/calls';
@@ -207,4 +208,23 @@ test('field: a guest is sent the link by mail and by text', async ({
   await expect(guest.getByTestId('preview')).toBeVisible();
   await expect(field(worker, 'Guest’s email')).toBeVisible();
   await expect(field(worker, 'Guest’s mobile number')).toBeHidden();
+});
+
+test('a call that interrupts an unsaved edit ends back in that edit', async ({
+  open,
+  team,
+}) => {
+  const caller = await signedIn(team.worker);
+  const [admin, { sessionId }] = await Promise.all([
+    open({ as: team.admin, path: '/manuals', scene: '180x320@2' }),
+    startCall(caller),
+  ]);
+  await button(admin, 'Create first manual').click();
+  await field(admin, 'Title').fill('Bleed the feed pump');
+  await caller.ask('ringing', 'ring', { sessionId, uid: team.admin.id });
+  await button(admin, 'Accept').click();
+  await joinFromLobby(admin);
+  await leaveCall(admin);
+  await expect(field(admin, 'Title')).toBeVisible();
+  await expect(field(admin, 'Title')).toHaveValue('Bleed the feed pump');
 });

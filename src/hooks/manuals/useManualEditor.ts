@@ -18,9 +18,9 @@ import {
   fetchManual,
   saveManual,
 } from '../../services/manuals/editing';
-import { uploads } from '../../services/media/uploads';
 import { notify } from '../../services/notices';
 import { Problem } from '../../utils/errors';
+import { useAllUploads } from '../media/useUploader';
 import { useTask } from '../useTask';
 
 export interface Edit {
@@ -114,7 +114,11 @@ export function useManualEditor(id: string, opened: Edit) {
   const [problems, setProblems] = useState<z.core.$ZodIssue[]>([]);
   const [publishing, setPublishing] = useState(false);
   const [ending, end] = useState<'saved' | 'discarded' | 'deleted'>();
-  const changed = !ending && !sameDraft(edit.base, edit.draft);
+  const uploading = useAllUploads().filter(({ options }) =>
+    edit.draft.steps.some(step => step.id === options.group),
+  );
+  const changed =
+    !ending && (uploading.length > 0 || !sameDraft(edit.base, edit.draft));
 
   // A reload or a closed app loses nothing that was typed.
   useEffect(() => {
@@ -126,7 +130,7 @@ export function useManualEditor(id: string, opened: Edit) {
 
   const saving = useTask(async (published: boolean) => {
     const waiting = edit.draft.steps.findIndex(step =>
-      uploads.get().some(({ options }) => options.group === step.id),
+      uploading.some(({ options }) => options.group === step.id),
     );
     if (waiting >= 0) {
       throw new Problem(
@@ -184,7 +188,10 @@ export function useManualEditor(id: string, opened: Edit) {
     ...edit,
     changed,
     ending,
-    discard: () => end('discarded'),
+    async discard() {
+      await Promise.all(uploading.map(upload => upload.discard()));
+      end('discarded');
+    },
     remove: () => deleteManual(id).then(() => end('deleted')),
     save: saving.run,
     /** While a save runs, whether it publishes. */

@@ -34,13 +34,17 @@ const sending = createSerialQueue();
 const pathOf = (uid: string, manualId: string) =>
   `users/${uid}/progress/${manualId}`;
 
-export const restoreLedger = () =>
-  changing(async () =>
-    ledger.set((await readCopy<Ledger>(COPY)) ?? EMPTY_LEDGER),
-  );
+const restore = async () =>
+  ledger.set((await readCopy<Ledger>(COPY)) ?? EMPTY_LEDGER);
+
+export const restoreLedger = () => changing(restore);
 
 const change = (edit: (draft: Ledger) => void) =>
-  changing(() => {
+  changing(async () => {
+    // A screen can ask for a change before the ledger is restored.
+    if (ledger.get() === EMPTY_LEDGER) {
+      await restore();
+    }
     const { saved, unsent } = ledger.get();
     const draft = { saved: { ...saved }, unsent: { ...unsent } };
     edit(draft);

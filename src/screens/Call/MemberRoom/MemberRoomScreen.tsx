@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { LoadingPage } from '../../../components/Page/LoadingPage';
 import { notify } from '../../../services/notices';
@@ -10,6 +11,9 @@ import { Room } from '../Room/Room';
 const loadCall = () =>
   import('./components/MemberCall').then(({ MemberCall }) => MemberCall);
 
+/** A ring can interrupt these, and they do not close with unsaved work. */
+const EDITORS = ['Annotate', 'EditManual'];
+
 export default function MemberRoomScreen({
   navigation,
   route,
@@ -20,8 +24,14 @@ export default function MemberRoomScreen({
   // The call screen must be gone first, since it holds back any navigation away from it.
   useEffect(() => {
     if (ending) {
+      const editor = navigation
+        .getState()
+        .routes.filter(({ name }) => EDITORS.includes(name))
+        .pop();
       if (ending.kind === 'self' && ending.chosen) {
         navigation.replace('Finish', { sessionId });
+      } else if (editor) {
+        navigation.dispatch(StackActions.popTo(editor.name, editor.params));
       } else {
         navigation.popTo('Home', { screen: 'Calls' });
       }

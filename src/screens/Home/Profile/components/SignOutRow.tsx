@@ -13,6 +13,9 @@ import { useTask } from '../../../../hooks/useTask';
 import type { Upload } from '../../../../services/media/upload';
 import { counted } from '../../../../utils/format';
 
+const WHAT_GOES =
+  'What this device keeps for offline use will be removed, with any ticks, messages and edits that it has not sent.';
+
 interface Props {
   onSignOut(): Promise<void>;
 }
@@ -32,6 +35,7 @@ function WaitingUploadsSheet({
       `${counted(kept, 'picture')} will stay on this device, and upload when you sign in here again.`,
     kept < uploads.length &&
       `You will have to choose ${counted(uploads.length - kept, 'file')} again.`,
+    WHAT_GOES,
   ];
   return (
     <Sheet title="Uploads are not finished" onClose={onClose}>
@@ -72,7 +76,7 @@ export function SignOutRow({ onSignOut }: Props) {
         ) : (
           <ConfirmSheet
             title="Sign out?"
-            message="What this device keeps for offline use will be removed."
+            message={WHAT_GOES}
             confirmLabel="Sign out"
             onConfirm={onSignOut}
             onClose={close}

@@ -61,7 +61,7 @@ function StepForm({ step, index, isLast, error, clashes, actions }: Props) {
       {clashes && (
         <Banner
           icon={TriangleAlert}
-          text="You both changed this step. This is your version, and the step above is theirs."
+          text="You both changed this step. This is your version, and theirs was kept as a step of its own."
         />
       )}
       <TextField
