@@ -1,4 +1,7 @@
-import { clearDownloads } from '../../services/media/downloads';
+import {
+  clearDownloads,
+  trimEarlierDownloads,
+} from '../../services/media/downloads';
 import { forgetItems } from '../../services/media/items';
 import {
   resumeUploads,
@@ -19,6 +22,7 @@ export function tendMedia(listen: StartListening) {
         payload.status === 'member' &&
         getOriginalState().account.status !== 'member'
       ) {
+        void trimEarlierDownloads();
         resumeUploads(payload.member.id).catch(notifyError);
       }
     },

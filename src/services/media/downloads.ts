@@ -9,6 +9,8 @@ import { device, environment } from '../environment';
 
 const RECENT_BYTES = 150 * 2 ** 20;
 const THUMBNAIL_BYTES = 30 * 1024;
+const THUMBNAIL = 'thumbnail.webp';
+const THUMBNAILS_KEPT_OVER_A_RESTART = 1000;
 
 /** By name, the least recently used first. */
 const recent = new Map<string, { address: Promise<string>; bytes: number }>();
@@ -18,7 +20,7 @@ let signOuts = 0;
 
 const nameOf = ({ ownerId, id, mime }: Item, part: MediaPart = 'original') =>
   `${ownerId}.${id}.` +
-  (part === 'original' ? fileNameFor({ name: part, mime }) : 'thumbnail.webp');
+  (part === 'original' ? fileNameFor({ name: part, mime }) : THUMBNAIL);
 
 const warn = (error: unknown) =>
   console.warn('A downloaded file could not be removed.', error);
@@ -90,7 +92,21 @@ export function grantsFor(item: Item) {
 async function keepOnly(shelf: Shelf, kept: string[]) {
   const wanted = new Set(kept);
   const unwanted = (await shelf.names()).filter(name => !wanted.has(name));
+  unwanted.forEach(forget);
   await Promise.all(unwanted.map(name => shelf.remove(name)));
+}
+
+/** The limit counts only this run's files, so those of earlier runs go. */
+export async function trimEarlierDownloads() {
+  const shelf = device().files.recent;
+  try {
+    const thumbnails = (await shelf.names())
+      .filter(name => name.endsWith(THUMBNAIL))
+      .slice(0, THUMBNAILS_KEPT_OVER_A_RESTART);
+    await keepOnly(shelf, [...thumbnails, ...recent.keys()]);
+  } catch (error) {
+    warn(error);
+  }
 }
 
 /** Makes exactly these items open without a network. */

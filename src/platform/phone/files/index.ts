@@ -55,12 +55,15 @@ export const files: Files = {
     toByteArray(await readFile(locate(address), 'base64')),
   readText: address => BlobUtil.fs.readFile(locate(address), 'utf8'),
   async save(address, fileName, mimeType) {
+    const copy = await namedCopy(address, fileName);
     const [saved] = await saveDocuments({
-      sourceUris: [addressOf(await namedCopy(address, fileName))],
+      sourceUris: [addressOf(copy)],
       fileName,
       mimeType,
       copy: true,
-    }).catch(unlessCancelled);
+    })
+      .catch(unlessCancelled)
+      .finally(() => removeIfThere(copy));
     if (saved?.error) {
       throw new Problem('The file could not be saved there.', {
         cause: saved.error,

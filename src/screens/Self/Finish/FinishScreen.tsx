@@ -53,7 +53,7 @@ export default function FinishScreen({
         <Button
           icon={Send}
           label="Share to chat"
-          disabled={shareable.length === 0}
+          disabled={shareable.length === 0 || uploading.length > 0}
           onPress={() => setSheet('share')}
           style={styles.action}
         />

@@ -17,7 +17,6 @@ import { ControlButton } from '../../../../components/Button/ControlButton';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet/ConfirmSheet';
 import { IconTile } from '../../../../components/IconTile/IconTile';
 import { ListRow } from '../../../../components/ListRow/ListRow';
-import { Pill } from '../../../../components/Pill/Pill';
 import { ShareToChat } from '../../../../components/ShareToChat/ShareToChat';
 import { TagChips } from '../../../../components/TagEditor/TagChip';
 import { TagSheet } from '../../../../components/TagEditor/TagSheet';
@@ -57,7 +56,7 @@ export function ItemDetails({
       icon: PenLine,
       onPress: () => navigation.navigate('Annotate', { id }),
     },
-    {
+    (manages || !isPrivate(item)) && {
       id: 'chat',
       label: 'Share to chat',
       icon: Send,
@@ -74,7 +73,7 @@ export function ItemDetails({
   return (
     <View style={styles.details}>
       <View style={wide ? styles.stacked : styles.actions}>
-        <Button {...main} style={!wide && styles.grow} />
+        {main && <Button {...main} style={!wide && styles.grow} />}
         {others.map(control =>
           wide ? (
             <Button key={control.id} kind="neutral" {...control} />
@@ -105,16 +104,15 @@ export function ItemDetails({
         }
         title={ownerName ?? kindName(item)}
         detail={facts(item)}
-        trailing={
-          measurementMm !== null && (
-            <Pill
-              tone="amber"
-              icon={Ruler}
-              label={formatLength(measurementMm)}
-            />
-          )
-        }
       />
+      {measurementMm !== null && (
+        <ListRow
+          bare
+          leading={<IconTile icon={Ruler} tone="amber" />}
+          title={formatLength(measurementMm)}
+          detail="Measured length"
+        />
+      )}
       {!!sessionId && (
         <ListRow
           bare
