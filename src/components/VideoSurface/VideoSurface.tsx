@@ -18,12 +18,12 @@ import { ViewerStatus } from '../MediaViewer/ViewerStatus';
 const RETRY_MS = 5000;
 
 interface Props {
-  ref?: Ref<PlayerHandle>;
+  ref: Ref<PlayerHandle>;
   item: Item;
-  paused?: boolean;
-  muted?: boolean;
-  onPosition?(positionMs: number): void;
-  onEnd?(): void;
+  paused: boolean;
+  muted: boolean;
+  onPosition(positionMs: number): void;
+  onEnd(): void;
   /** Lays out the picture, and over it the spinner or the failure, which must take touches. */
   children(video: ReactNode, status: ReactNode): ReactNode;
 }
@@ -32,8 +32,8 @@ interface Props {
 export function VideoSurface({
   ref,
   item,
-  paused = false,
-  muted = false,
+  paused,
+  muted,
   onPosition,
   onEnd,
   children,
@@ -73,10 +73,10 @@ export function VideoSurface({
           muted={muted}
           onPosition={positionMs => {
             position.current = positionMs;
-            onPosition?.(positionMs);
+            onPosition(positionMs);
           }}
           onWaiting={setWaiting}
-          onEnd={() => onEnd?.()}
+          onEnd={onEnd}
           onError={error => {
             setWaiting(true);
             setFailure({

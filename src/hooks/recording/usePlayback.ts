@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { clamp } from '../../../core/marks/space';
 import type { Item } from '../../../core/media/model';
 import type { PlayerHandle } from '../../types/files';
@@ -14,11 +14,19 @@ export function usePlayback(item: Item) {
   const [positionMs, setPosition] = useState(0);
   const [playing, setPlaying] = useState(true);
   const [muted, setMuted] = useState(false);
+  const [jump, setJump] = useState<{ atMs: number }>();
+
+  // After a pause that came with it, or the player would run on a little from there.
+  useEffect(() => {
+    if (jump) {
+      player.current?.seek(jump.atMs);
+    }
+  }, [jump]);
 
   function seek(wantedMs: number) {
     const atMs = clamp(wantedMs, 0, durationMs);
     setPosition(atMs);
-    player.current?.seek(atMs);
+    setJump({ atMs });
   }
 
   return {
