@@ -5,12 +5,14 @@ import {
   onSnapshot,
   orderBy,
   query,
+  runTransaction,
   Timestamp,
   where,
   type DocumentSnapshot,
   type Query,
   type QueryConstraint,
   type QueryDocumentSnapshot,
+  type Transaction,
 } from 'firebase/firestore';
 import type { WithId } from '../../core/fields';
 import type { QuerySpec } from '../../core/query';
@@ -30,6 +32,16 @@ export function buildQuery(spec: QuerySpec, ...constraints: QueryConstraint[]) {
     ...constraints,
   );
 }
+
+/** Fails at once when offline, where a plain write would wait unseen and go out later. */
+export const writeNow = (write: (transaction: Transaction) => unknown) =>
+  runTransaction(
+    db(),
+    async transaction => {
+      await write(transaction);
+    },
+    { maxAttempts: 1 },
+  );
 
 function withMillis(value: unknown): unknown {
   if (value instanceof Timestamp) {

@@ -1,8 +1,7 @@
-import { runTransaction } from 'firebase/firestore';
 import type { AccountsApi } from '../../../core/accounts/api';
 import { findableBy } from '../../../core/accounts/search';
 import { openAfterSignIn, wantedPath } from '../destination';
-import { db, docAt } from '../documents';
+import { docAt, writeNow } from '../documents';
 import { serverDomain } from '../server';
 import { currentUid, endSignIn, signInWithToken } from './session';
 
@@ -18,18 +17,13 @@ export async function signInByLink(customToken: string) {
   await signInWithToken(customToken);
 }
 
-/** A transaction fails at once when offline, where a plain write would wait. */
 export const saveOwnName = (
   { id, email }: { id: string; email: string },
   displayName: string,
 ) =>
-  runTransaction(
-    db(),
-    async transaction => {
-      transaction.update(docAt(`users/${id}`), {
-        displayName,
-        ...findableBy(displayName, email),
-      });
-    },
-    { maxAttempts: 1 },
+  writeNow(transaction =>
+    transaction.update(docAt(`users/${id}`), {
+      displayName,
+      ...findableBy(displayName, email),
+    }),
   );

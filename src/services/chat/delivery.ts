@@ -1,5 +1,4 @@
 import {
-  runTransaction,
   serverTimestamp,
   type FieldValue,
   type Transaction,
@@ -13,7 +12,7 @@ import {
 import type { WithId } from '../../../core/fields';
 import { messagesPath } from '../../../core/chat/queries';
 import { deferred } from '../../../core/serial';
-import { db, docAt } from '../documents';
+import { docAt, writeNow } from '../documents';
 import { perUser } from '../perUser';
 import { afterBurst } from './afterBurst';
 import { askChat } from './api';
@@ -28,13 +27,10 @@ const announce = afterBurst(
   error => console.warn('The preview waits for the next sweep.', error),
 );
 
-/** A transaction fails when offline, where a plain write would wait and go out later. */
 function openTransaction() {
   const given = deferred<Work>();
-  const done = runTransaction(
-    db(),
-    async transaction => (await given.promise)(transaction),
-    { maxAttempts: 1 },
+  const done = writeNow(async transaction =>
+    (await given.promise)(transaction),
   );
   return (work: Work) => {
     given.resolve(work);
@@ -45,6 +41,11 @@ function openTransaction() {
 // The library starts a transaction on a timer, which waits for the screen to be redrawn.
 // So the next one is kept open, which costs the server nothing until it reads or writes.
 const mySpare = perUser(() => ({ run: openTransaction() }));
+
+/** Opens the transaction that the first message will use. */
+export function prepareDelivery() {
+  mySpare();
+}
 
 function transact(work: Work) {
   const spare = mySpare();

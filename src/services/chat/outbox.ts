@@ -10,7 +10,7 @@ import { currentUid } from '../account/session';
 import { readCopy, saveCopy } from '../copies';
 import { notifyError } from '../notices';
 import { perUser } from '../perUser';
-import { deliver } from './delivery';
+import { deliver, prepareDelivery } from './delivery';
 import { keyFor } from './keys';
 
 const TYPING_PAUSE_MS = 300;
@@ -127,6 +127,7 @@ function createOutbox(conversationId: string) {
     drop,
     type(text: string) {
       draft.set(text);
+      prepareDelivery();
       clearTimeout(typingTimer);
       typingTimer = setTimeout(store, TYPING_PAUSE_MS);
     },
