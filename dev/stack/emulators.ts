@@ -72,7 +72,7 @@ export function launchEmulators(stack: Stack) {
   const env = {
     ...quietEnvironment(stack.folder),
     TMPDIR: path.join(stack.folder, 'tmp'),
-    JAVA_TOOL_OPTIONS: FRUGAL_JAVA,
+    JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? FRUGAL_JAVA,
   };
   mkdirSync(env.TMPDIR, { recursive: true });
   const [program, ...leading] = firebaseCommand(env);
