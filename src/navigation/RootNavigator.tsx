@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ScreenFailure } from '../components/CrashGuard/CrashGuard';
 import { LoadingPage } from '../components/Page/LoadingPage';
 import { MemberContext, useAccount } from '../hooks/useAccount';
@@ -5,6 +6,7 @@ import { useLoaded } from '../hooks/useLoaded';
 import { useStartUp } from '../hooks/useStartUp';
 import { GuestStack } from './GuestStack';
 import { SignedOutStack } from './SignedOutStack';
+import { forgetLaunch } from './StackContainer';
 
 // Guests never download the members' screens.
 const loadMemberStack = () => import('./MemberStack');
@@ -21,6 +23,7 @@ function MemberScreens() {
 /** One stack for each signed-in state, so that a screen that is not yours does not exist. */
 export function RootNavigator() {
   useStartUp();
+  useEffect(() => forgetLaunch, []);
   const account = useAccount();
 
   switch (account.status) {

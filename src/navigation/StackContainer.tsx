@@ -35,6 +35,11 @@ function launchLink() {
   return link;
 }
 
+/** Android can close the app and keep its process, and then launch it with another link. */
+export function forgetLaunch() {
+  launchHandled = false;
+}
+
 interface Props<Params extends ParamListBase> {
   links: StackLinks<Params>;
   initialState?: InitialState;

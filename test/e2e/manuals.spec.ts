@@ -6,10 +6,11 @@ import { addManual } from '../../dev/sample/manuals';
 import { addPastCall } from '../../dev/sample/pastCalls';
 import { PARTS, ringMark } from '../../dev/scene/photos';
 import { currentStack } from '../../dev/stack/stack';
-import { button, field, openTab } from '../support/browser/app';
+import { button, field, openTab, SCREENS } from '../support/browser/app';
 import { pressControl, startCall } from '../support/browser/call';
 import { expect, test } from '../support/browser/fixtures';
 import { pictures, tile } from '../support/browser/gallery';
+import { drag, marks } from '../support/browser/marks';
 import { stored, storedIn } from '../support/calls';
 import { signedIn } from '../support/people';
 
@@ -103,8 +104,9 @@ test('organisation: an admin writes a manual, and a worker follows it, offline a
     await worker.goto('about:blank');
     expect(await ticksSaved()).toBe(1);
     await worker.context().unroute(servers);
-    await worker.goto('/');
+    await worker.goto('/manuals');
     await expect.poll(ticksSaved).toBe(2);
+    await openTab(worker, 'Calls');
   });
 
   await test.step('it is finished and restarted inside a call', async () => {
@@ -123,6 +125,15 @@ test('organisation: an admin writes a manual, and a worker follows it, offline a
       state: 'live',
       joinCount: 1,
     });
+  });
+
+  await test.step('on a wide window, the picture beside it takes a mark', async () => {
+    await worker.setViewportSize(SCREENS.pc.viewport);
+    const panel = worker.getByRole('region', { name: 'Bleed the feed pump' });
+    await button(panel, 'Mark done').click();
+    await drag(worker, [0.3, 0.4], [0.6, 0.5]);
+    await expect(marks(worker)).toHaveCount(1);
+    await expect(panel).toContainText('Step 2 of 3');
   });
 });
 

@@ -6,7 +6,12 @@ import { addManual } from '../../dev/sample/manuals';
 import { addPastCall } from '../../dev/sample/pastCalls';
 import { PARTS } from '../../dev/scene/photos';
 import { openTab } from '../support/browser/app';
-import { enterCode, giveGuestName } from '../support/browser/call';
+import {
+  enterCode,
+  giveGuestName,
+  joinFromLobby,
+  leaveCall,
+} from '../support/browser/call';
 import { expect, test } from '../support/browser/fixtures';
 import { createCall } from '../support/calls';
 import { nextMessage } from '../support/outbox';
@@ -138,6 +143,29 @@ test('release: reload and Back work on every screen of a member', async ({
     'Nothing was saved',
     () => tap(page, /^Self-assistance Try/, 'Start', 'Finish', 'Finish now'),
   ]);
+});
+
+test('release: reload and Back work from an invite link into a live call', async ({
+  open,
+  team,
+}) => {
+  const { sessionId, token } = await createCall(await signedIn(team.expert));
+  const page = await open({ as: team.worker, scene: '180x320@2' });
+  await waitFor(page, 'Recent calls');
+  await page.goto(`/join/${token}`);
+  await expect(page).toHaveURL(new RegExp(`/call/${sessionId}`));
+  await page.reload();
+  await expect(page.getByTestId('preview')).toBeVisible();
+  await page.goBack();
+  await waitFor(page, 'Recent calls');
+
+  await page.goForward();
+  await joinFromLobby(page);
+  await page.reload();
+  await joinFromLobby(page);
+  await leaveCall(page);
+  await waitFor(page, 'Recent calls');
+  await expect(page).toHaveURL('/');
 });
 
 test('release: reload and Back work on every screen before sign-in', async ({

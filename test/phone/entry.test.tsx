@@ -1,5 +1,5 @@
-import { render } from '@testing-library/react-native/pure';
-import { Linking } from 'react-native';
+import { cleanupAsync, render } from '@testing-library/react-native/pure';
+import { Linking, Platform } from 'react-native';
 import { inviteLink } from '../../core/calls/invite';
 import { PASSWORD } from '../../dev/logins';
 import { phonePersistence } from '../../src/platform/phone/persistence';
@@ -14,12 +14,17 @@ import {
   fill,
   find,
   openApp,
-  openTab,
   press,
   screen,
+  signOut,
   waitFor,
 } from './harness/app';
-import { joinAsPeer, joinFromLobby, leaveCall } from './harness/call';
+import {
+  joinAsPeer,
+  joinFromLobby,
+  leaveCall,
+  pressControl,
+} from './harness/call';
 import { modules, phone } from './native/system';
 import { localTracks, streams } from './native/tracks';
 
@@ -55,9 +60,7 @@ test('a member signs in, is remembered on the phone, and signs out', async () =>
   phone.setOnline(true);
   await until(() => !screen.queryByText(/^You are offline/));
 
-  await openTab('Profile');
-  await press('Sign out');
-  await press('Sign out');
+  await signOut();
   await find('Sign in');
   await until(async () => (await storedKeys()).length === 0);
 });
@@ -83,9 +86,26 @@ test('a guest opens a link, gives a name and sees the host’s camera', async ()
   expect(shown.map(view => streams.get(view.streamURL).size)).toEqual([1, 1]);
   expect(screen.queryByRole('button', { name: 'Invite' })).toBeNull();
 
+  if (Platform.OS === 'android') {
+    phone.pressBack();
+    await press('Stay');
+  }
   await leaveCall();
   await expectText('You left the call.');
   await until(() => streams.size === 0);
+});
+
+test('a link opens the app again, also if its process had lived on', async () => {
+  const { token } = await createCall(await signedIn((await newTeam()).worker));
+  await openApp();
+  await find('Sign in');
+  await cleanupAsync();
+
+  Linking.getInitialURL.mockResolvedValueOnce(
+    inviteLink(environment.appUrl, token),
+  );
+  await openApp();
+  await expectText('Join as a guest');
 });
 
 test('a refused camera is explained, and opens after a visit to the settings', async () => {
@@ -118,4 +138,8 @@ test('with the camera refused, a call is joined with audio only', async () => {
   await joinFromLobby();
   await find('Mute');
   expect(localTracks()).toMatchObject([{ kind: 'audio', enabled: true }]);
+
+  await pressControl('Turn camera on');
+  await expectText(/may not use your camera/);
+  await find('Settings');
 });

@@ -4,8 +4,9 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { lightPalette } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { usePalette, useStyles } from '../../hooks/usePalette';
+import { PaletteContext, usePalette, useStyles } from '../../hooks/usePalette';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
 import { Card } from '../Card/Card';
@@ -18,7 +19,7 @@ interface Props {
   eyebrowIcon?: LucideIcon;
   onBack?(): void;
   trailing?: ReactNode;
-  /** Inside the header, below the title. */
+  /** Inside the header, below the title, and light in both themes. */
   children?: ReactNode;
   /** In a card that overlaps the header's lower edge. */
   card?: ReactNode;
@@ -82,7 +83,7 @@ export function HeroHeader({
             </View>
             {trailing}
           </View>
-          {children}
+          <PaletteContext value={lightPalette}>{children}</PaletteContext>
         </View>
       </View>
       {!!card && (

@@ -10,7 +10,9 @@ import {
 
 export const canvasStyles = (palette: Palette) =>
   StyleSheet.create({
+    area: { flex: 1 },
     canvas: { flex: 1, overflow: 'hidden', backgroundColor: palette.matte },
+    card: { borderRadius: RADIUS.card },
     picture: { position: 'absolute', pointerEvents: 'none' },
     marks: { ...FILL, pointerEvents: 'none' },
     touches: { ...FILL },
@@ -20,12 +22,13 @@ export const canvasStyles = (palette: Palette) =>
       ...ROW,
       position: 'absolute',
       bottom: 14,
-      left: 10,
       paddingHorizontal: 6,
       paddingVertical: 4,
       borderRadius: RADIUS.round,
       backgroundColor: palette.overlay,
     },
+    atLeft: { left: 10 },
+    centred: { alignSelf: 'center' },
     swatches: { ...ROW },
     option: {
       ...CENTER,

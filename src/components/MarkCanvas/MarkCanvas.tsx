@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -18,6 +18,7 @@ import { useZoom } from '../../hooks/marks/useZoom';
 import { useStyles } from '../../hooks/usePalette';
 import type { MarkEditor } from '../../types/markEditor';
 import { IconButton } from '../Button/IconButton';
+import { cardSize } from './cardSize';
 import { canvasStyles } from './MarkCanvas.styles';
 import { MarkLayer } from './MarkLayer';
 import { PenOptions } from './PenOptions';
@@ -37,6 +38,8 @@ interface Props {
   pinnable?: boolean;
   mirrored?: boolean;
   zoomable?: boolean;
+  /** Rounds its corners, and draws in its edges to a picture that nearly fills it. */
+  asCard?: boolean;
   /** Lies over the marks, and may call `useViewport`. */
   overlay?: ReactNode;
 }
@@ -54,11 +57,14 @@ export function MarkCanvas({
   pinnable = false,
   mirrored = false,
   zoomable = false,
+  asCard = false,
   overlay,
 }: Props) {
   const styles = useStyles(canvasStyles);
   const view = useRef<View>(null);
-  const [container, setContainer] = useState(UNMEASURED);
+  const [area, setArea] = useState(UNMEASURED);
+  const { width, height } = asCard ? cardSize(picture, area) : area;
+  const container = useMemo(() => ({ width, height }), [width, height]);
   const zoom = useZoom({
     view,
     picture,
@@ -73,65 +79,74 @@ export function MarkCanvas({
 
   return (
     <View
-      ref={view}
-      style={styles.canvas}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setContainer({ width: layout.width, height: layout.height })
-      }
+      style={styles.area}
+      onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
     >
       <View
-        testID="picture"
+        ref={view}
         style={[
-          styles.picture,
+          styles.canvas,
+          asCard && styles.card,
           {
-            left: viewport.x,
-            top: viewport.y,
-            width: viewport.width,
-            height: viewport.height,
+            marginHorizontal: (area.width - width) / 2,
+            marginVertical: (area.height - height) / 2,
           },
         ]}
       >
-        {children}
-      </View>
-      {viewport.width > 0 && (
-        <MarkLayer
-          marks={marks}
-          sightings={sightings}
-          container={container}
-          viewport={viewport}
-          zoom={scale}
-        />
-      )}
-      {/* With its own root, it works inside a sheet too. */}
-      <GestureHandlerRootView style={styles.touches}>
-        <GestureDetector gesture={gesture}>
-          <View
-            collapsable={false}
-            role="img"
-            aria-label="Picture with marks"
-            style={styles.touches}
+        <View
+          testID="picture"
+          style={[
+            styles.picture,
+            {
+              left: viewport.x,
+              top: viewport.y,
+              width: viewport.width,
+              height: viewport.height,
+            },
+          ]}
+        >
+          {children}
+        </View>
+        {viewport.width > 0 && (
+          <MarkLayer
+            marks={marks}
+            sightings={sightings}
+            container={container}
+            viewport={viewport}
+            zoom={scale}
           />
-        </GestureDetector>
-      </GestureHandlerRootView>
-      <ViewportContext value={viewport}>{overlay}</ViewportContext>
-      {scale > 1 && (
-        <IconButton
-          kind="onPicture"
-          icon={Shrink}
-          label="Show the whole picture"
-          onPress={zoom.reset}
-          style={styles.resetZoom}
-        />
-      )}
-      {editor && <PenOptions />}
-      {editor && textAt && (
-        <TextEntry
-          editor={editor}
-          at={textAt}
-          pinnable={pinnable}
-          onClose={closeText}
-        />
-      )}
+        )}
+        {/* With its own root, it works inside a sheet too. */}
+        <GestureHandlerRootView style={styles.touches}>
+          <GestureDetector gesture={gesture}>
+            <View
+              collapsable={false}
+              role="img"
+              aria-label="Picture with marks"
+              style={styles.touches}
+            />
+          </GestureDetector>
+        </GestureHandlerRootView>
+        <ViewportContext value={viewport}>{overlay}</ViewportContext>
+        {scale > 1 && (
+          <IconButton
+            kind="onPicture"
+            icon={Shrink}
+            label="Show the whole picture"
+            onPress={zoom.reset}
+            style={styles.resetZoom}
+          />
+        )}
+        {editor && <PenOptions />}
+        {editor && textAt && (
+          <TextEntry
+            editor={editor}
+            at={textAt}
+            pinnable={pinnable}
+            onClose={closeText}
+          />
+        )}
+      </View>
     </View>
   );
 }

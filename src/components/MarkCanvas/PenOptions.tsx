@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { MARK_COLORS, MARK_WIDTHS } from '../../../core/marks/model';
+import { useLayout } from '../../hooks/useLayout';
 import { useStyles } from '../../hooks/usePalette';
 import { useSelect, useSend } from '../../hooks/useStore';
 import { colorPicked, widthPicked } from '../../redux/slices/pen';
@@ -11,6 +12,7 @@ const WIDTHS = Object.entries(MARK_WIDTHS);
 /** The active tool's colours, and a button that steps through its widths. */
 export function PenOptions() {
   const styles = useStyles(canvasStyles);
+  const { wide } = useLayout();
   const send = useSend();
   const pen = useSelect(state => state.pen);
   const widthIndex = WIDTHS.findIndex(([, width]) => width === pen.width);
@@ -18,7 +20,7 @@ export function PenOptions() {
     return null;
   }
   return (
-    <View style={styles.options}>
+    <View style={[styles.options, wide ? styles.centred : styles.atLeft]}>
       <View role="radiogroup" aria-label="Colour" style={styles.swatches}>
         {Object.entries(MARK_COLORS).map(([name, color]) => (
           <Tappable

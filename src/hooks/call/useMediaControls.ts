@@ -16,9 +16,18 @@ import { useWatched } from '../useWatched';
 export function useMediaControls(
   media: LocalMedia,
   openDevices: () => void,
+  onProblem?: () => void,
 ): Control[] {
   const local = useWatched(media.state);
   const { micOn, cameraOn } = statusOf(local);
+  const trying =
+    (problem: 'micProblem' | 'cameraProblem', change: () => Promise<void>) =>
+    async () => {
+      await change();
+      if (media.state.get()[problem]) {
+        onProblem?.();
+      }
+    };
   return available([
     {
       id: 'mic',
@@ -26,7 +35,7 @@ export function useMediaControls(
       ...(micOn
         ? { label: 'Mute', icon: Mic }
         : { label: 'Unmute', icon: MicOff, state: 'alert' }),
-      onPress: () => media.toggleMicrophone(),
+      onPress: trying('micProblem', () => media.toggleMicrophone()),
     },
     {
       id: 'camera',
@@ -35,7 +44,7 @@ export function useMediaControls(
       ...(cameraOn
         ? { label: 'Turn camera off', icon: Video }
         : { label: 'Turn camera on', icon: VideoOff, state: 'alert' }),
-      onPress: () => media.toggleCamera(),
+      onPress: trying('cameraProblem', () => media.toggleCamera()),
     },
     local.cameras.length > 1 && {
       id: 'flip',
@@ -43,7 +52,7 @@ export function useMediaControls(
       caption: 'Switch',
       icon: SwitchCamera,
       disabled: !cameraOn,
-      onPress: () => media.switchCamera(),
+      onPress: trying('cameraProblem', () => media.switchCamera()),
     },
     !!local.camera?.setTorch && {
       id: 'torch',

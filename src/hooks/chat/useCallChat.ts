@@ -22,6 +22,6 @@ export function useCallChat() {
     count: unread,
     onPress: () => setShown({ ...shown, [form]: !open }),
   };
-  return { control, form, open, started, readUpTo, setReadUpTo, setUnread };
+  return { control, open, started, readUpTo, setReadUpTo, setUnread };
 }
 export type CallChatState = ReturnType<typeof useCallChat>;

@@ -20,6 +20,7 @@ export const watchKeys: Device['watchKeys'] = listener =>
   listen<KeyboardEvent>(window, ['keydown'], event => {
     if (
       isInField(event) ||
+      event.defaultPrevented ||
       event.repeat ||
       event.altKey ||
       document.querySelector('[aria-modal]')

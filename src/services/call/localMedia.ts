@@ -92,13 +92,13 @@ export class LocalMedia {
     });
   }
 
-  toggleMicrophone() {
+  async toggleMicrophone() {
     const { microphone, muted } = this.state.get();
     this.update({ muted: !!microphone && !muted });
     if (microphone) {
       microphone.track.enabled = muted;
     } else {
-      void this.openMicrophone();
+      await this.openMicrophone();
     }
   }
 

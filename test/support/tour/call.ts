@@ -112,6 +112,8 @@ export async function hosting(guide: Guide) {
   await stop(page, 'call-waiting', 'Leave and answer');
   await tap(page, 'Decline');
   await recordingStates(guide, page, sessionId);
+  await visit(page, `/join/${other.token}`);
+  await stop(page, 'call-other-invite', 'You are in another call');
 }
 
 async function shareDocument(page: App) {
@@ -176,6 +178,10 @@ export async function inCall({ open, team, stop, sheet }: Guide) {
   );
   await worker.setNetwork(shapedLink(150));
   await stop(worker, 'call-weak', 'Weak connection');
+  await waitFor(expert, 'Weak connection');
+  await tap(expert, 'Freeze');
+  await stop(expert, 'call-sharpening', 'Sharpening…');
+  await tap(expert, 'Unfreeze');
   await worker.setNetwork();
 
   await shareDocument(expert);

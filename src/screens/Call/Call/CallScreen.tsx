@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
@@ -13,6 +12,7 @@ import { useCall, useSessionKind } from '../../../hooks/call/useCall';
 import { useMediaControls } from '../../../hooks/call/useMediaControls';
 import { useViewControls } from '../../../hooks/call/useViewControls';
 import { useCallChat } from '../../../hooks/chat/useCallChat';
+import { useBackGuard } from '../../../hooks/useBackGuard';
 import { useLayout } from '../../../hooks/useLayout';
 import { useStyles } from '../../../hooks/usePalette';
 import { useShortcuts } from '../../../hooks/useShortcuts';
@@ -83,6 +83,8 @@ interface Props {
   badges?: ReactNode;
   /** Lies over the large tile. */
   overlay?: ReactNode;
+  /** A `CallPanel`, shown above the chat. */
+  panel?: ReactNode;
   /** The chat, where it can do more than a guest's. */
   ThreadView?: ComponentType<ThreadProps>;
 }
@@ -91,6 +93,7 @@ export function CallScreen({
   extraControls = [],
   badges,
   overlay,
+  panel,
   ThreadView,
 }: Props) {
   const styles = useStyles(callStyles);
@@ -102,16 +105,17 @@ export function CallScreen({
   >();
   const close = () => setSheet(undefined);
   const showPeople = () => setSheet('people');
+  const showDevices = () => setSheet('devices');
   const chat = useCallChat();
 
   // The back button asks first, as Leave does.
-  usePreventRemove(true, () => setSheet('leave'));
+  useBackGuard(() => setSheet('leave'));
 
   const controls = available([
     ...useViewControls(() => setSheet('clear')),
     ...extraControls,
     kind === 'call' && chat.control,
-    ...useMediaControls(media, () => setSheet('devices')),
+    ...useMediaControls(media, showDevices, showDevices),
     kind === 'call' && {
       id: 'people',
       label: 'People',
@@ -180,12 +184,15 @@ export function CallScreen({
           </Stage>
           {toolbar}
         </View>
-        {kind === 'call' && (
+        {kind === 'call' ? (
           <View style={wide && styles.side}>
             {wide && <Tiles onPress={showPeople} />}
             {wide && prompt}
+            {panel}
             <CallChat chat={chat} ThreadView={ThreadView} />
           </View>
+        ) : (
+          panel && <View style={wide && styles.side}>{panel}</View>
         )}
       </View>
 

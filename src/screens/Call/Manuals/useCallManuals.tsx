@@ -1,9 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
 import type { Control } from '../../../types/control';
-import { ManualsSheet } from './ManualsSheet';
+import { ManualsPanel } from './ManualsPanel';
 
-/** Manuals over the call. The sheet opens again at the manual that was being read. */
+/** Manuals in the call. The panel opens again at the manual that was being read. */
 export function useCallManuals() {
   const [open, setOpen] = useState(false);
   const [manualId, setManualId] = useState<string>();
@@ -13,12 +13,12 @@ export function useCallManuals() {
     icon: BookOpen,
     onPress: () => setOpen(true),
   };
-  const sheet = open && (
-    <ManualsSheet
+  const panel = open && (
+    <ManualsPanel
       manualId={manualId}
       onChoose={setManualId}
       onClose={() => setOpen(false)}
     />
   );
-  return { control, sheet };
+  return { control, panel };
 }

@@ -34,6 +34,7 @@ export function MarkedView({
   const { VideoView } = device();
   return (
     <MarkCanvas
+      asCard
       picture={picture ?? UNKNOWN_PICTURE}
       marks={picture ? marks : []}
       sightings={sightings}

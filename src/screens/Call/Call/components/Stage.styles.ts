@@ -13,12 +13,7 @@ const POINTER_WIDTH = 160;
 
 export const stageStyles = (palette: Palette) =>
   StyleSheet.create({
-    stage: {
-      flex: 1,
-      overflow: 'hidden',
-      marginHorizontal: 10,
-      borderRadius: RADIUS.card,
-    },
+    stage: { flex: 1, marginHorizontal: 10 },
     inset: { marginVertical: 8, marginRight: 0 },
     frozenBorder: {
       ...FILL,

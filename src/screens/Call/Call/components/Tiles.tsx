@@ -43,15 +43,14 @@ function Tile({ person, small, style, onPress }: TileProps) {
       onPress={onPress}
       style={[styles.tile, style, person.speaking && styles.speaking]}
     >
-      {person.video && !person.presenting && !note ? (
+      <Avatar name={person.name} size={small ? 34 : 48} />
+      {person.video && !person.presenting && !note && (
         <VideoView
           track={person.video}
           mirrored={person.mirrored}
           fit="cover"
           style={FILL}
         />
-      ) : (
-        <Avatar name={person.name} size={small ? 34 : 48} />
       )}
       {(note || person.isGuest) && (
         <AppText variant="tag" allowFontScaling={false} style={styles.note}>

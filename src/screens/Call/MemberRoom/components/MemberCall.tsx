@@ -52,6 +52,7 @@ function OwnOrganisationCall() {
         ThreadView={MemberThread}
         extraControls={controls}
         badges={check?.badge}
+        panel={manuals.panel}
         overlay={
           <>
             {measure.measurer && (
@@ -67,7 +68,6 @@ function OwnOrganisationCall() {
       />
       {record.tagging && <TagSheet {...record.tagging} />}
       {check?.sheet}
-      {manuals.sheet}
       {inviting && (
         <InviteSheet sessionId={sessionId} onClose={() => setInviting(false)} />
       )}

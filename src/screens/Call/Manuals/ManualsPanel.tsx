@@ -1,6 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '../../../components/Button/Button';
 import { ManualRow } from '../../../components/ManualList/ManualRow';
 import {
@@ -8,10 +7,10 @@ import {
   noManuals,
 } from '../../../components/ManualList/ManualSearch';
 import { ManualViewer } from '../../../components/ManualViewer/ManualViewer';
-import { Sheet } from '../../../components/Sheet/Sheet';
 import { SheetList } from '../../../components/SheetList/SheetList';
 import { useManual } from '../../../hooks/manuals/useManual';
 import { useManualList } from '../../../hooks/manuals/useManualList';
+import { CallPanel } from '../CallPanel/CallPanel';
 import { styles } from './Manuals.styles';
 
 function Chooser({ onChoose }: { onChoose(id: string): void }) {
@@ -35,13 +34,16 @@ interface Props {
   onClose(): void;
 }
 
-export function ManualsSheet({ manualId, onChoose, onClose }: Props) {
+export function ManualsPanel({ manualId, onChoose, onClose }: Props) {
   const found = useManual(manualId);
   return (
-    <Sheet tall title={found.items[0]?.title ?? 'Manuals'} onClose={onClose}>
+    <CallPanel
+      visiting
+      title={found.items[0]?.title ?? 'Manuals'}
+      onClose={onClose}
+    >
       {manualId ? (
-        // A sheet is a native window of its own, which the app's gesture root does not reach.
-        <GestureHandlerRootView>
+        <>
           <Button
             kind="link"
             icon={ArrowLeft}
@@ -50,10 +52,10 @@ export function ManualsSheet({ manualId, onChoose, onClose }: Props) {
             style={styles.back}
           />
           <ManualViewer inSheet found={found} />
-        </GestureHandlerRootView>
+        </>
       ) : (
         <Chooser onChoose={onChoose} />
       )}
-    </Sheet>
+    </CallPanel>
   );
 }
