@@ -199,6 +199,12 @@ test('field: a weak link lowers the picture, a freeze of it sharpens under its m
 
   await worker.setNetwork();
   await pressControl(expert, 'Unfreeze');
-  await expect.poll(width, { timeout: 60_000 }).toBe(FULL);
-  await expect(expert.getByText('Good connection')).toBeVisible();
+  // The size alone can return early, while the link is tried out.
+  const recovery = async () => ({
+    width: await width(),
+    good: await expert.getByText('Good connection').isVisible(),
+  });
+  await expect
+    .poll(recovery, { timeout: 85_000 })
+    .toEqual({ width: FULL, good: true });
 });

@@ -7,7 +7,11 @@ import { addPastCall } from '../../dev/sample/pastCalls';
 import { PARTS, ringMark } from '../../dev/scene/photos';
 import { currentStack } from '../../dev/stack/stack';
 import { button, field, openTab, SCREENS } from '../support/browser/app';
-import { pressControl, startCall } from '../support/browser/call';
+import {
+  expectPicture,
+  pressControl,
+  startCall,
+} from '../support/browser/call';
 import { expect, test } from '../support/browser/fixtures';
 import { pictures, tile } from '../support/browser/gallery';
 import { drag, marks } from '../support/browser/marks';
@@ -130,9 +134,11 @@ test('organisation: an admin writes a manual, and a worker follows it, offline a
   await test.step('on a wide window, the picture beside it takes a mark', async () => {
     await worker.setViewportSize(SCREENS.pc.viewport);
     const panel = worker.getByRole('region', { name: 'Bleed the feed pump' });
-    await button(panel, 'Mark done').click();
+    await expect(panel).toContainText('Step 1 of 3');
+    await expectPicture(worker);
     await drag(worker, [0.3, 0.4], [0.6, 0.5]);
     await expect(marks(worker)).toHaveCount(1);
+    await button(panel, 'Mark done').click();
     await expect(panel).toContainText('Step 2 of 3');
   });
 });

@@ -5,7 +5,7 @@ import { PASSWORD } from '../../dev/logins';
 import { phonePersistence } from '../../src/platform/phone/persistence';
 import { createRoot } from '../../src/platform/phone/start';
 import { openOperatorProject } from '../../src/services/firebase';
-import { createCall } from '../support/calls';
+import { createCall, stored } from '../support/calls';
 import { newTeam, signedIn } from '../support/people';
 import { until } from '../support/until';
 import {
@@ -24,6 +24,7 @@ import {
   joinFromLobby,
   leaveCall,
   pressControl,
+  startCall,
 } from './harness/call';
 import { modules, phone } from './native/system';
 import { localTracks, streams } from './native/tracks';
@@ -106,6 +107,25 @@ test('a link opens the app again, also if its process had lived on', async () =>
   );
   await openApp();
   await expectText('Join as a guest');
+});
+
+test('an invite link asks before it leaves a running call', async () => {
+  const { worker, expert } = await newTeam();
+  const { token } = await createCall(await signedIn(expert));
+  const link = inviteLink(environment.appUrl, token);
+  await openApp(worker);
+  const { sessionId } = await startCall(worker);
+  const state = async () => (await stored(`sessions/${sessionId}`)).state;
+
+  phone.openLink(link);
+  await press('Back to my call');
+  await find('Freeze');
+  expect(await state()).toBe('live');
+
+  phone.openLink(link);
+  await press('Leave and open');
+  await screen.findByTestId('preview');
+  await until(async () => (await state()) === 'ended');
 });
 
 test('a refused camera is explained, and opens after a visit to the settings', async () => {
