@@ -6,7 +6,7 @@ import { AppText } from '../AppText/AppText';
 import { noticeStyles } from './Notices.styles';
 
 /** Below a call's header and its first labels, so that a notice hides neither Leave nor REC. */
-const TOP_OFFSET = 112;
+const TOP_OFFSET = 128;
 
 function Notice({
   text,

@@ -9,6 +9,8 @@ export const callStyles = (palette: Palette) =>
     across: { flexDirection: 'row' },
     roomy: { paddingLeft: 10, paddingRight: 20, paddingBottom: 8 },
     side: { width: SIDE_WIDTH, gap: 12, marginLeft: 6, paddingBottom: 12 },
+    people: { gap: 12 },
+    hidden: { display: 'none' },
 
     header: { ...ROW, gap: 8, padding: 10 },
     uprightHeader: {
@@ -21,7 +23,13 @@ export const callStyles = (palette: Palette) =>
     words: { flex: 1 },
     shrink: { flexShrink: 1 },
 
-    shutter: { position: 'absolute', right: 10, bottom: 10 },
+    shutter: {
+      position: 'absolute',
+      right: 10,
+      bottom: 10,
+      borderRadius: RADIUS.round,
+      boxShadow: `0 0 0 2px ${palette.scrim}`,
+    },
     prompt: { gap: 8 },
     floatingPrompt: {
       position: 'absolute',

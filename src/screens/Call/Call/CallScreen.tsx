@@ -83,7 +83,7 @@ interface Props {
   badges?: ReactNode;
   /** Lies over the large tile. */
   overlay?: ReactNode;
-  /** A `CallPanel`, shown above the chat. */
+  /** A `CallPanel`, which takes the place of the tiles on a wide window. */
   panel?: ReactNode;
   /** The chat, where it can do more than a guest's. */
   ThreadView?: ComponentType<ThreadProps>;
@@ -186,8 +186,12 @@ export function CallScreen({
         </View>
         {kind === 'call' ? (
           <View style={wide && styles.side}>
-            {wide && <Tiles onPress={showPeople} />}
-            {wide && prompt}
+            {wide && (
+              <View style={panel ? styles.hidden : styles.people}>
+                <Tiles onPress={showPeople} />
+                {prompt}
+              </View>
+            )}
             {panel}
             <CallChat chat={chat} ThreadView={ThreadView} />
           </View>
