@@ -130,6 +130,9 @@ export class CallEditor implements MarkEditor {
 
   private async takeSurface(): Promise<Surface> {
     const { freezer, anchoring, session } = this.call;
+    if (freezer.capturing) {
+      await Promise.allSettled([freezer.capturing]);
+    }
     const frozen = freezer.shown.get();
     if (frozen && !this.held.get()) {
       return { view: frozen.view, freezeId: frozen.id, keyframeId: null };

@@ -24,6 +24,8 @@ export class Freezer {
 
   /** Someone has frozen the view, and their still is on its way. */
   loading = false;
+  /** One's own freeze, until its frame is taken. */
+  capturing?: Promise<FrozenView>;
 
   private readonly requests = createSerialQueue();
   private unanswered = 0;
@@ -31,7 +33,6 @@ export class Freezer {
   private readonly ended = new Set<string>();
   private stopLoading?: Unsubscribe;
   private catchUp?: ReturnType<typeof setTimeout>;
-  private capturing = false;
   private left = false;
 
   constructor(
@@ -60,8 +61,8 @@ export class Freezer {
     if (this.capturing || this.shown.get()) {
       return;
     }
-    this.capturing = true;
-    const frozen = await this.capture().finally(() => (this.capturing = false));
+    this.capturing = this.capture().finally(() => (this.capturing = undefined));
+    const frozen = await this.capturing;
     await this.request(frozen, async () => {
       const strained = this.call.mesh.peers.get().some(isStrained);
       await saveFrozenView(this.call.seat, {

@@ -9,6 +9,7 @@ import { v4 as uuid } from 'uuid';
 import { queries } from '../../../core/calls/queries';
 import type { Unsubscribe } from '../../../core/fields';
 import type { Size } from '../../../core/marks/space';
+import type { Parcel } from '../../../core/peer/parcels';
 import {
   decodeKeyframe,
   encodeKeyframe,
@@ -29,7 +30,7 @@ export class Keyframes {
   private readonly sizes = new Map<string, Size>();
   private readonly fetches = new Map<string, Unsubscribe>();
   private used = new Set<string>();
-  private latestOwn?: { id: string; grey: GreyFrame };
+  private latestOwn?: { parcel: Parcel; grey: GreyFrame };
   private stopFallback?: Unsubscribe;
 
   constructor(
@@ -41,9 +42,18 @@ export class Keyframes {
     mesh.parcels.subscribe(
       (_, { kind, id, bytes }) => kind === 'keyframe' && this.add(id, bytes),
     );
-    const stopPeers = mesh.peers.subscribe(peers =>
-      this.setFallback(peers.some(peer => !peer.channelsOpen)),
-    );
+    let reached: string[] = [];
+    const stopPeers = mesh.peers.subscribe(peers => {
+      const before = reached;
+      reached = peers.filter(peer => peer.channelsOpen).map(({ uid }) => uid);
+      // The pen may have come down before their channel opened.
+      for (const uid of reached) {
+        if (this.latestOwn && !before.includes(uid)) {
+          void mesh.linkOf(uid)?.ship(this.latestOwn.parcel);
+        }
+      }
+      this.setFallback(reached.length < peers.length);
+    });
     call.onOver(() => {
       stopPeers();
       this.setFallback(false);
@@ -59,21 +69,17 @@ export class Keyframes {
   share(grey: GreyFrame) {
     if (
       this.latestOwn &&
-      this.sizes.has(this.latestOwn.id) &&
+      this.sizes.has(this.latestOwn.parcel.id) &&
       sameView(this.latestOwn.grey, grey)
     ) {
-      return this.latestOwn.id;
+      return this.latestOwn.parcel.id;
     }
     const id = uuid();
     const bytes = encodeKeyframe(grey);
-    this.latestOwn = { id, grey };
-    this.call.mesh.shipAll({
-      kind: 'keyframe',
-      id,
-      width: grey.width,
-      height: grey.height,
-      bytes,
-    });
+    const { width, height } = grey;
+    const parcel: Parcel = { kind: 'keyframe', id, width, height, bytes };
+    this.latestOwn = { parcel, grey };
+    this.call.mesh.shipAll(parcel);
     this.add(id, bytes);
     const stored = {
       authorId: this.call.seat.uid,
