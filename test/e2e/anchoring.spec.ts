@@ -9,7 +9,7 @@ import {
   pickColor,
   press,
 } from '../support/browser/marks';
-import { ringAround, sightLamp } from '../support/browser/pixels';
+import { findLamp, ringAround, sightLamp } from '../support/browser/pixels';
 
 /** As a share of the picture's diagonal. */
 const ON_TARGET = 0.01;
@@ -29,16 +29,16 @@ test('anchored marks: a ring stays on its object for the author, the worker and 
   open,
 }) => {
   await pickColor(expert, 'Cyan');
-  const { lamp } = await sightLamp(expert);
+  const lamp = await findLamp(expert);
   const [first, ...rest] = await ringAround(expert, lamp);
 
   await test.step('the picture holds still for the person drawing, and only for them', async () => {
     await press(expert, first);
     await aimCamera(worker, { x: 890, y: 700 }, 800);
     await expect
-      .poll(async () => lamp[0] - (await sightLamp(worker)).lamp[0])
+      .poll(async () => lamp[0] - (await findLamp(worker))[0])
       .toBeGreaterThan(0.1);
-    expect((await sightLamp(expert)).lamp).toEqual(
+    expect(await findLamp(expert)).toEqual(
       lamp.map(share => expect.closeTo(share, 2)),
     );
     for (const spot of await onScreen(expert, ...rest)) {
@@ -46,7 +46,7 @@ test('anchored marks: a ring stays on its object for the author, the worker and 
     }
     await expert.mouse.up();
     await expect
-      .poll(async () => lamp[0] - (await sightLamp(expert)).lamp[0])
+      .poll(async () => lamp[0] - (await findLamp(expert))[0])
       .toBeGreaterThan(0.1);
     await expectOnLamp(expert, worker);
   });

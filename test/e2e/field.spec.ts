@@ -122,9 +122,11 @@ test.describe(() => {
   test('field: a PC changes its camera and microphone, and has keyboard shortcuts', async () => {
     const sentLabels = () =>
       expert.evaluate(() =>
-        window.connections.map(connection =>
-          connection.getSenders().map(({ track }) => track?.label),
-        ),
+        window.connections
+          .filter(({ connectionState }) => connectionState !== 'closed')
+          .map(connection =>
+            connection.getSenders().map(({ track }) => track?.label),
+          ),
       );
     await pressControl(expert, 'Devices');
     const picked = [];
@@ -265,8 +267,10 @@ test.describe(() => {
     const second = await open({ as: team.worker, scene: SMALL_CAMERA });
     const others = (await linkStats(worker)).length;
     await second.getByText('Rejoin').click();
-    await joinFromLobby(second);
-    await expectOnAll([worker], 'You joined this call on another device.');
+    await Promise.all([
+      expectOnAll([worker], 'You joined this call on another device.'),
+      joinFromLobby(second),
+    ]);
     await expectLinks(worker, 0);
     await expectPicture(second);
     await expectFramesToAdvance(expert, others);

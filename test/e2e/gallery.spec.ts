@@ -163,6 +163,7 @@ test('a photo is zoomed, tagged, annotated as a copy and deleted', async ({
 
   await button(app, 'Annotate image').click();
   const photo = app.getByTestId('annotator').getByTestId('photo');
+  await expect(photo).toBeVisible();
   const { x, y, width, height } = await photo.boundingBox();
   await pickColor(app, 'Cyan');
   for (const share of [0.25, 0.75]) {

@@ -17,7 +17,7 @@ import {
   press,
   tipOf,
 } from '../support/browser/marks';
-import { ringAround, sightLamp } from '../support/browser/pixels';
+import { findLamp, ringAround, sightLamp } from '../support/browser/pixels';
 import { storedIn } from '../support/calls';
 
 const standing = async (sessionId: string) =>
@@ -167,10 +167,7 @@ test('a mark in a corner is on the same picture pixel in portrait, landscape, le
 
   await pickColor(worker, 'Cyan');
   await button(worker, 'Pen').click();
-  await drag(
-    worker,
-    ...(await ringAround(worker, (await sightLamp(worker)).lamp)),
-  );
+  await drag(worker, ...(await ringAround(worker, await findLamp(worker))));
   for (const { viewport } of [SCREENS.phone, SCREENS.landscape, SCREENS.pc]) {
     for (const page of [worker, expert]) {
       await page.setViewportSize(viewport);

@@ -21,6 +21,7 @@ import {
   CYAN,
   findColors,
   MAGENTA,
+  findLamp,
   ringAround,
   sightLamp,
 } from '../support/browser/pixels';
@@ -64,7 +65,7 @@ test('acceptance 6: a snapshot shows the scene and its marks, and is found by it
   await test.step('live, after the camera has moved', async () => {
     await aimCamera(worker, { x: 800, y: 790, span: 1000 });
     await expect
-      .poll(async () => apart((await sightLamp(expert)).lamp, [0.5, 0.47]))
+      .poll(async () => apart(await findLamp(expert), [0.5, 0.47]))
       .toBeLessThan(0.005);
     await pickColor(expert, 'Cyan');
     await drag(expert, ...(await ringAround(expert, [0.5, 0.47])));

@@ -138,6 +138,14 @@ export const field = (page: Page, label: string) =>
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click();
 
+/** Waits for a text that may show only for a moment, between two looks of a locator. Start it before the cause. */
+export const glimpse = (page: Page, text: string, options = {}) =>
+  page.waitForFunction(
+    wanted => document.body.textContent.includes(wanted),
+    text,
+    options,
+  );
+
 export async function signIn(page: Page, email: string, password = PASSWORD) {
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);

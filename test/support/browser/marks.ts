@@ -9,7 +9,9 @@ export const marks = (page: Page, type = '') =>
   page.locator(`[data-testid^="mark-${type}"]`);
 
 export async function onScreen(page: Page, ...spots: Spot[]): Promise<Spot[]> {
-  const box = await page.getByTestId('picture').boundingBox();
+  const picture = page.getByTestId('picture');
+  await picture.waitFor();
+  const box = await picture.boundingBox();
   return spots.map(([x, y]) => [box.x + x * box.width, box.y + y * box.height]);
 }
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { until } from '../until';
 import type { Spot } from './marks';
 
 type Matches = (red: number, green: number, blue: number) => boolean;
@@ -57,6 +58,10 @@ export async function sightLamp(page: Page) {
         : Infinity,
   };
 }
+
+/** Where the lamp is, once a picture is painted. */
+export const findLamp = (page: Page) =>
+  until(async () => (await sightLamp(page)).lamp);
 
 /** A closed ring of spots, a little larger than the lamp. */
 export async function ringAround(page: Page, [x, y]: Spot): Promise<Spot[]> {

@@ -24,6 +24,8 @@ export const test = base.extend<Fixtures>({
     const handIn = (changes, network?) =>
       handInPlan(currentStack(), { ...SMALL, ...changes }, network);
     const undo = handIn({});
+    // Clearing away earlier tests' calls would take the processor from a recording.
+    await runSweep();
     // As in production, the sweep replaces a task that a crash left unqueued.
     const sweeping = setInterval(
       () => runSweep().catch(console.error),

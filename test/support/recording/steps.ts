@@ -4,7 +4,7 @@ import { download } from '../../../backend/media/blobs';
 import { createDiskStore } from '../../../dev/blobs/diskStore';
 import { admin } from '../../../dev/stack/admin';
 import { currentStack } from '../../../dev/stack/stack';
-import { button } from '../browser/app';
+import { button, glimpse } from '../browser/app';
 import { pressControl } from '../browser/call';
 import { stored } from '../calls';
 import { until } from '../until';
@@ -16,8 +16,10 @@ export const recBadge = (page: Page) => page.getByText(/^REC \d/);
 
 /** Presses Record and waits for REC. Gives the recording's status. */
 export async function startRecording(page: Page, sessionId: string) {
-  await pressControl(page, 'Record');
-  await expect(page.getByText('Starting…')).toBeVisible(PATIENCE);
+  await Promise.all([
+    glimpse(page, 'Starting…', PATIENCE),
+    pressControl(page, 'Record'),
+  ]);
   await expect(recBadge(page)).toBeVisible(PATIENCE);
   return (await stored(`sessions/${sessionId}`)).recordings.at(-1);
 }
