@@ -96,9 +96,9 @@ export function nextStep(recording: Recording): Step | null {
     const span = { from, to: Math.min(next.to, end) };
     return { kind: 'render', span, key: next.key };
   }
-  // During a hand-over, the older leg may yet fill the hole.
+  // During a hand-over, the older leg may yet fill the hole. After a stop, it may be the last to close.
   const span = { from, to: Math.min(next.from, from + plan.segmentMs) };
-  return legs.length > 1 ? null : { kind: 'render', span };
+  return legs.length > (stopped ? 0 : 1) ? null : { kind: 'render', span };
 }
 
 function stateOf(recording: Recording): RecordingStatus['state'] {

@@ -159,6 +159,25 @@ test('a recorder that cannot be queued, or that hears nobody, is a failure', asy
   expect(await states()).toEqual(['failed', 'failed']);
 });
 
+test('a stop during a hand-over loses nothing, even if the newer leg closes first', async () => {
+  const { crew, leg, from, jobs, ...call } = await recordedCall();
+  const { recordingId } = leg.job;
+  await leg.summonSuccessor();
+  const next = await LegLease.take(jobs.recordLeg.shift(), crew);
+  await call.end();
+  await next.store(gapSegment({ from: from + 2000, to: from + 3000 }));
+  await next.close();
+  await call.finish();
+  expect((await stored(`recordings/${recordingId}`)).doneUntil).toBe(
+    from + 1000,
+  );
+
+  await leg.store(gapSegment({ from: from + 1000, to: from + 2500 }));
+  await leg.close();
+  await call.finish();
+  expect(await call.item()).toMatchObject({ durationMs: 3000 });
+});
+
 /** A stopped recording, and a way to sweep it after some minutes without progress. */
 async function stalledCall() {
   const call = await recordedCall();
