@@ -126,11 +126,16 @@ export function prepareAhead(request: JoinRequest, media: LocalMedia) {
   return { take, discard };
 }
 
+/** Whether the server has yet to hear that this device left its call. */
+export const leaving = createWatchable(false);
+
 /** Lets the last marks arrive first, as rules refuse them afterwards. If this fails, the sweep frees the seat. */
 export async function giveUpSeat(seat: CallSeat) {
+  leaving.set(true);
   await Promise.race([
     Promise.allSettled([waitForPendingWrites(db())]),
     pause(RECONNECT_LIMIT_MS),
   ]);
   await Promise.allSettled([askCalls('leave', seat)]);
+  leaving.set(false);
 }
