@@ -7,6 +7,8 @@ const ZOOM_PER_PIXEL = { wheel: 0.002, pinch: 0.01 };
 
 /** A mouse can report a thousand moves a second. */
 const EARLY_MOVE_GAP_MS = 16;
+/** Inside a frame, Chromium places these in the outer page. */
+const EARLY_MOVES = window === window.top ? ['pointerrawupdate'] : [];
 
 function placeOf({ clientX, clientY, currentTarget }: MouseEvent) {
   const { left, top } = (currentTarget as Element).getBoundingClientRect();
@@ -40,7 +42,7 @@ export const claimDrags: Device['claimDrags'] = (view, onMove) => {
   const element = view as unknown as HTMLElement;
   let dueAt = 0;
   const stops = [
-    listen<PointerEvent>(element, ['pointerrawupdate'], event => {
+    listen<PointerEvent>(element, EARLY_MOVES, event => {
       if (event.isPrimary && event.buttons && event.timeStamp >= dueAt) {
         dueAt = event.timeStamp + EARLY_MOVE_GAP_MS;
         onMove?.(placeOf(event));

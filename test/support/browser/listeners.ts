@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Frame, Page } from '@playwright/test';
 import {
   followListenStream,
   removeListeners,
@@ -7,14 +7,23 @@ import {
 
 /** Gives the way to count a page's open Firestore listeners. */
 export function watchListeners(page: Page, onEnded?: (old: Stream) => void) {
-  const stream = followListenStream(onEnded);
-  page.on('request', request =>
-    stream.noteRequest(new URL(request.url()), request.postData(), async () =>
-      (await request.response())?.text(),
-    ),
+  const streams = new Map<Frame, ReturnType<typeof followListenStream>>();
+  const streamOf = (frame: Frame) =>
+    streams
+      .set(frame, streams.get(frame) ?? followListenStream(onEnded))
+      .get(frame);
+  page.on(
+    'request',
+    request =>
+      request.method() === 'POST' &&
+      streamOf(request.frame()).noteRequest(
+        new URL(request.url()),
+        request.postData(),
+        async () => (await request.response())?.text(),
+      ),
   );
-  page.on('close', stream.end);
-  return stream.countListeners;
+  page.on('close', () => streams.forEach(stream => stream.end()));
+  return streamOf(page.mainFrame()).countListeners;
 }
 
 export function removeDeadListeners(page: Page) {
