@@ -10,10 +10,7 @@ import {
 } from './blobs';
 
 const PARALLEL_DELETES = 20;
-/**
- * The library would wait for ever for a silent store. Its three tries must end within a recorder's lease,
- * but a store can take long to copy or close a large file.
- */
+/** The library would wait for ever for a silent store. Copying or closing a large file can take long. */
 const SILENCE_LIMIT_MS = { usual: 10_000, largeFile: 120_000 };
 
 export const readStoreSettings = (source: Record<string, unknown>) =>

@@ -3,6 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { pause } from '../../../core/serial';
 import type { SessionChange } from '../../calls/change';
 import { sessionPart, type StoredSession } from '../../calls/sessions';
+import { logFailure } from '../../shared/errors';
 import type { Crew, Job } from '../jobs';
 import {
   changeInCall,
@@ -118,7 +119,16 @@ export class LegLease {
     const { from, to } = segment;
     const { recordingId } = this.job;
     const blobs = this.crew.ports.blobs();
-    const key = await this.upload(segment);
+    const renewing = setInterval(
+      () =>
+        this.renew().catch(
+          logFailure('A lease was not renewed', { recordingId }),
+        ),
+      RENEW_EVERY_MS,
+    );
+    const key = await this.upload(segment).finally(() =>
+      clearInterval(renewing),
+    );
     const listed = await changeRecording(this.crew, this.job, ({ waiting }) => {
       waiting.push({ from, to, key });
     });
@@ -145,7 +155,6 @@ export class LegLease {
           throw error;
         }
       }
-      await this.renew();
       await pause(Math.min(waitMs, RENEW_EVERY_MS));
     }
   }

@@ -21,7 +21,6 @@ const KEYFRAME_WAIT_MS = 2500;
 class Leg {
   private readonly call: CallWatch;
   private readonly capture: Capture;
-  // Renewals queue behind uploads, so a leg whose upload hangs loses its lease.
   private readonly writes = createSerialQueue();
   private readonly failure = new AbortController();
   private readonly seatedAt = Date.now();
