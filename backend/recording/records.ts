@@ -112,6 +112,17 @@ export async function changeRecording(
   return recording;
 }
 
+/** A change that enters newly stored pieces. They are removed if the recording was cleared away meanwhile. */
+export async function enterPieces(
+  ...[crew, key, edit]: Parameters<typeof changeRecording>
+) {
+  const recording = await changeRecording(crew, key, edit);
+  if (!recording) {
+    await crew.ports.blobs().removeFolder(workFolder(key.recordingId));
+  }
+  return recording;
+}
+
 export function stop(
   recording: Recording,
   change: SessionChange,

@@ -3,15 +3,14 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { pause } from '../../../core/serial';
 import type { SessionChange } from '../../calls/change';
 import { sessionPart, type StoredSession } from '../../calls/sessions';
-import { logFailure } from '../../shared/errors';
-import type { Crew, Job } from '../jobs';
+import { whileRenewing, type Crew, type Job } from '../jobs';
 import {
   changeInCall,
   changeRecording,
   dropLegs,
+  enterPieces,
   storeValue,
   unseatLegs,
-  workFolder,
 } from '../records';
 import type { Segment } from '../segment';
 import type { Plan } from '../settings';
@@ -117,25 +116,14 @@ export class LegLease {
 
   async store(segment: Segment) {
     const { from, to } = segment;
-    const { recordingId } = this.job;
-    const blobs = this.crew.ports.blobs();
-    const renewing = setInterval(
-      () =>
-        this.renew().catch(
-          logFailure('A lease was not renewed', { recordingId }),
-        ),
-      RENEW_EVERY_MS,
+    const key = await whileRenewing(
+      this.job,
+      () => this.renew(),
+      this.upload(segment),
     );
-    const key = await this.upload(segment).finally(() =>
-      clearInterval(renewing),
-    );
-    const listed = await changeRecording(this.crew, this.job, ({ waiting }) => {
+    await enterPieces(this.crew, this.job, ({ waiting }) => {
       waiting.push({ from, to, key });
     });
-    // A leg that was given up for dead can wake after the recording is cleared away.
-    if (!listed) {
-      await blobs.removeFolder(workFolder(recordingId));
-    }
   }
 
   close() {

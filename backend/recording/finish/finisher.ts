@@ -1,9 +1,9 @@
 import { removeUnpublished } from '../../media/items';
-import { logFailure } from '../../shared/errors';
 import { db } from '../../shared/firestore';
-import type { Crew, Job } from '../jobs';
+import { whileRenewing, type Crew, type Job } from '../jobs';
 import {
   changeRecording,
+  enterPieces,
   failRecording,
   findRecording,
   readValue,
@@ -14,7 +14,7 @@ import {
   workFolder,
 } from '../records';
 import { gapSegment, type Segment, type Span } from '../segment';
-import { LEASE_MS, nextStep, RENEW_EVERY_MS, type Recording } from '../state';
+import { LEASE_MS, nextStep, type Recording } from '../state';
 import { renderPart, type Carry } from './part';
 import { partRef, publish, type StoredPart } from './publish';
 import { storedReplay } from './replay';
@@ -46,7 +46,7 @@ async function addPart(
     storeBytes(blobs, recordingId, part.bytes),
     storeValue(blobs, recordingId, part.carry),
   ]);
-  const after = await changeRecording(crew, job, (recording, transaction) => {
+  const after = await enterPieces(crew, job, (recording, transaction) => {
     // A task can be delivered twice.
     if (recording.partCount !== before.partCount) {
       return;
@@ -65,10 +65,6 @@ async function addPart(
       finisher: handOn ? null : recording.finisher,
     } satisfies Partial<Recording>);
   });
-  // It was discarded and cleared away while this part was made.
-  if (!after) {
-    await blobs.removeFolder(workFolder(recordingId));
-  }
   const spent = after?.carryKey === carryKey ? [key, before.carryKey] : [];
   await Promise.all(spent.map(used => used && removePiece(blobs, used)));
   return after;
@@ -104,12 +100,11 @@ async function work(job: Job, crew: Crew, earlierTries: number) {
 
 /** Finishes the waiting segments in order, and after the last one publishes the video. */
 export async function runFinisher(job: Job, crew: Crew, earlierTries = 0) {
-  const renewing = setInterval(() => {
+  const renew = () =>
     changeRecording(crew, job, ({ finisher }) => {
       if (finisher?.token === job.token) {
         finisher.until = Date.now() + LEASE_MS;
       }
-    }).catch(logFailure('A lease was not renewed', { ...job }));
-  }, RENEW_EVERY_MS);
-  await work(job, crew, earlierTries).finally(() => clearInterval(renewing));
+    });
+  await whileRenewing(job, renew, work(job, crew, earlierTries));
 }
