@@ -1,4 +1,9 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import {
+  disableNetwork,
+  enableNetwork,
+  waitForPendingWrites,
+} from 'firebase/firestore';
+import { watchStalls } from '../../core/stalls';
 import { db } from './documents';
 import { device } from './environment';
 
@@ -7,6 +12,10 @@ export async function reconnectNow() {
   await disableNetwork(db());
   await enableNetwork(db());
 }
+
+/** Firestore waits ten minutes for a request that got lost, and holds back every later write. */
+export const watchStalledWrites = (onStall: () => void) =>
+  watchStalls(() => waitForPendingWrites(db()), onStall);
 
 export function watchNetwork(onChange: (online: boolean) => void) {
   let wasOnline = true;

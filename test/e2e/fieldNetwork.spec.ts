@@ -2,6 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import { RECONNECT_LIMIT_MS } from '../../core/calls/limits';
 import { TRACKING_RATE } from '../../core/peer/budget';
+import { deferred } from '../../core/serial';
 import { button, CUT, type App } from '../support/browser/app';
 import {
   expectFramesToAdvance,
@@ -162,6 +163,20 @@ test.describe(() => {
     await Promise.all([member, guest].map(page => expectFramesToAdvance(page)));
     await Promise.all([member, guest].map(page => page.close()));
   });
+});
+
+test('field: a request that is lost without an error does not hold back a mark or a freeze', async ({
+  call: { worker, expert, sessionId },
+}) => {
+  const swallowed = deferred();
+  await expert.route(/Write\/channel.*RID=\d/, swallowed.resolve, { times: 1 });
+  await drag(expert, [0.3, 0.5], [0.6, 0.5]);
+  await swallowed.promise;
+  await pressControl(expert, 'Freeze');
+
+  await expect(worker.getByText('Frozen')).toBeVisible();
+  expect(await storedIn(`sessions/${sessionId}/annotations`)).toHaveLength(1);
+  await expect(marks(worker)).toHaveCount(1);
 });
 
 test('field: a weak link lowers the picture, a freeze of it sharpens under its marks, and it recovers', async ({

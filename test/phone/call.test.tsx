@@ -2,6 +2,7 @@ import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { Path } from 'react-native-svg';
 import { pause } from '../../core/serial';
 import { LAMP } from '../../dev/scene/machine';
+import { saveFrozenView } from '../../src/services/marks/stills';
 import { stored, storedIn } from '../support/calls';
 import { newTeam } from '../support/people';
 import { spotOf } from '../support/scene';
@@ -81,9 +82,15 @@ test('a worker draws, the mark stays on its part, and a freeze comes and goes', 
   await expectText('Frozen');
   expect(RNHapticFeedback.trigger).toHaveBeenCalled();
   const stills = `sessions/${call.sessionId}/stills`;
-  expect(await until(async () => (await storedIn(stills))[0])).toMatchObject(
-    PICTURE,
-  );
+  const still = await until(async () => (await storedIn(stills))[0]);
+  expect(still).toMatchObject(PICTURE);
+  // As when Firestore sends it again after a cut.
+  await expect(
+    saveFrozenView(
+      { ...call, uid: worker.id },
+      { ...still, still, sightings: {} },
+    ),
+  ).resolves.toBeUndefined();
   drag([0.6, 0.8], [0.8, 0.6]);
   await expectMarks(2);
   await press('Unfreeze');

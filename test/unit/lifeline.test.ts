@@ -1,13 +1,19 @@
 import { createWatchable } from '../../core/emitter';
+import { watchStalls } from '../../core/stalls';
 
 jest.useFakeTimers();
 
 let setOnline: (online: boolean) => void;
 let answerHeartbeat: () => void;
+let lastWrite: Promise<void>;
 const reconnectNow = jest.fn();
-jest.doMock('../../src/services/network', () => ({ reconnectNow }));
+jest.doMock('../../src/services/network', () => ({
+  reconnectNow,
+  watchStalledWrites: onStall => watchStalls(() => lastWrite, onStall),
+}));
 jest.doMock('../../src/services/call/sessionDocuments', () => ({
-  sendHeartbeat: () => new Promise<void>(done => (answerHeartbeat = done)),
+  sendHeartbeat: () =>
+    (lastWrite = new Promise(done => (answerHeartbeat = done))),
 }));
 jest.doMock('../../src/services/environment', () => ({
   device: () => ({
@@ -25,7 +31,7 @@ const wait = (seconds: number) => jest.advanceTimersByTimeAsync(1000 * seconds);
 function inCallWithOne() {
   const peers = createWatchable([{ state: 'connected' }]);
   const told: string[] = [];
-  keepLifeline(
+  const leave = keepLifeline(
     {},
     { peers, forEachLink: jest.fn() },
     {
@@ -33,12 +39,13 @@ function inCallWithOne() {
       onGiveUp: () => told.push('gave up'),
     },
   );
-  return { told, setLink: (state: string) => peers.set([{ state }]) };
+  return { told, leave, setLink: (state: string) => peers.set([{ state }]) };
 }
 
 afterEach(() => {
   jest.clearAllTimers();
-  reconnectNow.mockClear();
+  reconnectNow.mockReset();
+  lastWrite = undefined;
 });
 
 test('a silent cut is noticed, and given up after 30 s', async () => {
@@ -62,6 +69,28 @@ test('a call goes on while only the server is out of reach', async () => {
   const { told } = inCallWithOne();
   await wait(80);
   expect(told).toEqual([]);
+});
+
+test('stalled writes make Firestore connect anew, ever more patiently, until they are through', async () => {
+  const { leave } = inCallWithOne();
+  const start = Date.now();
+  const redials = [];
+  reconnectNow.mockImplementation(() =>
+    redials.push((Date.now() - start) / 1000),
+  );
+  const stall = () => (lastWrite = new Promise(done => (answer = done)));
+  let answer: () => void;
+
+  stall();
+  await wait(55);
+  expect(redials).toEqual([8, 22, 50]);
+
+  answer();
+  stall();
+  await wait(10);
+  leave();
+  await wait(100);
+  expect(redials).toEqual([8, 22, 50, 63]);
 });
 
 test('an answer from the server overrules a system that says it is offline', async () => {

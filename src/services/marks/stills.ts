@@ -5,6 +5,7 @@ import { parseJson } from '../../../core/json';
 import { posesOf, posesSchema, sightingsAt } from '../../../core/marks/placing';
 import type { CallSeat, FrozenView } from '../../types/call';
 import type { Still } from '../../types/frames';
+import { errorCode } from '../../utils/errors';
 import { docAt, watchDocument, type OnError } from '../documents';
 import { device } from '../environment';
 
@@ -50,7 +51,12 @@ export function saveFrozenView(
     poses: JSON.stringify(posesOf(sightings), rounded),
     createdAt: serverTimestamp(),
   };
-  return setDoc(docAt(pathOf(sessionId, id)), document);
+  // A write that is sent again is refused if the first one arrived. The freeze checks that it did.
+  return setDoc(docAt(pathOf(sessionId, id)), document).catch(error => {
+    if (errorCode(error) !== 'permission-denied') {
+      throw error;
+    }
+  });
 }
 
 export const watchFrozenView = (

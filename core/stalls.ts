@@ -1,0 +1,35 @@
+import type { Unsubscribe } from './fields';
+
+const CHECK_EVERY_MS = 1000;
+/** Shorter than peers go on showing a mark that is not stored. */
+const FIRST_STALL_MS = 7000;
+
+/** Tells when work takes too long to drain. The patience doubles each time, so that slow work can finish. */
+export function watchStalls(
+  drained: () => Promise<unknown>,
+  onStall: () => void,
+): Unsubscribe {
+  let timer = setTimeout(check, CHECK_EVERY_MS);
+  let stopped = false;
+
+  function allow(patienceMs: number) {
+    timer = setTimeout(() => {
+      allow(2 * patienceMs);
+      onStall();
+    }, patienceMs);
+  }
+
+  async function check() {
+    allow(FIRST_STALL_MS);
+    await Promise.allSettled([drained()]);
+    clearTimeout(timer);
+    if (!stopped) {
+      timer = setTimeout(check, CHECK_EVERY_MS);
+    }
+  }
+
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+  };
+}
