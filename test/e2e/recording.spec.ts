@@ -6,7 +6,7 @@ import { admin } from '../../dev/stack/admin';
 import { currentStack } from '../../dev/stack/stack';
 import { button, field } from '../support/browser/app';
 import { pressControl } from '../support/browser/call';
-import { addText, drag, pickColor } from '../support/browser/marks';
+import { addText, drag, marks, pickColor } from '../support/browser/marks';
 import { admittedGuest, stored, storedIn } from '../support/calls';
 import { anonymous, newTeam, signedIn, stranger } from '../support/people';
 import {
@@ -97,6 +97,7 @@ test('recording: both voices, a tracked mark, a freeze and typed text carry over
   await pickColor(expert, 'Yellow');
   await addText(expert, [0.5, 0.2], TYPED);
   const note = await firstIn('annotations', ({ text }) => text === TYPED);
+  expect(note.layer).toBe('frozen');
   await letCameraRun(worker);
   await button(expert, 'Unfreeze').click();
   const thaw = await firstIn('events', ({ type }) => type === 'unfreeze');
@@ -105,7 +106,9 @@ test('recording: both voices, a tracked mark, a freeze and typed text carry over
     .db.doc(`sessions/${sessionId}/events/${thaw.id}`)
     .get();
   await letCameraRun(worker);
+  await expect(button(expert, 'Freeze')).toBeVisible();
   await button(expert, 'Undo').click();
+  await expect(marks(expert)).toHaveCount(0);
   const erased = await firstIn(
     'annotations',
     mark => mark.id === drawn.id && mark.deleted,

@@ -8,6 +8,7 @@ import { originOf } from '../../../dev/addresses';
 import { PASSWORD } from '../../../dev/logins';
 import { currentStack } from '../../../dev/stack/stack';
 import { removeDeadListeners } from './listeners';
+import { witness } from './witness';
 
 export const SCREENS = {
   phone: {
@@ -50,6 +51,8 @@ export type App = Page & {
   devTools: CDPSession;
   /** Uncaught errors and console errors. */
   problems: string[];
+  /** What the page shows, has warned of and still waits for. */
+  describe(): Promise<string>;
 };
 
 export const CUT = { offline: true, packetLoss: 100 };
@@ -123,10 +126,16 @@ export async function openApp(
     });
   await setNetwork();
 
+  const describe = witness(page, `${as?.email ?? 'A visitor'} on ${on}`);
   await removeDeadListeners(page);
   await prepare?.(page);
   await page.goto(path);
-  return Object.assign(page, { setNetwork, devTools: session, problems });
+  return Object.assign(page, {
+    setNetwork,
+    devTools: session,
+    problems,
+    describe,
+  });
 }
 
 export const button = (page: Page, name: string | RegExp) =>

@@ -12,6 +12,15 @@ interface Fixtures {
   call: { worker: App; expert: App; code: string; sessionId: string };
 }
 
+/** Fails a test whose pages logged errors, and adds the state of its pages to any failure. */
+export async function reviewApps(apps: App[]) {
+  expect.soft(apps.flatMap(app => app.problems)).toEqual([]);
+  if (base.info().errors.length > 0 && apps.length > 0) {
+    const states = await Promise.all(apps.map(app => app.describe()));
+    throw new Error(['The pages at that failure:', ...states].join('\n'));
+  }
+}
+
 export const test = base.extend<Fixtures>({
   team: async ({}, provide) => provide(await newTeam()),
 
@@ -22,9 +31,9 @@ export const test = base.extend<Fixtures>({
       apps.push(app);
       return app;
     });
-    const problems = apps.flatMap(app => app.problems);
-    await Promise.all(apps.map(app => app.context().close()));
-    expect(problems).toEqual([]);
+    await reviewApps(apps).finally(() =>
+      Promise.all(apps.map(app => app.context().close())),
+    );
   },
 
   async call({ open, team }, provide) {

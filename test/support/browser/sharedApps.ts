@@ -1,5 +1,6 @@
-import { expect, test, type Browser } from '@playwright/test';
+import { test, type Browser } from '@playwright/test';
 import { openApp, type App, type AppOptions } from './app';
+import { reviewApps } from './fixtures';
 
 /** Like the `open` fixture, for a group of tests that share one call because it is costly to set up. */
 export function shareApps() {
@@ -9,7 +10,7 @@ export function shareApps() {
   test.beforeAll(({ browser }) => {
     shared = browser;
   });
-  test.afterEach(() => expect(apps.flatMap(app => app.problems)).toEqual([]));
+  test.afterEach(() => reviewApps(apps));
   test.afterAll(() => Promise.all(apps.map(app => app.context().close())));
   return async (options: AppOptions) => {
     const app = await openApp(shared, options);
