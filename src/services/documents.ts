@@ -16,6 +16,7 @@ import {
 } from 'firebase/firestore';
 import type { WithId } from '../../core/fields';
 import type { QuerySpec } from '../../core/query';
+import { answeredInTime } from '../utils/transfer';
 import { environment } from './environment';
 
 export type OnError = (error: unknown) => void;
@@ -33,8 +34,9 @@ export function buildQuery(spec: QuerySpec, ...constraints: QueryConstraint[]) {
   );
 }
 
-/** Fails at once when offline, where a plain write would wait unseen and go out later. */
-export const writeNow = (write: (transaction: Transaction) => unknown) =>
+type Write = (transaction: Transaction) => unknown;
+
+export const transactOnce = (write: Write) =>
   runTransaction(
     db(),
     async transaction => {
@@ -42,6 +44,9 @@ export const writeNow = (write: (transaction: Transaction) => unknown) =>
     },
     { maxAttempts: 1 },
   );
+
+/** Fails at once when offline, where a plain write would wait unseen and go out later. */
+export const writeNow = (write: Write) => answeredInTime(transactOnce(write));
 
 function withMillis(value: unknown): unknown {
   if (value instanceof Timestamp) {

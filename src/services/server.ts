@@ -1,12 +1,11 @@
 import { httpsCallable } from 'firebase/functions';
 import type { Api, ReplyOf, Sent } from '../../core/api';
+import { ANSWER_LIMIT_MS } from '../utils/transfer';
 import { environment } from './environment';
-
-const TIMEOUT_MS = 30_000;
 
 /** A typed way to ask one domain's Cloud Function for an action. */
 export const serverDomain =
-  <A extends Api>(name: string, timeout = TIMEOUT_MS) =>
+  <A extends Api>(name: string, timeout = ANSWER_LIMIT_MS) =>
   async <Name extends keyof A>(action: Name, input: Sent<A[Name]>) => {
     const ask = httpsCallable(environment().firebase.functions, name, {
       timeout,

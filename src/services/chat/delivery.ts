@@ -12,7 +12,8 @@ import {
 import type { WithId } from '../../../core/fields';
 import { messagesPath } from '../../../core/chat/queries';
 import { deferred } from '../../../core/serial';
-import { docAt, writeNow } from '../documents';
+import { answeredInTime } from '../../utils/transfer';
+import { docAt, transactOnce } from '../documents';
 import { perUser } from '../perUser';
 import { afterBurst } from './afterBurst';
 import { askChat } from './api';
@@ -29,7 +30,7 @@ const announce = afterBurst(
 
 function openTransaction() {
   const given = deferred<Work>();
-  const done = writeNow(async transaction =>
+  const done = transactOnce(async transaction =>
     (await given.promise)(transaction),
   );
   return (work: Work) => {
@@ -51,7 +52,7 @@ function transact(work: Work) {
   const spare = mySpare();
   const done = spare.run(work);
   spare.run = openTransaction();
-  return done;
+  return answeredInTime(done);
 }
 
 /** Stores a message, unless an earlier attempt did. */

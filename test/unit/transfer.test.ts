@@ -1,0 +1,19 @@
+import { isUnreachable } from '../../src/utils/errors';
+import { ANSWER_LIMIT_MS, answeredInTime } from '../../src/utils/transfer';
+
+jest.useFakeTimers();
+
+test('a request with no answer fails as an unreachable server', async () => {
+  const failed = jest.fn();
+  answeredInTime(new Promise(() => {})).catch(failed);
+  await jest.advanceTimersByTimeAsync(ANSWER_LIMIT_MS - 1);
+  expect(failed).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(isUnreachable(failed.mock.lastCall[0])).toBe(true);
+});
+
+test('an answer or a refusal passes through, and leaves no timer', async () => {
+  await expect(answeredInTime(Promise.resolve(7))).resolves.toBe(7);
+  await expect(answeredInTime(Promise.reject('no'))).rejects.toBe('no');
+  expect(jest.getTimerCount()).toBe(0);
+});
