@@ -171,6 +171,12 @@ export function outboxOf(conversationId: string) {
   return outbox;
 }
 
+/** In the conversations that were opened since the app started. */
+export const countUnsentMessages = () =>
+  [...myOutboxes().values()]
+    .flatMap(({ outgoing }) => outgoing.get())
+    .filter(({ status }) => status !== 'sent').length;
+
 export function forgetOutbox(conversationId: string) {
   myOutboxes().delete(conversationId);
   saveCopy(copyName(conversationId), null);

@@ -106,4 +106,6 @@ export async function chat({ open, team, stop, sheet }: Guide) {
   await stop(page, 'message-failed', 'Not sent');
   await page.setNetwork(CUT);
   await stop(page, 'conversation-offline', 'Sending needs a connection');
+  await visit(page, '/profile');
+  await sheet(page, 'Sign out', 'sign-out-unsent', 'Not sent yet: 1 message.');
 }

@@ -10,11 +10,20 @@ import { Sheet } from '../../../../components/Sheet/Sheet';
 import { UploadList } from '../../../../components/UploadList/UploadList';
 import { useAllUploads } from '../../../../hooks/media/useUploader';
 import { useTask } from '../../../../hooks/useTask';
+import { useUnsent } from '../../../../hooks/useUnsent';
 import type { Upload } from '../../../../services/media/upload';
 import { counted } from '../../../../utils/format';
 
-const WHAT_GOES =
-  'What this device keeps for offline use will be removed, with any ticks, messages and edits that it has not sent.';
+function useWhatGoes() {
+  const { messages, manuals } = useUnsent();
+  const unsent = [
+    messages > 0 && counted(messages, 'message'),
+    manuals > 0 && `your progress in ${counted(manuals, 'manual')}`,
+  ].filter(Boolean);
+  return unsent.length > 0
+    ? `Not sent yet: ${unsent.join(' and ')}. Whatever is unsent will be lost, and so will the offline copies.`
+    : 'What this device keeps for offline use will be removed, with any messages and edits that it has not sent.';
+}
 
 interface Props {
   onSignOut(): Promise<void>;
@@ -35,7 +44,7 @@ function WaitingUploadsSheet({
       `${counted(kept, 'picture')} will stay on this device, and upload when you sign in here again.`,
     kept < uploads.length &&
       `You will have to choose ${counted(uploads.length - kept, 'file')} again.`,
-    WHAT_GOES,
+    useWhatGoes(),
   ];
   return (
     <Sheet title="Uploads are not finished" onClose={onClose}>
@@ -57,6 +66,7 @@ function WaitingUploadsSheet({
 
 export function SignOutRow({ onSignOut }: Props) {
   const uploads = useAllUploads();
+  const whatGoes = useWhatGoes();
   const [asking, setAsking] = useState(false);
   const close = () => setAsking(false);
   return (
@@ -76,7 +86,7 @@ export function SignOutRow({ onSignOut }: Props) {
         ) : (
           <ConfirmSheet
             title="Sign out?"
-            message={WHAT_GOES}
+            message={whatGoes}
             confirmLabel="Sign out"
             onConfirm={onSignOut}
             onClose={close}
