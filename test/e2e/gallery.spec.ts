@@ -122,6 +122,32 @@ test('files are uploaded, dropped, refused, cancelled and tried again', async ({
   expect(readFileSync(await (await saved).path())).toEqual(permit);
 });
 
+test('a download shows its progress, outlasts its screen, and can be cancelled and started again', async ({
+  open,
+  team,
+}) => {
+  const bytes = Buffer.alloc(8e6, 'parts');
+  await addFile(team.worker, bytes, { name: 'Parts.xlsx' });
+  const app = await open({ as: team.worker, path: '/gallery' });
+  const saved = [];
+  app.on('download', file => saved.push(file));
+
+  await tile(app, 'Parts.xlsx').click();
+  await app.setNetwork({ downloadThroughput: 200_000 });
+  await button(app, 'Save to this device').click();
+  await button(app, 'Back').click();
+  await tile(app, 'Parts.xlsx').click();
+  await expect(app.getByText(/^[1-9]\d*% of 7.6 MB$/)).toBeVisible();
+  await button(app, 'Cancel the download').click();
+  await app.setNetwork();
+  await expect(app.getByRole('progressbar')).toBeHidden();
+  expect(saved).toEqual([]);
+
+  await button(app, 'Save to this device').click();
+  await expect.poll(() => saved.length).toBe(1);
+  expect(readFileSync(await saved[0].path()).equals(bytes)).toBe(true);
+});
+
 test('a photo is zoomed, tagged, annotated as a copy and deleted', async ({
   open,
   team,

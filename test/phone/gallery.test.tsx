@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { render } from '@testing-library/react-native/pure';
@@ -35,6 +36,7 @@ import {
   audioSessionEnded,
   documents,
   filesOnPhone,
+  halfWay,
   openedOutside,
   seeks,
   willPickDocument,
@@ -105,6 +107,13 @@ test('documents are picked, shown, handed to other apps and saved', async () => 
   await press('Back');
 
   await press(/^Document: Work permit/);
+  halfWay.mockImplementationOnce(signal => once(signal, 'abort'));
+  await press('Save to this device');
+  await expectText(/^50% of/);
+  await press('Cancel the download');
+  await find('Save to this device');
+  expect((await filesOnPhone()).join()).not.toContain('.docx');
+
   await press('Open');
   await waitFor(() =>
     expect(openedOutside.mock.lastCall[0]).toMatch(/\/Work permit #2\.docx$/),

@@ -5,7 +5,8 @@ import { DarkArea } from '../DarkArea/DarkArea';
 import { Layer } from '../Layer/Layer';
 import { Notices } from '../Notices/Notices';
 import { MediaViewer } from './MediaViewer';
-import { SaveButton, ViewerHeader } from './ViewerHeader';
+import { SaveButton } from './SaveButton';
+import { ViewerHeader } from './ViewerHeader';
 
 /** An item on the whole screen, over whatever is going on. It is open while it is mounted. */
 export function MediaModal({ item, onClose }: { item: Item; onClose(): void }) {

@@ -23,4 +23,5 @@ export const viewerStyles = (palette: Palette) =>
     text: { ...COLUMN, paddingVertical: SPACE.gutter },
     header: { ...ROW, gap: 8, padding: 10 },
     words: { flex: 1, marginLeft: 2 },
+    saving: { width: 104, gap: 4 },
   });

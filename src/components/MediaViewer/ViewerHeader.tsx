@@ -1,9 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Item } from '../../../core/media/model';
-import { useSaving } from '../../hooks/media/useFile';
 import { useStyles } from '../../hooks/usePalette';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
@@ -34,17 +31,5 @@ export function ViewerHeader({ title, detail, onBack, children }: Props) {
       </View>
       {children}
     </View>
-  );
-}
-
-export function SaveButton({ item }: { item: Item }) {
-  const save = useSaving(item);
-  return (
-    <IconButton
-      icon={Download}
-      label="Save to this device"
-      disabled={save.busy}
-      onPress={save.run}
-    />
   );
 }

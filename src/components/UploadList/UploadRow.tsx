@@ -5,16 +5,15 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Bar } from 'react-native-progress';
-import { usePalette, useStyles } from '../../hooks/usePalette';
+import { useStyles } from '../../hooks/usePalette';
 import { useWatched } from '../../hooks/useWatched';
 import type { Upload, UploadProgress } from '../../services/media/upload';
-import { fileSize } from '../../utils/media';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
 import { ConfirmSheet } from '../ConfirmSheet/ConfirmSheet';
 import { ErrorText } from '../ErrorText/ErrorText';
 import { IconTile } from '../IconTile/IconTile';
+import { TransferBar } from '../TransferBar/TransferBar';
 import { uploadListStyles } from './UploadList.styles';
 
 const WORDS = {
@@ -32,38 +31,20 @@ function Status({
   progress: UploadProgress;
   upload: Upload;
 }) {
-  const palette = usePalette();
   const { name, sizeBytes } = upload.request.file;
   if (progress.stage === 'failed') {
     return <ErrorText message={progress.problem} />;
   }
-  const sending = progress.stage === 'sending';
-  const percent = sending ? Math.floor(progress.fraction * 100) : 100;
-  return (
-    <>
-      <AppText variant="meta" color="secondary">
-        {sending
-          ? `${percent}% of ${fileSize(sizeBytes)}`
-          : WORDS[progress.stage]}
-      </AppText>
-      {(sending || progress.stage === 'checking') && (
-        <View
-          role="progressbar"
-          aria-label={`Uploading ${name}`}
-          aria-valuenow={percent}
-        >
-          <Bar
-            progress={percent / 100}
-            indeterminate={!sending}
-            width={null}
-            height={4}
-            borderWidth={0}
-            color={palette.link}
-            unfilledColor={palette.divider}
-          />
-        </View>
-      )}
-    </>
+  const bar = { label: `Uploading ${name}`, sizeBytes };
+  if (progress.stage === 'sending') {
+    return <TransferBar {...bar} fraction={progress.fraction} />;
+  }
+  return progress.stage === 'checking' ? (
+    <TransferBar {...bar} fraction={1} waitingFor={WORDS.checking} />
+  ) : (
+    <AppText variant="meta" color="secondary">
+      {WORDS[progress.stage]}
+    </AppText>
   );
 }
 

@@ -3,6 +3,7 @@ import {
   trimEarlierDownloads,
 } from '../../services/media/downloads';
 import { forgetItems } from '../../services/media/items';
+import { cancelSavings } from '../../services/media/saving';
 import {
   resumeUploads,
   retryStalledUploads,
@@ -36,6 +37,7 @@ export function tendMedia(listen: StartListening) {
     matcher: isSignOut,
     effect() {
       forgetItems();
+      cancelSavings();
       clearDownloads();
       return suspendUploads();
     },

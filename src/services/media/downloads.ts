@@ -3,7 +3,7 @@ import { fileNameFor } from '../../../core/media/formats';
 import { GRANT_MARGIN_MS } from '../../../core/media/limits';
 import type { Grant, Item, MediaPart } from '../../../core/media/model';
 import { createSerialQueue } from '../../../core/serial';
-import type { Shelf } from '../../types/files';
+import type { Shelf, Transfer } from '../../types/files';
 import { Problem } from '../../utils/errors';
 import { device, environment } from '../environment';
 
@@ -25,7 +25,12 @@ const nameOf = ({ ownerId, id, mime }: Item, part: MediaPart = 'original') =>
 const warn = (error: unknown) =>
   console.warn('A downloaded file could not be removed.', error);
 
-async function bringTo(shelf: Shelf, item: Item, part: MediaPart) {
+async function bringTo(
+  shelf: Shelf,
+  item: Item,
+  part: MediaPart,
+  transfer?: Transfer,
+) {
   const name = nameOf(item, part);
   const before = signOuts;
   const address =
@@ -33,6 +38,7 @@ async function bringTo(shelf: Shelf, item: Item, part: MediaPart) {
     (await shelf.download(
       name,
       await environment().media.getSignedUrl(item.id, part),
+      transfer,
     ));
   if (signOuts !== before) {
     await shelf.remove(name);
@@ -47,12 +53,16 @@ function forget(name: string) {
 }
 
 /** The local address of an item's file, which is downloaded if need be. */
-export function addressOf(item: Item, part: MediaPart = 'original') {
+export function addressOf(
+  item: Item,
+  part: MediaPart = 'original',
+  transfer?: Transfer,
+) {
   const { files } = device();
   const name = nameOf(item, part);
   const find = async () =>
     (part === 'original' && (await files.offline.find(name))) ||
-    bringTo(files.recent, item, part);
+    bringTo(files.recent, item, part, transfer);
   const entry = recent.get(name) ?? {
     bytes: part === 'original' ? item.sizeBytes : THUMBNAIL_BYTES,
     address: find().catch(error => {

@@ -1,12 +1,11 @@
 import { batched } from '../../../core/batched';
 import type { Unsubscribe } from '../../../core/fields';
-import { fileNameFor } from '../../../core/media/formats';
 import { MAX_BATCH } from '../../../core/media/limits';
 import type { Item, MediaItem } from '../../../core/media/model';
 import { errorCode } from '../../utils/errors';
 import { watchDocument, type OnError } from '../documents';
-import { device, environment } from '../environment';
-import { addressOf, clearDownloadsOf } from './downloads';
+import { environment } from '../environment';
+import { clearDownloadsOf } from './downloads';
 import { askMedia } from './requests';
 
 /** Items seen since the sign-in, so that they open at once, and offline. */
@@ -81,13 +80,3 @@ export const changeTags = (id: string, from: string[], to: string[]) =>
 export const shareWithOrganisation = (id: string) => askMedia('share', { id });
 
 export const deleteItem = (id: string) => environment().media.remove(id);
-
-export const saveToDevice = async (item: Item) =>
-  device().files.save(await addressOf(item), fileNameFor(item), item.mime);
-
-export const openOutside = async (item: Item) =>
-  device().files.openOutside?.(
-    await addressOf(item),
-    fileNameFor(item),
-    item.mime,
-  );

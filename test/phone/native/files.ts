@@ -79,6 +79,9 @@ async function temporaryCopy(name: string, bytes: Buffer) {
   return pathToFileURL(`${folder}/${name}`).href;
 }
 
+/** A download waits for this at half of its bytes. */
+export const halfWay = jest.fn();
+
 const request =
   (options: { path?: string }) =>
   (method: string, url: string, headers: object, wrapped?: string) => {
@@ -90,7 +93,7 @@ const request =
         console.error('On iOS, this library reads the whole file into memory.');
       }
       const body = file && (await fs.readFile(file));
-      onProgress?.(0, body.length);
+      onProgress?.(0, body?.length ?? -1);
       const response = await fetch(url, {
         method,
         headers,
@@ -98,10 +101,16 @@ const request =
         signal: cancelled.signal,
       });
       const bytes = Buffer.from(await response.arrayBuffer());
-      await (options.path && fs.writeFile(options.path, bytes));
+      if (options.path) {
+        await fs.writeFile(options.path, bytes);
+        onProgress?.(bytes.length / 2, bytes.length);
+        await halfWay(cancelled.signal);
+        cancelled.signal.throwIfAborted();
+      }
       return { info: () => ({ status: response.status }) };
     }
     return Object.assign(run(), {
+      progress: listener => (onProgress = listener),
       uploadProgress: listener => (onProgress = listener),
       cancel: () => cancelled.abort(),
     });

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { seedGallery } from '../../../dev/sample/gallery';
+import { addFile } from '../../../dev/sample/items';
 import { button, CUT, field, type App } from '../browser/app';
 import { pictures, tile } from '../browser/gallery';
 import { addText, marks } from '../browser/marks';
@@ -57,8 +58,20 @@ async function otherFiles({ stop }: Guide, page: App) {
   }
 }
 
-async function uploads({ stop, sheet }: Guide, page: App) {
+async function saving({ team, stop }: Guide, page: App) {
+  await addFile(team.admin, Buffer.alloc(2e7), {
+    name: 'Spare parts 2026.xlsx',
+  });
   await page.getByTestId('media-grid').evaluate(grid => (grid.scrollTop = 0));
+  await tile(page, 'Spare parts 2026').click();
+  await page.setNetwork({ downloadThroughput: 400_000 });
+  await tap(page, 'Save to this device');
+  await stop(page, 'file-saving', /^[1-9]\d*% of/);
+  await tap(page, 'Cancel the download', 'Back');
+  await page.setNetwork();
+}
+
+async function uploads({ stop, sheet }: Guide, page: App) {
   await sheet(page, 'Upload', 'upload', 'Photos and videos');
   const dataTransfer = await page.evaluateHandle(() => {
     const dragged = new DataTransfer();
@@ -98,7 +111,7 @@ export async function gallery(guide: Guide) {
   await field(page, 'Search by tag').fill('boiler');
   await stop(page, 'gallery-no-match', 'No files match');
   await tap(page, 'Show all files');
-  for (const part of [photo, otherFiles, uploads]) {
+  for (const part of [photo, otherFiles, saving, uploads]) {
     await part(guide, page);
   }
 }

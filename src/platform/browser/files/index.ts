@@ -1,9 +1,9 @@
 import { EXTENSIONS } from '../../../../core/media/formats';
 import type { Files, LocalFile } from '../../../types/files';
 import { Problem } from '../../../utils/errors';
-import { checkStoreStatus } from '../../../utils/transfer';
 import { listen } from '../listen';
 import { createShelf, inMemory, onDisk } from './shelves';
+import { sendBlob } from './transfers';
 
 const KEPT = 'kept:';
 const dotted = (extensions: string[]) => extensions.map(each => `.${each}`);
@@ -70,7 +70,7 @@ async function readable(uri: string) {
   const blob = await placeOf(uri).get(uri);
   try {
     await blob!.slice(0, 1).arrayBuffer();
-    return blob;
+    return blob!;
   } catch (cause) {
     throw new Problem(
       'This file cannot be read. It may be a folder, or have been moved.',
@@ -78,25 +78,6 @@ async function readable(uri: string) {
     );
   }
 }
-
-// Unlike fetch, XMLHttpRequest tells how much has been sent.
-const send: Files['send'] = async (uri, grant, { onProgress, signal }) => {
-  const blob = await readable(uri);
-  signal?.throwIfAborted();
-  const request = new XMLHttpRequest();
-  await new Promise(ended => {
-    request.open('PUT', grant.url);
-    Object.entries(grant.headers).forEach(header =>
-      request.setRequestHeader(...header),
-    );
-    request.upload.onprogress = ({ loaded, total }) =>
-      onProgress?.(loaded / total);
-    request.onloadend = ended;
-    signal?.addEventListener('abort', () => request.abort());
-    request.send(blob);
-  });
-  checkStoreStatus(request.status);
-};
 
 export const files: Files = {
   pick,
@@ -106,7 +87,8 @@ export const files: Files = {
     return KEPT + id;
   },
   release: uri => placeOf(uri).remove(uri),
-  send,
+  send: async (uri, grant, transfer) =>
+    sendBlob(await readable(uri), grant, transfer),
   // In memory, so that a shared PC keeps nothing once the tab is closed.
   recent: createShelf(inMemory()),
   offline: createShelf(onDisk('offline')),

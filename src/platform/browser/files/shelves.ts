@@ -1,5 +1,5 @@
 import type { Shelf } from '../../../types/files';
-import { checkStoreStatus, transferBroken } from '../../../utils/transfer';
+import { fetchBlob } from './transfers';
 
 interface BlobPlace {
   get(name: string): Promise<Blob | undefined>;
@@ -39,10 +39,6 @@ export function onDisk(cacheName: string): BlobPlace {
   };
 }
 
-function broken(cause: unknown): never {
-  throw transferBroken(cause);
-}
-
 export function createShelf(place: BlobPlace): Shelf {
   const addresses = new Map<string, string>();
   function addressOf(name: string, blob: Blob) {
@@ -56,10 +52,8 @@ export function createShelf(place: BlobPlace): Shelf {
       const blob = await place.get(name);
       return blob ? addressOf(name, blob) : null;
     },
-    async download(name, { url, headers }) {
-      const response = await fetch(url, { headers }).catch(broken);
-      checkStoreStatus(response.status);
-      const blob = await response.blob().catch(broken);
+    async download(name, grant, transfer = {}) {
+      const blob = await fetchBlob(grant, transfer);
       await place.put(name, blob);
       return addressOf(name, blob);
     },

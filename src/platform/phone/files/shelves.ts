@@ -12,12 +12,12 @@ export function createShelf(folder: string): Shelf {
   return {
     find: async name =>
       (await exists(pathFor(name))) ? addressOf(pathFor(name)) : null,
-    async download(name, grant) {
+    async download(name, grant, transfer = {}) {
       // Named only once it is whole, since a refusal's body is written too.
       const draft = pathFor(`${name}.part`);
       await makeFolder(folder);
       try {
-        await fetchTo(draft, grant);
+        await fetchTo(draft, grant, transfer);
         await moveFile(draft, pathFor(name));
       } finally {
         await removeIfThere(draft);

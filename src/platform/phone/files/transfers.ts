@@ -15,23 +15,40 @@ import { pathOf } from './paths';
 
 type Send = (path: string, grant: Grant, transfer: Transfer) => Promise<void>;
 
-async function finished(request: ReturnType<typeof BlobUtil.fetch>) {
+async function finished(
+  request: ReturnType<typeof BlobUtil.fetch>,
+  signal?: AbortSignal,
+) {
+  signal?.addEventListener('abort', () => request.cancel());
   const response = await request.catch(cause => {
     throw transferBroken(cause);
   });
   checkStoreStatus(response.info().status);
 }
 
-export const fetchTo = (path: string, { url, headers }: Grant) =>
-  url.startsWith('file:')
-    ? copyFile(pathOf(url), path)
-    : finished(
-        BlobUtil.config({ path, followRedirect: false }).fetch(
-          'GET',
-          url,
-          headers,
-        ),
-      );
+export async function fetchTo(
+  path: string,
+  { url, headers }: Grant,
+  { onProgress, signal }: Transfer,
+) {
+  if (url.startsWith('file:')) {
+    return copyFile(pathOf(url), path);
+  }
+  if (signal?.aborted) {
+    throw transferBroken();
+  }
+  const request = BlobUtil.config({ path, followRedirect: false }).fetch(
+    'GET',
+    url,
+    headers,
+  );
+  if (onProgress) {
+    request.progress(
+      (received, total) => total > 0 && onProgress(received / total),
+    );
+  }
+  return finished(request, signal);
+}
 
 const sendOnAndroid: Send = (
   path,
@@ -40,8 +57,7 @@ const sendOnAndroid: Send = (
 ) => {
   const request = BlobUtil.fetch('PUT', url, headers, BlobUtil.wrap(path));
   request.uploadProgress((sent, total) => onProgress?.(sent / total));
-  signal?.addEventListener('abort', () => request.cancel());
-  return finished(request);
+  return finished(request, signal);
 };
 
 /** Here react-native-blob-util streams only a chunked body, which lacks the length that a grant signs. */

@@ -5,10 +5,8 @@ import type { Item } from '../../../../core/media/model';
 import { IconButton } from '../../../components/Button/IconButton';
 import { ConfirmSheet } from '../../../components/ConfirmSheet/ConfirmSheet';
 import { MediaViewer } from '../../../components/MediaViewer/MediaViewer';
-import {
-  SaveButton,
-  ViewerHeader,
-} from '../../../components/MediaViewer/ViewerHeader';
+import { SaveButton } from '../../../components/MediaViewer/SaveButton';
+import { ViewerHeader } from '../../../components/MediaViewer/ViewerHeader';
 import { useItemDetails } from '../../../hooks/media/useItemDetails';
 import { useLayout } from '../../../hooks/useLayout';
 import { useStyles } from '../../../hooks/usePalette';
