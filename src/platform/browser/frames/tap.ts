@@ -32,7 +32,8 @@ export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
   let current: HTMLVideoElement | null = null;
   let stopWatching: (() => void) | undefined;
   let busy = false;
-  let following = false;
+  let isTracked = false;
+  const anchors = new Set<string>();
   const worker = startWorker();
 
   async function track(video: HTMLVideoElement, timeMs: number) {
@@ -42,27 +43,28 @@ export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
       HANDS_OVER_FRAMES ? new VideoFrame(video) : await shrunk(video),
       timeMs,
     );
-    following = Object.keys(placements).length > 0;
+
     onPlacements(placements);
   }
 
   /** The tracker can be frames behind the screen, so the marks are found in the held frame itself. */
   async function hold() {
     const frame = holdFrame(current);
-    const placements = following
-      ? await worker.ask('step', frame.grey, performance.now()).catch(warn)
-      : undefined;
+    const placements =
+      isTracked && anchors.size > 0
+        ? await worker.ask('step', frame.grey, performance.now()).catch(warn)
+        : undefined;
     return { ...frame, placements };
   }
 
-  function watchVideo(video: HTMLVideoElement, tracking: boolean) {
+  function watchVideo(video: HTMLVideoElement) {
     const tellSize = () =>
       video.readyState >= video.HAVE_CURRENT_DATA && onSize(sizeOf(video));
     const stopListening = listen(video, ['loadeddata', 'resize'], tellSize);
     tellSize();
     let request = video.requestVideoFrameCallback(function onFrame(timeMs) {
       request = video.requestVideoFrameCallback(onFrame);
-      if (tracking && !busy) {
+      if (isTracked && !busy) {
         track(video, timeMs)
           .finally(() => (busy = false))
           .catch(warn);
@@ -77,13 +79,19 @@ export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
   return {
     addKeyframe: (id, frame) => worker.command('addKeyframe', id, frame),
     removeKeyframe: id => worker.command('removeKeyframe', id),
-    setAnchor: anchor => worker.command('setAnchor', anchor),
-    removeAnchor: id => worker.command('removeAnchor', id),
+    setAnchor(anchor) {
+      anchors.add(anchor.id);
+      worker.command('setAnchor', anchor);
+    },
+    removeAnchor(id) {
+      anchors.delete(id);
+      worker.command('removeAnchor', id);
+    },
     watch(shown, tracking) {
       stopWatching?.();
-      following = false;
+      isTracked = tracking;
       current = shown && videoOf(shown);
-      stopWatching = current ? watchVideo(current, tracking) : undefined;
+      stopWatching = current ? watchVideo(current) : undefined;
     },
     hold,
     close() {
