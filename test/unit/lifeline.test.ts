@@ -2,6 +2,7 @@ import { createWatchable } from '../../core/emitter';
 import { watchStalls } from '../../core/stalls';
 
 jest.useFakeTimers();
+jest.spyOn(console, 'warn').mockImplementation();
 
 let setOnline: (online: boolean) => void;
 let answerHeartbeat: () => void;

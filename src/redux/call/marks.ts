@@ -93,9 +93,9 @@ export const eraseMarks =
     async function deleteOwn({ id, freezeId }: Mark) {
       // A mark on a new freeze is written only once the freeze stands, and its deletion after that.
       if (!freezeId || (await call.freezer.stands(freezeId))) {
-        await deleteOwnMark(sessionId, id).catch(async error => {
+        await deleteOwnMark(sessionId, id).catch(async () => {
           if ((await dispatch(lookUp(call, id))) === 'standing') {
-            restore([id])(error);
+            restore([id])(new Problem('That mark could not be erased.'));
           }
         });
       }

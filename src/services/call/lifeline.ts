@@ -73,7 +73,12 @@ export function keepLifeline(
     setInterval(beat, HEARTBEAT_MS),
     setInterval(() => cutOff && online && reconnectNow(), REDIAL_MS),
   ];
-  const stopWrites = watchStalledWrites(() => cutOff || reconnectNow());
+  const stopWrites = watchStalledWrites(() => {
+    if (!cutOff) {
+      console.warn('Writes have stalled, so Firestore connects anew.');
+      void reconnectNow();
+    }
+  });
   const stopNetwork = device().watchOnline(now => {
     online = now;
     serverAnswers &&= online;
