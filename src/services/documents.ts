@@ -111,3 +111,22 @@ export function watchDocument<T>(
     onError,
   );
 }
+
+/** A document as the server has it, once the server can be reached and `isAwaited` holds. */
+export const awaitDocument = <T>(
+  path: string,
+  isAwaited = (_: T | null) => true,
+) =>
+  new Promise<WithId<T> | null>((resolve, reject) => {
+    const stop = watchDocument<T>(
+      path,
+      found => {
+        if (isAwaited(found)) {
+          stop();
+          resolve(found);
+        }
+      },
+      reject,
+      { fresh: true },
+    );
+  });

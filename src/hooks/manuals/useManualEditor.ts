@@ -15,6 +15,7 @@ import {
 import { readCopy, saveCopy } from '../../services/copies';
 import {
   deleteManual,
+  fetchChangedManual,
   fetchManual,
   saveManual,
 } from '../../services/manuals/editing';
@@ -152,7 +153,7 @@ export function useManualEditor(id: string, opened: Edit) {
       notify(published ? 'Manual published' : 'Saved as a draft');
       end('saved');
     } else {
-      const latest = await fetchManual(id);
+      const latest = await fetchChangedManual(id, form.data.revision);
       setEdit(current => catchUp(current, latest));
     }
   });

@@ -2,7 +2,8 @@ import { getDocFromServer } from 'firebase/firestore';
 import type { ManualsApi } from '../../../core/manuals/api';
 import { SAVE_SECONDS } from '../../../core/manuals/limits';
 import type { Manual, ManualForm } from '../../../core/manuals/model';
-import { dataOf, docAt } from '../documents';
+import { answeredInTime } from '../../utils/transfer';
+import { awaitDocument, dataOf, docAt } from '../documents';
 import { serverDomain } from '../server';
 
 const ask = serverDomain<ManualsApi>('manuals', SAVE_SECONDS * 1000);
@@ -20,3 +21,12 @@ export async function fetchManual(id: string) {
   const snapshot = await getDocFromServer(docAt(`manuals/${id}`));
   return snapshot.exists() ? dataOf<Manual>(snapshot) : null;
 }
+
+/** While a listener has the manual open, a plain read gives what that last heard, which may be older. */
+export const fetchChangedManual = (id: string, knownRevision: number) =>
+  answeredInTime(
+    awaitDocument<Manual>(
+      `manuals/${id}`,
+      manual => manual?.revision !== knownRevision,
+    ),
+  );

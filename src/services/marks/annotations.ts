@@ -17,11 +17,11 @@ import {
   type Mark,
 } from '../../../core/marks/model';
 import {
+  awaitDocument,
   buildQuery,
   dataOf,
   docAt,
   readWhenOnline,
-  watchDocument,
   type OnError,
 } from '../documents';
 
@@ -47,19 +47,8 @@ export function saveMark(sessionId: string, { id, ...mark }: Mark) {
   return setDoc(markAt(sessionId, id), annotation);
 }
 
-/** A mark as the server has it, once the server can be reached. */
 export const readMark = (sessionId: string, id: string) =>
-  new Promise<WithId<Annotation> | null>((resolve, reject) => {
-    const stop = watchDocument<Annotation>(
-      markAt(sessionId, id).path,
-      found => {
-        stop();
-        resolve(found);
-      },
-      reject,
-      { fresh: true },
-    );
-  });
+  awaitDocument<Annotation>(markAt(sessionId, id).path);
 
 export const deleteOwnMark = (sessionId: string, id: string) =>
   updateDoc(markAt(sessionId, id), {
