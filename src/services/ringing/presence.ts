@@ -43,11 +43,17 @@ export function stayPresent(member: { orgId: string; id: string }) {
     }
   }
 
+  function withdraw() {
+    // This comes after a waiting write, so the return needs one of its own.
+    writing = false;
+    return deleteDoc(own).catch(warnOfRinging);
+  }
+
   const renew = () => beat().catch(warnOfRinging);
   void renew();
   const timer = setInterval(renew, PRESENCE_BEAT_MS);
   const changes = AppState.addEventListener('change', () =>
-    canRing() ? renew() : deleteDoc(own).catch(warnOfRinging),
+    canRing() ? renew() : withdraw(),
   );
   return () => {
     clearInterval(timer);
