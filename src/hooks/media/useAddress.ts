@@ -3,6 +3,7 @@ import {
   useEffect,
   useEffectEvent,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import type { Item, MediaPart } from '../../../core/media/model';
@@ -32,11 +33,16 @@ export function useAddress(item: Item, part: MediaPart = 'original') {
     useCallback(() => addressOf(file, part), [file, part]),
   );
   const online = useOnline();
-  const retryFailed = useEffectEvent(() => address.error && address.retry());
+  const retry = useEffectEvent(address.retry);
+  // A request from before the network's return may fail only after it.
+  const wasOffline = useRef(false);
   useEffect(() => {
-    if (online) {
-      retryFailed();
+    if (!online) {
+      wasOffline.current = true;
+    } else if (address.error && wasOffline.current) {
+      wasOffline.current = false;
+      retry();
     }
-  }, [online]);
+  }, [online, address.error]);
   return address;
 }
