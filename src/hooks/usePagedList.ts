@@ -49,6 +49,13 @@ export function useListOf<T>(
   const [attempt, setAttempt] = useState(0);
   const watch = useRef<PagedWatch>(null);
 
+  // An effect would come one render late, and pass the old items off as the new source's.
+  const [listed, setListed] = useState({ source });
+  if (listed.source !== source) {
+    setListed({ source });
+    setListing(undefined);
+  }
+
   useEffect(() => {
     setListing(undefined);
     setError(undefined);

@@ -5,11 +5,12 @@ import { formatCode, type Invite } from '../../../../../core/calls/invite';
 import { AppText } from '../../../../components/AppText/AppText';
 import { Button } from '../../../../components/Button/Button';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
-import { Loading } from '../../../../components/Loading/Loading';
+
 import { copyCode, shareLink } from '../../../../hooks/call/useInvite';
 import { useStyles } from '../../../../hooks/usePalette';
 import { inviteStyles } from '../Invite.styles';
 
+/** Has its full height before the code arrives, so that nothing below it jumps. */
 export function CallCode({
   invite,
   error,
@@ -18,20 +19,20 @@ export function CallCode({
   error?: string;
 }) {
   const styles = useStyles(inviteStyles);
-  if (!invite) {
-    return error ? <ErrorText message={error} /> : <Loading />;
+  if (error && !invite) {
+    return <ErrorText message={error} />;
   }
   return (
     <>
-      <View style={styles.codeCard}>
+      <View aria-busy={!invite} style={styles.codeCard}>
         <AppText
-          testID="invite-code"
+          testID={invite ? 'invite-code' : undefined}
           variant="hero"
           selectable
           maxFontSizeMultiplier={1.2}
           style={styles.code}
         >
-          {formatCode(invite.code)}
+          {invite ? formatCode(invite.code) : '··· ··· ···'}
         </AppText>
         <AppText variant="meta" color="secondary" centered>
           Anyone with the code or link can join this call.
@@ -42,13 +43,15 @@ export function CallCode({
           kind="soft"
           icon={Copy}
           label="Copy code"
-          onPress={() => copyCode(invite)}
+          disabled={!invite}
+          onPress={() => invite && copyCode(invite)}
           style={styles.button}
         />
         <Button
           icon={Share}
           label="Share link"
-          onPress={() => shareLink(invite)}
+          disabled={!invite}
+          onPress={() => invite && shareLink(invite)}
           style={styles.button}
         />
       </View>
