@@ -172,6 +172,8 @@ test('field: a request that is lost without an error does not hold back a mark o
   await expert.route(/Write\/channel.*RID=\d/, swallowed.resolve, { times: 1 });
   await drag(expert, [0.3, 0.5], [0.6, 0.5]);
   await swallowed.promise;
+  await expect(expert.getByTestId('picture').locator('canvas')).toHaveCount(0);
+  await expect(marks(expert)).toHaveCount(1);
   await pressControl(expert, 'Freeze');
 
   await expect(worker.getByText('Frozen')).toBeVisible();

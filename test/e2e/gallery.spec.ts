@@ -10,6 +10,7 @@ import { button, CUT, field, openTab } from '../support/browser/app';
 import { expect, test } from '../support/browser/fixtures';
 import {
   keptFiles,
+  openUploaded,
   pictures,
   saveTags,
   tile,
@@ -111,7 +112,7 @@ test('files are uploaded, dropped, refused, cancelled and tried again', async ({
   await app.dispatchEvent('body', 'dragenter', { dataTransfer });
   await expect(app.getByText('Drop to upload')).toBeVisible();
   await app.dispatchEvent('body', 'drop', { dataTransfer });
-  await tile(app, 'note.txt').click();
+  await openUploaded(app, 'note.txt');
   await expect(app.getByText('<b>6 bar</b> 20 °C')).toBeVisible();
   await button(app, 'Back').click();
   await expect(tiles(app)).toHaveCount(2);
@@ -203,7 +204,7 @@ test('a photo is zoomed, tagged, annotated as a copy and deleted', async ({
 
   await field(app, 'Search by tag').fill('vax');
   await button(app, 'Search for växellåda').click();
-  await tile(app, 'Gears (annotated).jpg').click();
+  await openUploaded(app, 'Gears (annotated).jpg');
   await expect(app).toHaveURL(/\/file\//);
   const client = await signedIn(team.worker);
   const [dot] = await findColors(await download(client, shownId(app)), CYAN);
@@ -318,7 +319,7 @@ test('the on-device store keeps a file without the blob server', async ({
   await uploadFiles(app, 'Photos and videos', {
     'Pump.jpg': await jpegFromPhone(1),
   });
-  await tile(app, 'Pump.jpg').click();
+  await openUploaded(app, 'Pump.jpg');
   await expect(pictures(app, 'photo')).toHaveCount(1);
   await app.reload();
   await expect(pictures(app, 'photo')).toHaveJSProperty('naturalWidth', 192);

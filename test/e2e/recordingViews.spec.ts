@@ -147,8 +147,7 @@ test('recording: it follows the large tile, survives a killed recorder and its s
   await expect(expert.getByText('This call is being recorded.')).toBeVisible();
   await expert.close();
   await letCameraRun(worker);
-  await leaveCall(worker);
-  await expect(worker.getByText('Processing')).toBeVisible();
+  await Promise.all([glimpse(worker, 'Processing'), leaveCall(worker)]);
   const { file, item } = await finishedVideo(id, folder);
   await expect(worker.getByText('Processing')).toBeHidden();
 

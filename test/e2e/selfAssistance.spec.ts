@@ -1,6 +1,6 @@
 import { createDiskStore } from '../../dev/blobs/diskStore';
 import { currentStack } from '../../dev/stack/stack';
-import { button } from '../support/browser/app';
+import { button, glimpse } from '../support/browser/app';
 import { expectPicture, pressControl } from '../support/browser/call';
 import { addText } from '../support/browser/marks';
 import { join, stored } from '../support/calls';
@@ -11,6 +11,7 @@ import { withSignals } from '../support/recording/signals';
 import {
   finishedVideo,
   openSelfAssistance,
+  PATIENCE,
   recBadge,
   startRecording,
 } from '../support/recording/steps';
@@ -38,9 +39,11 @@ test('recording: self-assistance stops at the time limit, and Finish shares and 
   await addText(page, [0.5, 0.45], 'Close this');
 
   plan({ limitMs: 3000 });
-  const { id } = await startRecording(page, sessionId);
-  await expect(page.getByText('Recording stops in 1 min')).toBeVisible();
-  await expect(page.getByText('reached its time limit')).toBeVisible();
+  const [{ id }] = await Promise.all([
+    startRecording(page, sessionId),
+    glimpse(page, 'Recording stops in 1 min', PATIENCE),
+    glimpse(page, 'reached its time limit', PATIENCE),
+  ]);
   await expect(recBadge(page)).toBeHidden();
   const { file } = await finishedVideo(id, folder);
   expect(Number((await probe(file)).video.duration)).toBe(3);

@@ -75,6 +75,23 @@ export function drag(from: Spot, to: Spot) {
   touch('Up', to);
 }
 
+/** In place of a gRPC listener, whose stream the emulator now and then garbles. */
+function keepReading<T>(
+  source: { get(): Promise<T> },
+  onRead: (found: T) => void,
+) {
+  let stopped = false;
+  async function read() {
+    const found = await source.get();
+    if (!stopped) {
+      onRead(found);
+      setTimeout(() => stopped || read(), 100);
+    }
+  }
+  read();
+  return () => (stopped = true);
+}
+
 /** A second person in the call: the real links and signalling, without a screen. */
 export async function joinAsPeer(
   member: { email: string },
@@ -107,14 +124,14 @@ export async function joinAsPeer(
   const heard = [];
   mesh.messages.subscribe((_, message) => heard.push(message));
   mesh.parcels.subscribe((_, parcel) => heard.push(parcel));
+  const delivered = new Set<string>();
   tidyUp.push(
-    session.onSnapshot(latest => mesh.setRoster(latest.data().roster)),
-    signals.where('to', '==', joinId).onSnapshot(found => {
-      for (const { type, doc } of found.docChanges()) {
+    keepReading(session, latest => mesh.setRoster(latest.data().roster)),
+    keepReading(signals.where('to', '==', joinId), ({ docs }) => {
+      for (const doc of docs.filter(({ id }) => !delivered.has(id))) {
         const { from, body } = doc.data();
-        if (type === 'added') {
-          JSON.parse(body).forEach(signal => mesh.receive(from, signal));
-        }
+        delivered.add(doc.id);
+        JSON.parse(body).forEach(signal => mesh.receive(from, signal));
       }
     }),
     () => mesh.close(),

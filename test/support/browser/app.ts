@@ -126,7 +126,7 @@ export async function openApp(
     });
   await setNetwork();
 
-  const describe = witness(page, `${as?.email ?? 'A visitor'} on ${on}`);
+  const describe = await witness(page, `${as?.email ?? 'A visitor'} on ${on}`);
   await removeDeadListeners(page);
   await prepare?.(page);
   await page.goto(path);

@@ -32,6 +32,15 @@ export async function uploadFiles(
   );
 }
 
+/** Waits for the uploads' rows to go first, since the tiles then move up. */
+export async function openUploaded(page: Page, name: string) {
+  await tile(page, name).waitFor();
+  await page
+    .getByRole('group', { name: 'Uploads' })
+    .waitFor({ state: 'hidden' });
+  await tile(page, name).click();
+}
+
 /** In an open tag sheet. */
 export async function saveTags(page: Page, typed: string) {
   await field(page, 'Add a tag').fill(typed);

@@ -10,7 +10,9 @@ import { stored } from '../calls';
 import { until } from '../until';
 
 /** The functions may have to start first. */
-const PATIENCE = { timeout: 90_000 };
+export const PATIENCE = { timeout: 90_000 };
+
+const STORED_WITHIN_MS = 5 * 60_000;
 
 export const recBadge = (page: Page) => page.getByText(/^REC \d/);
 
@@ -25,18 +27,12 @@ export async function startRecording(page: Page, sessionId: string) {
 }
 
 /** Gives a document as soon as it exists and passes the check. */
-export function whenStored(documentPath: string, check = _ => true) {
-  return new Promise((resolve, reject) => {
-    const stop = admin()
-      .db.doc(documentPath)
-      .onSnapshot(snapshot => {
-        if (snapshot.exists && check(snapshot.data())) {
-          stop();
-          resolve(snapshot.data());
-        }
-      }, reject);
-  });
-}
+export const whenStored = (documentPath: string, check = _ => true) =>
+  // The emulator's listeners can miss a write that is under way as they start.
+  until(async () => {
+    const found = await stored(documentPath);
+    return found && check(found) && found;
+  }, STORED_WITHIN_MS);
 
 /** Waits for a recording's media item, and copies its video into `folder`. */
 export async function finishedVideo(

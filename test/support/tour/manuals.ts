@@ -15,6 +15,7 @@ export async function manuals({ open, team, stop, sheet }: Guide) {
   await tap(page, 'Back');
 
   await seedManuals(team);
+  await waitFor(page, 'Lock out the feed pump');
   await tap(page, /^Replace the line 2 drive gear/, 'Mark done');
   await stop(page, 'manual', pictures(page, 'photo'));
   await tap(page, 'Full screen');
