@@ -27,6 +27,7 @@ export function useVideoMarks(item: Item, positionMs: number) {
   const markable = audiencesOf(member).includes(item.audience);
   const [moments, setMoments] = useState<CallMoment[]>([]);
   const [stored, setStored] = useState<WithId<VideoMark>[]>([]);
+  const [drawnIds, setDrawnIds] = useState<string[]>([]);
   const [erasedIds, setErasedIds] = useState<string[]>([]);
   const [sketch, setSketch] = useState<Drawing>();
 
@@ -45,8 +46,10 @@ export function useVideoMarks(item: Item, positionMs: number) {
     [stored, erasedIds],
   );
   const shown = marksAt(standing, positionMs);
+  // Until their writes are confirmed, the listener can give marks out of order.
   const newestOwn = shown
     .filter(({ authorId }) => authorId === member.id)
+    .sort((a, b) => drawnIds.indexOf(a.id) - drawnIds.indexOf(b.id))
     .pop();
 
   const editor: MarkEditor = {
@@ -59,6 +62,7 @@ export function useVideoMarks(item: Item, positionMs: number) {
         return;
       }
       const atMs = Math.floor(Math.min(positionMs, item.durationMs ?? 0));
+      setDrawnIds(ids => [...ids, drawing.id]);
       // The listener brings it a moment later, which would show as a blink.
       setStored(marks => [
         ...marks,
