@@ -2,7 +2,8 @@ import type { Unsubscribe } from './fields';
 
 const CHECK_EVERY_MS = 1000;
 /** Shorter than peers go on showing a mark that is not stored. */
-const FIRST_STALL_MS = 7000;
+export const FIRST_STALL_MS = 7000;
+const LONGEST_STALL_MS = 10 * 60_000;
 
 /** Tells when work takes too long to drain. The patience doubles each time, so that slow work can finish. */
 export function watchStalls(
@@ -14,7 +15,7 @@ export function watchStalls(
 
   function allow(patienceMs: number) {
     timer = setTimeout(() => {
-      allow(2 * patienceMs);
+      allow(Math.min(2 * patienceMs, LONGEST_STALL_MS));
       onStall();
     }, patienceMs);
   }

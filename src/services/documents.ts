@@ -2,7 +2,6 @@ import {
   collection,
   collectionGroup,
   doc,
-  onSnapshot,
   orderBy,
   query,
   runTransaction,
@@ -18,6 +17,7 @@ import type { WithId } from '../../core/fields';
 import type { QuerySpec } from '../../core/query';
 import { answeredInTime } from '../utils/transfer';
 import { environment } from './environment';
+import { listenTo } from './listening';
 
 export type OnError = (error: unknown) => void;
 
@@ -34,19 +34,16 @@ export function buildQuery(spec: QuerySpec, ...constraints: QueryConstraint[]) {
   );
 }
 
-type Write = (transaction: Transaction) => unknown;
+type Write<T> = (transaction: Transaction) => T | Promise<T>;
 
-export const transactOnce = (write: Write) =>
-  runTransaction(
-    db(),
-    async transaction => {
-      await write(transaction);
-    },
-    { maxAttempts: 1 },
-  );
+export const transactOnce = <T>(write: Write<T>) =>
+  runTransaction(db(), async transaction => write(transaction), {
+    maxAttempts: 1,
+  });
 
 /** Fails at once when offline, where a plain write would wait unseen and go out later. */
-export const writeNow = (write: Write) => answeredInTime(transactOnce(write));
+export const writeNow = <T>(write: Write<T>) =>
+  answeredInTime(transactOnce(write));
 
 function withMillis(value: unknown): unknown {
   if (value instanceof Timestamp) {
@@ -76,9 +73,8 @@ export function readWhenOnline(
   onRead: (docs: QueryDocumentSnapshot[]) => void,
   onError: OnError,
 ) {
-  const stop = onSnapshot(
+  const stop = listenTo(
     wanted,
-    { includeMetadataChanges: true },
     ({ docs, metadata }) => {
       if (!metadata.fromCache) {
         stop();
@@ -100,9 +96,8 @@ export function watchDocument<T>(
   onError: OnError,
   { fresh = false } = {},
 ) {
-  return onSnapshot(
+  return listenTo(
     docAt(path),
-    { includeMetadataChanges: true },
     snapshot => {
       if ((snapshot.exists() && !fresh) || !snapshot.metadata.fromCache) {
         onChange(snapshot.exists() ? dataOf<T>(snapshot) : null);

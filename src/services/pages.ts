@@ -1,7 +1,6 @@
 import {
   endAt,
   limit,
-  onSnapshot,
   snapshotEqual,
   startAfter,
   type QueryDocumentSnapshot,
@@ -9,6 +8,7 @@ import {
 import type { Unsubscribe, WithId } from '../../core/fields';
 import type { QuerySpec } from '../../core/query';
 import { buildQuery, dataOf, type OnError } from './documents';
+import { listenTo } from './listening';
 
 export interface Listing<T> {
   items: WithId<T>[];
@@ -60,9 +60,8 @@ export function watchPages<T>(
     ];
     let confirmed = false;
     page.stop?.();
-    page.stop = onSnapshot(
+    page.stop = listenTo(
       buildQuery(spec, ...bounds),
-      { includeMetadataChanges: true },
       snapshot => {
         // Until the server answers, the library offers whatever it happens to remember.
         confirmed ||= !snapshot.metadata.fromCache;

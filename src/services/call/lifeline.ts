@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../../core/fields';
 import type { Mesh, Peer } from '../../../core/peer/mesh';
 import type { CallSeat } from '../../types/call';
 import { device } from '../environment';
-import { reconnectNow, watchStalledWrites } from '../network';
+import { reconnectNow } from '../network';
 import { sendHeartbeat } from './sessionDocuments';
 
 /** A heartbeat that is not confirmed in this time means that the server is out of reach. */
@@ -73,12 +73,6 @@ export function keepLifeline(
     setInterval(beat, HEARTBEAT_MS),
     setInterval(() => cutOff && online && reconnectNow(), REDIAL_MS),
   ];
-  const stopWrites = watchStalledWrites(() => {
-    if (!cutOff) {
-      console.warn('Writes have stalled, so Firestore connects anew.');
-      void reconnectNow();
-    }
-  });
   const stopNetwork = device().watchOnline(now => {
     online = now;
     serverAnswers &&= online;
@@ -104,7 +98,6 @@ export function keepLifeline(
     timers.forEach(timer => clearInterval(timer));
     clearTimeout(overdue);
     clearTimeout(giveUp);
-    stopWrites();
     stopNetwork();
     stopPeers();
   };

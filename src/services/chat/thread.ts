@@ -9,6 +9,7 @@ import type { Message } from '../../../core/chat/model';
 import { queries } from '../../../core/chat/queries';
 import type { Unsubscribe, WithId } from '../../../core/fields';
 import { buildQuery, dataOf, readWhenOnline } from '../documents';
+import { listenTo } from '../listening';
 import type { ListSource } from '../pages';
 
 /** How many of the newest messages are watched. While one of them is known, none was skipped. */
@@ -74,9 +75,8 @@ export const threadSource =
     /** Watches everything since a time, until the thread is quiet again. */
     function watchBurst(since: number): Unsubscribe {
       let quiet: ReturnType<typeof setTimeout> | undefined;
-      const stop = onSnapshot(
+      const stop = listenTo(
         buildQuery(queries.thread(conversationId, new Date(since))),
-        { includeMetadataChanges: true },
         ({ docs, metadata }) => {
           add(docs);
           clearTimeout(quiet);

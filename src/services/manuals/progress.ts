@@ -1,5 +1,5 @@
 // Ticks are kept on the device first, because Firestore's own queue ends with the process.
-import { runTransaction, serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore';
 import { createWatchable } from '../../../core/emitter';
 import type { WithId } from '../../../core/fields';
 import type { Manual } from '../../../core/manuals/model';
@@ -15,7 +15,7 @@ import type { Member } from '../../types/account';
 import { errorCode } from '../../utils/errors';
 import { currentUid } from '../account/session';
 import { readCopy, saveCopy } from '../copies';
-import { db, docAt, watchDocument, type OnError } from '../documents';
+import { docAt, watchDocument, writeNow, type OnError } from '../documents';
 
 const COPY = 'manuals/progress';
 
@@ -85,7 +85,7 @@ export const addMove = ({ id, steps }: WithId<Manual>, move: Move) =>
 async function write({ id, orgId }: Member, manualId: string, moves: Moves) {
   const ref = docAt(pathOf(id, manualId));
   try {
-    return await runTransaction(db(), async transaction => {
+    return await writeNow(async transaction => {
       const saved = ((await transaction.get(ref)).data() ??
         NOT_STARTED) as Progress;
       const next = {
