@@ -26,7 +26,12 @@ export function SaveButton({ item }: { item: Item }) {
       <IconButton
         {...(saving && fraction !== undefined
           ? { icon: X, label: 'Cancel the download', onPress: saving.cancel }
-          : { icon: Download, label: 'Save to this device', onPress: save })}
+          : {
+              icon: Download,
+              label: 'Save to this device',
+              disabled: !!saving,
+              onPress: save,
+            })}
       />
     </>
   );

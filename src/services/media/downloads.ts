@@ -5,6 +5,7 @@ import type { Grant, Item, MediaPart } from '../../../core/media/model';
 import { createSerialQueue } from '../../../core/serial';
 import type { Shelf, Transfer } from '../../types/files';
 import { Problem } from '../../utils/errors';
+import { whileMoving } from '../../utils/transfer';
 import { device, environment } from '../environment';
 
 const RECENT_BYTES = 150 * 2 ** 20;
@@ -33,13 +34,14 @@ async function bringTo(
 ) {
   const name = nameOf(item, part);
   const before = signOuts;
-  const address =
-    (await shelf.find(name)) ??
-    (await shelf.download(
-      name,
-      await environment().media.getSignedUrl(item.id, part),
+  async function download() {
+    const grant = await environment().media.getSignedUrl(item.id, part);
+    return whileMoving(
+      watched => shelf.download(name, grant, watched),
       transfer,
-    ));
+    );
+  }
+  const address = (await shelf.find(name)) ?? (await download());
   if (signOuts !== before) {
     await shelf.remove(name);
     throw new Problem('You have signed out.');

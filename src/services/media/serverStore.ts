@@ -11,6 +11,7 @@ import {
 import { createSerialQueue } from '../../../core/serial';
 import type { MediaStore } from '../../types/media';
 import { Problem } from '../../utils/errors';
+import { whileMoving } from '../../utils/transfer';
 import { dataOf, docAt, watchDocument } from '../documents';
 import { device } from '../environment';
 import { askMedia } from './requests';
@@ -61,7 +62,10 @@ export const serverStore: MediaStore = {
     try {
       if (grant) {
         await unlessCancelled(() =>
-          device().files.send(uri, grant, { onProgress, signal }),
+          whileMoving(watched => device().files.send(uri, grant, watched), {
+            onProgress,
+            signal,
+          }),
         );
         await unlessCancelled(() => inTurn(() => askMedia('finish', { id })));
       }
