@@ -149,13 +149,16 @@ export function useManualEditor(id: string, opened: Edit) {
       return;
     }
     setPublishing(published);
-    if (await saveManual(form.data)) {
-      notify(published ? 'Manual published' : 'Saved as a draft');
-      end('saved');
-    } else {
+    if (!(await saveManual(form.data))) {
       const latest = await fetchChangedManual(id, form.data.revision);
-      setEdit(current => catchUp(current, latest));
+      // An earlier try may have arrived, though its answer did not.
+      if (latest?.published !== published || !sameDraft(latest, edit.draft)) {
+        setEdit(current => catchUp(current, latest));
+        return;
+      }
     }
+    notify(published ? 'Manual published' : 'Saved as a draft');
+    end('saved');
   });
 
   function change(update: (draft: Draft) => Partial<Draft>) {

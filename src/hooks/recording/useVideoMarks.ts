@@ -16,7 +16,7 @@ import type { MarkEditor } from '../../types/markEditor';
 import { errorCode } from '../../utils/errors';
 import { useMember } from '../useAccount';
 
-/** Rules refuse the marks of a video that has just been deleted, which its screen says already. */
+/** Rules refuse a mark that is sent again after a cut, and those of a deleted video, whose screen says so already. */
 const report = (error: unknown) =>
   errorCode(error) !== 'permission-denied' && notifyError(error);
 
@@ -68,7 +68,7 @@ export function useVideoMarks(item: Item, positionMs: number) {
         ...marks,
         { ...drawing, atMs, authorId: member.id, createdAt: Date.now() },
       ]);
-      saveVideoMark(item.id, drawing, atMs).catch(notifyError);
+      saveVideoMark(item.id, drawing, atMs).catch(report);
     },
     erase(ids) {
       const marks = shown.filter(({ id }) => ids.includes(id));
