@@ -13,6 +13,8 @@ import { fitStill, saveFrozenView, watchFrozenView } from './stills';
 
 /** A write to Firestore cannot be paced, so on a weak link the stored still is small. */
 const WEAK_LINK_BYTES = 16 * 1024;
+/** With no peer to judge the link by, it must pass a weak one before that looks like a cut. */
+const UNKNOWN_LINK_BYTES = 64 * 1024;
 /** How long the session may take to show a change that the server has confirmed. */
 const CATCH_UP_MS = 10_000;
 
@@ -64,13 +66,9 @@ export class Freezer {
     this.capturing = this.capture().finally(() => (this.capturing = undefined));
     const frozen = await this.capturing;
     await this.request(frozen, async () => {
-      const strained = this.call.mesh.peers.get().some(isStrained);
       await saveFrozenView(this.call.seat, {
         ...frozen,
-        still: await fitStill(
-          frozen.still,
-          strained ? WEAK_LINK_BYTES : undefined,
-        ),
+        still: await fitStill(frozen.still, this.stillLimit),
       });
       const won =
         !this.left && (await askCalls('freeze', this.keyOf(frozen.id))).won;
@@ -95,6 +93,14 @@ export class Freezer {
   /** Whether a freeze may stand, once the server has had its say. Rules refuse its marks before that, and after its end. */
   stands(freezeId: string) {
     return this.requests(() => !this.ended.has(freezeId));
+  }
+
+  private get stillLimit() {
+    const peers = this.call.mesh.peers.get();
+    if (peers.length === 0) {
+      return UNKNOWN_LINK_BYTES;
+    }
+    return peers.some(isStrained) ? WEAK_LINK_BYTES : undefined;
   }
 
   private get sessionFreezeId() {
