@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import { RECONNECT_LIMIT_MS } from '../../core/calls/limits';
 import { TRACKING_RATE } from '../../core/peer/budget';
 import { deferred } from '../../core/serial';
-import { button, CUT, type App } from '../support/browser/app';
+import { button, CUT, openTab, type App } from '../support/browser/app';
 import {
   expectFramesToAdvance,
+  expectPicture,
   expectSound,
   joinAsGuest,
   joinByCode,
@@ -165,13 +166,29 @@ test.describe(() => {
   });
 });
 
-test('field: a request that is lost without an error does not hold back a mark or a freeze', async ({
+test('field: a request that is lost without an error holds back no mark, freeze or list', async ({
   call: { worker, expert, sessionId },
+  open,
+  team,
 }) => {
-  const swallowed = deferred();
-  await expert.route(/Write\/channel.*RID=\d/, swallowed.resolve, { times: 1 });
-  await drag(expert, [0.3, 0.5], [0.6, 0.5]);
-  await swallowed.promise;
+  async function loseRequest(
+    page: Page,
+    url: RegExp,
+    cause: () => Promise<unknown>,
+  ) {
+    const lost = deferred();
+    await page.route(url, lost.resolve, { times: 1 });
+    await cause();
+    await lost.promise;
+  }
+  const admin = await open({ as: team.admin });
+  await expect(admin.getByText('No calls yet')).toBeVisible();
+  await loseRequest(admin, /Listen\/channel.*RID=\d/, () =>
+    openTab(admin, 'Gallery'),
+  );
+  await loseRequest(expert, /Write\/channel.*RID=\d/, () =>
+    drag(expert, [0.3, 0.5], [0.6, 0.5]),
+  );
   await expect(expert.getByTestId('picture').locator('canvas')).toHaveCount(0);
   await expect(marks(expert)).toHaveCount(1);
   await pressControl(expert, 'Freeze');
@@ -179,6 +196,28 @@ test('field: a request that is lost without an error does not hold back a mark o
   await expect(worker.getByText('Frozen')).toBeVisible();
   expect(await storedIn(`sessions/${sessionId}/annotations`)).toHaveLength(1);
   await expect(marks(worker)).toHaveCount(1);
+  await expect(admin.getByText('No files yet')).toBeVisible();
+});
+
+test('field: the pen works while the tracker fails to load, and the marks hold once it has', async ({
+  open,
+  team,
+}) => {
+  const SCRIPT = /tracker\.worker/;
+  const worker = await open({ as: team.worker });
+  await worker.route(SCRIPT, route => route.abort());
+  await aimCamera(worker, {});
+  const { sessionId } = await startCall(worker);
+  await expectPicture(worker);
+  for (const count of [1, 2]) {
+    await drag(worker, [0.3, count / 4], [0.6, count / 4]);
+    await expect
+      .poll(() => storedIn(`sessions/${sessionId}/annotations`))
+      .toHaveLength(count);
+    await expect(marks(worker)).toHaveCount(0);
+  }
+  await worker.unroute(SCRIPT);
+  await expect(marks(worker)).toHaveCount(2);
 });
 
 test('field: a weak link lowers the picture, a freeze of it sharpens under its marks, and it recovers', async ({

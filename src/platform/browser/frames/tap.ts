@@ -1,9 +1,14 @@
+import { pause } from '../../../../core/serial';
 import type { TapListener, ViewTap } from '../../../types/frames';
 import { listen } from '../listen';
 import { videoOf } from '../players';
 import { holdFrame } from './hold';
 import { sizeToTrack } from './pixels';
 import { startWorker } from './worker';
+
+/** On a poor link the tracker's script can be slow to load, or fail to. */
+const TRACKER_PATIENCE_MS = 3000;
+const REST_AFTER_FAILURE_MS = 500;
 
 const sizeOf = (video: HTMLVideoElement) => ({
   width: video.videoWidth,
@@ -52,7 +57,10 @@ export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
     const frame = holdFrame(current);
     const placements =
       isTracked && anchors.size > 0
-        ? await worker.ask('step', frame.grey, performance.now()).catch(warn)
+        ? await Promise.race([
+            worker.ask('step', frame.grey, performance.now()).catch(warn),
+            pause(TRACKER_PATIENCE_MS).then(() => undefined),
+          ])
         : undefined;
     return { ...frame, placements };
   }
@@ -66,8 +74,11 @@ export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
       request = video.requestVideoFrameCallback(onFrame);
       if (isTracked && !busy) {
         track(video, timeMs)
-          .finally(() => (busy = false))
-          .catch(warn);
+          .catch(error => {
+            warn(error);
+            return pause(REST_AFTER_FAILURE_MS);
+          })
+          .finally(() => (busy = false));
       }
     });
     return () => {

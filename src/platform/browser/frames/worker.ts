@@ -12,18 +12,35 @@ interface Questions {
 }
 export type Commands = AnchorControls & Questions;
 
-/** The worker loads with its first command. */
+/** The worker loads with its first command, and if that fails, with the next. */
 export function startWorker() {
   const inTurn = createSerialQueue();
   let worker: Worker | undefined;
+  /** Until the worker has answered, the commands that another would need. */
+  let unheard: object[] | undefined = [];
+
+  function load() {
+    const loading = new Worker(
+      new URL('./tracker.worker.ts', import.meta.url),
+      { type: 'module' },
+    );
+    loading.addEventListener('error', event => {
+      if (!(event instanceof ErrorEvent)) {
+        worker = undefined;
+      }
+    });
+    unheard?.forEach(message => loading.postMessage(message));
+    return loading;
+  }
 
   function command<Name extends keyof Commands>(
     name: Name,
     ...args: Parameters<Commands[Name]>
   ) {
-    worker ??= new Worker(new URL('./tracker.worker.ts', import.meta.url), {
-      type: 'module',
-    });
+    worker ??= load();
+    if (name !== 'step' && name !== 'align') {
+      unheard?.push({ name, args });
+    }
     const [first] = args;
     const isHandedOver = typeof first === 'object' && 'close' in first;
     worker.postMessage({ name, args }, isHandedOver ? [first] : []);
@@ -38,7 +55,10 @@ export function startWorker() {
       () =>
         new Promise<Awaited<ReturnType<Questions[Name]>>>((resolve, reject) => {
           const asked = command(name, ...args);
-          asked.onmessage = ({ data }) => resolve(data);
+          asked.onmessage = ({ data }) => {
+            unheard = undefined;
+            resolve(data);
+          };
           asked.onerror = ({ message }) =>
             reject(new Error(message ?? 'The tracker did not load.'));
         }),
