@@ -210,7 +210,7 @@ test('field: the pen works while the tracker fails to load, and the marks hold o
   const { sessionId } = await startCall(worker);
   await expectPicture(worker);
   for (const count of [1, 2]) {
-    await drag(worker, [0.3, count / 4], [0.6, count / 4]);
+    await drag(worker, [0.3, 0.5], [0.6, 0.5 + count / 10]);
     await expect
       .poll(() => storedIn(`sessions/${sessionId}/annotations`))
       .toHaveLength(count);

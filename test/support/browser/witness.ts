@@ -38,7 +38,10 @@ export async function witness(page: Page, who: string) {
   const note = (text: string) => events.push([Date.now(), brief(text)]);
 
   await page.addInitScript(warnOfLostClicks);
-  page.on('console', line => line.type() === 'warning' && note(line.text()));
+  page.on(
+    'console',
+    line => line.type() === 'warning' && note(line.text().split('\n')[0]),
+  );
   page.on('load', () => unanswered.clear());
   // A GET may be a stream that stays open.
   page.on(
