@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 import { createApp } from '../App';
 import { name } from '../app.json';
 import type { Environment } from '../src/types/environment';
+import { limitIdleWaits } from './idleWork';
 import './page.css';
 import { showTooltipsIn } from './tooltips';
 
@@ -9,6 +10,7 @@ import { showTooltipsIn } from './tooltips';
 export function mountApp(createEnvironment: () => Environment) {
   const rootTag = document.getElementById('root')!;
   try {
+    limitIdleWaits();
     const App = createApp(createEnvironment());
     AppRegistry.registerComponent(name, () => App);
     AppRegistry.runApplication(name, { rootTag });

@@ -25,6 +25,12 @@ import { signedIn } from '../support/people';
 
 const shownId = (page: Page) => new URL(page.url()).pathname.split('/')[2];
 
+const neverIdle = (page: Page) =>
+  page.addInitScript(() => {
+    window.requestIdleCallback = (work, options) =>
+      setTimeout(work, options?.timeout ?? 1e9);
+  });
+
 test('acceptance 7: a media URL is refused when it is copied, signed out or expired', async ({
   open,
   team,
@@ -219,7 +225,7 @@ test('a photo is zoomed, tagged, annotated as a copy and deleted', async ({
   expect(await storedBytesOf(id)).toEqual([]);
 });
 
-test('the gallery pages, and filters past what it has loaded', async ({
+test('the gallery pages, and filters past what it has loaded, in a browser that is never idle', async ({
   open,
   team,
 }) => {
@@ -235,7 +241,11 @@ test('the gallery pages, and filters past what it has loaded', async ({
     batch.set(admin().db.doc(`media/${id}-${copy}`), photo);
   }
   await batch.commit();
-  const app = await open({ as: team.worker, path: '/gallery' });
+  const app = await open({
+    as: team.worker,
+    path: '/gallery',
+    prepare: neverIdle,
+  });
   await expect(pictures(app, 'thumbnail').first()).toBeAttached();
   await expect(tile(app, note.name)).toHaveCount(0);
 
