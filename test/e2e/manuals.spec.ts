@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { originOf } from '../../dev/addresses';
+import { functionUrl, originOf } from '../../dev/addresses';
 import { pdfOf } from '../../dev/sample/documents';
 import { addPhoto } from '../../dev/sample/items';
 import { addManual } from '../../dev/sample/manuals';
@@ -183,6 +183,14 @@ test('a call becomes a draft, and two admins’ edits are joined', async ({
 
   await button(admin, 'Save draft').click();
   await expect(shown(admin, 'You both changed this step')).toBeVisible();
+  // A save whose answer is lost is no clash when it is tried again.
+  await admin.route(
+    functionUrl(currentStack(), 'manuals'),
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await button(admin, 'Publish').click();
+  await expect(shown(admin, 'Could not reach the server')).toBeVisible();
   await button(admin, 'Publish').click();
   await openTab(admin, 'Manuals');
   expect((await stored(`manuals/${id}`)).steps.map(step => step.text)).toEqual([

@@ -48,7 +48,6 @@ export function openTap({ onSize, onPlacements }: TapListener): ViewTap {
       HANDS_OVER_FRAMES ? new VideoFrame(video) : await shrunk(video),
       timeMs,
     );
-
     onPlacements(placements);
   }
 
