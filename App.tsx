@@ -12,10 +12,12 @@ import { PaletteContext } from './src/hooks/usePalette';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createStore } from './src/redux/store';
 import { adoptEnvironment } from './src/services/environment';
+import { limitTransactionRequests } from './src/services/requestLimit';
 import type { Environment } from './src/types/environment';
 
 /** The app's root component, around what an entry point hands in. */
 export function createApp(environment: Environment) {
+  limitTransactionRequests();
   adoptEnvironment(environment);
 
   return function App() {

@@ -15,7 +15,6 @@ import {
 } from 'firebase/firestore';
 import type { WithId } from '../../core/fields';
 import type { QuerySpec } from '../../core/query';
-import { answeredInTime } from '../utils/transfer';
 import { environment } from './environment';
 import { listenTo } from './listening';
 
@@ -34,16 +33,13 @@ export function buildQuery(spec: QuerySpec, ...constraints: QueryConstraint[]) {
   );
 }
 
-type Write<T> = (transaction: Transaction) => T | Promise<T>;
-
-export const transactOnce = <T>(write: Write<T>) =>
+/** Fails at once when offline, where a plain write would wait unseen and go out later. */
+export const writeNow = <T>(
+  write: (transaction: Transaction) => T | Promise<T>,
+) =>
   runTransaction(db(), async transaction => write(transaction), {
     maxAttempts: 1,
   });
-
-/** Fails at once when offline, where a plain write would wait unseen and go out later. */
-export const writeNow = <T>(write: Write<T>) =>
-  answeredInTime(transactOnce(write));
 
 function withMillis(value: unknown): unknown {
   if (value instanceof Timestamp) {

@@ -11,7 +11,7 @@ export const transferBroken = (cause?: unknown) =>
     code: 'unavailable',
   });
 
-/** Firestore sets a transaction's requests no time limit, so a lost one would never fail. */
+/** Gives up on a wait that has no time limit of its own. */
 export const answeredInTime = <T>(request: Promise<T>) =>
   new Promise<T>((resolve, reject) => {
     const timer = setTimeout(() => reject(transferBroken()), ANSWER_LIMIT_MS);

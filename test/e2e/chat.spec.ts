@@ -108,6 +108,34 @@ test('acceptance 8: offline, the composer is disabled; online again, a message i
   });
 });
 
+test('chat: a message whose request is lost fails in time, and holds back no other', async ({
+  open,
+  team,
+}) => {
+  const id = await addConversation(team.orgId, [team.worker, team.expert], {
+    title: 'Pumps',
+  });
+  const worker = await open({ as: team.worker, path: `/chat/${id}` });
+  await worker.route(COMMIT, () => {}, { times: 1 });
+  // The next time limit passes thirty times as fast.
+  await worker.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (this.timeout > 0) {
+        this.timeout /= 30;
+        XMLHttpRequest.prototype.send = send;
+      }
+      send.call(this, body);
+    };
+  });
+
+  await sendMessage(worker, 'Stop the pump');
+  await expect(messages(worker, 'Stop the pump')).toContainText('Not sent');
+  await sendMessage(worker, 'Close the valve');
+  await expect.poll(() => storedIn(messagesPath(id))).toHaveLength(1);
+  await expect(button(worker, 'Retry')).toBeVisible();
+});
+
 test('chat: a group is started, read, called, added to and left', async ({
   open,
   team,

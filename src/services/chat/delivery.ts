@@ -12,8 +12,7 @@ import {
 import type { WithId } from '../../../core/fields';
 import { messagesPath } from '../../../core/chat/queries';
 import { deferred } from '../../../core/serial';
-import { answeredInTime } from '../../utils/transfer';
-import { docAt, transactOnce } from '../documents';
+import { docAt, writeNow } from '../documents';
 import { perUser } from '../perUser';
 import { afterBurst } from './afterBurst';
 import { askChat } from './api';
@@ -30,7 +29,7 @@ const announce = afterBurst(
 
 function openTransaction() {
   const given = deferred<Work>();
-  const done = transactOnce(async transaction =>
+  const done = writeNow(async transaction =>
     (await given.promise)(transaction),
   );
   return (work: Work) => {
@@ -52,7 +51,7 @@ function transact(work: Work) {
   const spare = mySpare();
   const done = spare.run(work);
   spare.run = openTransaction();
-  return answeredInTime(done);
+  return done;
 }
 
 /** Stores a message, unless an earlier attempt did. */
