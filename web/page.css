@@ -32,3 +32,8 @@ body,
     background-image: linear-gradient(#94a3b81f, #94a3b81f);
   }
 }
+
+/* Chromium drops a click if the part that was pressed is replaced, as when a thumbnail loads. */
+button > * {
+  pointer-events: none;
+}

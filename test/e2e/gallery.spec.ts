@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { deferred } from '../../core/serial';
+import { functionUrl } from '../../dev/addresses';
 import { docxOf, pdfOf } from '../../dev/sample/documents';
 import { addFile, addFilm, addPhoto } from '../../dev/sample/items';
 import { addPastCall } from '../../dev/sample/pastCalls';
@@ -153,6 +155,28 @@ test('a download shows its progress, outlasts its screen, and can be cancelled a
   await button(app, 'Save to this device').click();
   await expect.poll(() => saved.length).toBe(1);
   expect(readFileSync(await saved[0].path()).equals(bytes)).toBe(true);
+});
+
+test('a press on a tile counts though its thumbnail arrives meanwhile', async ({
+  open,
+  team,
+}) => {
+  await addPhoto(team.expert, PARTS.gauge, { name: 'Gauge.jpg' });
+  const pressed = deferred();
+  const app = await open({
+    as: team.worker,
+    path: '/gallery',
+    prepare: page =>
+      page.route(functionUrl(currentStack(), 'media'), route =>
+        pressed.promise.then(() => route.continue()),
+      ),
+  });
+  await tile(app, 'Gauge.jpg').hover();
+  await app.mouse.down();
+  pressed.resolve();
+  await expect(pictures(app, 'thumbnail')).toHaveCount(1);
+  await app.mouse.up();
+  await expect(pictures(app, 'photo')).toHaveCount(1);
 });
 
 test('a photo is zoomed, tagged, annotated as a copy and deleted', async ({
