@@ -27,7 +27,7 @@ export interface DropListener {
 /** Downloaded files by name. Each has a local address, which views can show. */
 export interface Shelf {
   find(name: string): Promise<string | null>;
-  download(name: string, grant: Grant, transfer?: Transfer): Promise<string>;
+  download(name: string, grant: Grant, transfer: Transfer): Promise<string>;
   names(): Promise<string[]>;
   remove(name: string): Promise<void>;
 }

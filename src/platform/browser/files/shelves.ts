@@ -52,7 +52,7 @@ export function createShelf(place: BlobPlace): Shelf {
       const blob = await place.get(name);
       return blob ? addressOf(name, blob) : null;
     },
-    async download(name, grant, transfer = {}) {
+    async download(name, grant, transfer) {
       const blob = await fetchBlob(grant, transfer);
       await place.put(name, blob);
       return addressOf(name, blob);

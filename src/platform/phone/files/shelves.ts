@@ -12,7 +12,7 @@ export function createShelf(folder: string): Shelf {
   return {
     find: async name =>
       (await exists(pathFor(name))) ? addressOf(pathFor(name)) : null,
-    async download(name, grant, transfer = {}) {
+    async download(name, grant, transfer) {
       // Named only once it is whole, since a refusal's body is written too.
       const draft = pathFor(`${name}.part`);
       await makeFolder(folder);

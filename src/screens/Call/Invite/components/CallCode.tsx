@@ -5,7 +5,6 @@ import { formatCode, type Invite } from '../../../../../core/calls/invite';
 import { AppText } from '../../../../components/AppText/AppText';
 import { Button } from '../../../../components/Button/Button';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
-
 import { copyCode, shareLink } from '../../../../hooks/call/useInvite';
 import { useStyles } from '../../../../hooks/usePalette';
 import { inviteStyles } from '../Invite.styles';

@@ -31,10 +31,12 @@ interface Props {
 
 function WaitingUploadsSheet({
   uploads,
+  whatGoes,
   onSignOut,
   onClose,
 }: Props & {
   uploads: Upload[];
+  whatGoes: string;
   onClose(): void;
 }) {
   const signOut = useTask(onSignOut);
@@ -44,7 +46,7 @@ function WaitingUploadsSheet({
       `${counted(kept, 'picture')} will stay on this device, and upload when you sign in here again.`,
     kept < uploads.length &&
       `You will have to choose ${counted(uploads.length - kept, 'file')} again.`,
-    useWhatGoes(),
+    whatGoes,
   ];
   return (
     <Sheet title="Uploads are not finished" onClose={onClose}>
@@ -80,6 +82,7 @@ export function SignOutRow({ onSignOut }: Props) {
         (uploads.length > 0 ? (
           <WaitingUploadsSheet
             uploads={uploads}
+            whatGoes={whatGoes}
             onSignOut={onSignOut}
             onClose={close}
           />
